@@ -1,0 +1,310 @@
+vegetable-stock:
+  name: vegetable stock
+  aliases: [vegetable broth, veg stock, veggie stock, veggie broth]
+  aisle: tins
+  links: [celery, onion, carrot, garlic]
+  usda: '06700'
+  fdcId: 171583
+  footprint: other-vegetables
+  staple: true
+  density: 1
+  weights: { can: 411, carton: 946 }
+  unit: ml
+
+low-salt-vegetable-stock:
+  name: low-salt vegetable stock
+  aliases: [low-sodium vegetable broth, reduced-salt vegetable stock, low-sodium vegetable stock]
+  aisle: tins
+  links: [celery, onion, vegetable-stock]
+  estimate: { '06700': 0.4 }
+  footprint: other-vegetables
+  staple: true
+  density: 1
+  weights: { carton: 946 }
+  unit: ml
+
+mushroom-stock:
+  name: mushroom stock
+  aliases: [mushroom broth]
+  aisle: tins
+  links: [celery, onion, mushroom]
+  estimate: { '06700': 1 }
+  footprint: other-vegetables
+  density: 1
+  unit: ml
+
+chicken-stock:
+  name: chicken stock
+  aliases: [chicken broth, light chicken stock, chicken bone broth]
+  aisle: tins
+  links: [celery, onion, chicken, carrot]
+  animal: [meat]
+  usda: '06194'
+  fdcId: 174536
+  footprint: other-vegetables
+  density: 1
+  weights: { can: 411, carton: 946 }
+  unit: ml
+
+low-salt-chicken-stock:
+  name: low-salt chicken stock
+  aliases: [low-sodium chicken broth, reduced-sodium chicken broth, low-sodium chicken stock]
+  aisle: tins
+  links: [celery, onion, chicken-stock]
+  animal: [meat]
+  usda: '06183'
+  fdcId: 172888
+  footprint: other-vegetables
+  density: 1
+  weights: { can: 411, carton: 946 }
+  unit: ml
+
+beef-stock:
+  name: beef stock
+  aliases: [beef broth, bone broth, beef consommé]
+  aisle: tins
+  links: [celery, onion, beef, carrot]
+  animal: [meat]
+  usda: '06008'
+  fdcId: 171538
+  footprint: other-vegetables
+  density: 1
+  weights: { can: 411, carton: 946 }
+  unit: ml
+
+veal-stock:
+  name: veal stock
+  aisle: tins
+  links: [celery, onion, veal, carrot]
+  animal: [meat]
+  estimate: { '06170': 1 }
+  footprint: other-vegetables
+  density: 1
+  unit: ml
+
+lamb-stock:
+  name: lamb stock
+  aliases: [lamb broth]
+  aisle: tins
+  links: [celery, onion, lamb, carrot]
+  animal: [meat]
+  estimate: { '06170': 1 }
+  footprint: other-vegetables
+  density: 1
+  unit: ml
+
+ham-stock:
+  name: ham stock
+  aliases: [pork stock, pork broth]
+  aisle: tins
+  links: [celery, onion, pork, carrot]
+  animal: [meat]
+  estimate: { '06008': 1 }
+  footprint: other-vegetables
+  density: 1
+  unit: ml
+
+turkey-stock:
+  name: turkey stock
+  aliases: [turkey broth]
+  aisle: tins
+  links: [celery, onion, turkey, carrot]
+  animal: [meat]
+  estimate: { '06194': 1 }
+  footprint: other-vegetables
+  density: 1
+  unit: ml
+
+fish-stock:
+  name: fish stock
+  aliases: [fish broth, fish fumet]
+  aisle: tins
+  links: [celery, onion, fish]
+  animal: [fish]
+  usda: '06174'
+  fdcId: 172885
+  footprint: other-vegetables
+  density: 1
+  unit: ml
+
+shellfish-stock:
+  name: shellfish stock
+  aliases: [seafood stock, shrimp stock, prawn stock]
+  aisle: tins
+  links: [celery, onion, fish, crustaceans, molluscs]
+  animal: [fish]
+  estimate: { '06174': 1 }
+  footprint: other-vegetables
+  density: 1
+  unit: ml
+
+clam-juice:
+  name: clam juice
+  aliases: [bottled clam juice]
+  aisle: tins
+  links: [clam]
+  animal: [fish]
+  usda: '15162'
+  fdcId: 171977
+  footprint: other-vegetables
+  density: 1
+  weights: { bottle: 237 }
+  unit: ml
+
+dashi:
+  name: dashi
+  aliases: [dashi stock]
+  aisle: tins
+  links: [tuna]
+  animal: [fish]
+  estimate: { '06963': 1 }
+  footprint: other-vegetables
+  density: 1
+  unit: ml
+
+kombu-dashi:
+  name: kombu dashi
+  aliases: [vegan dashi, kelp stock, kombu stock]
+  aisle: tins
+  estimate: { '11445': 0.02, '02047': 0.001 }
+  footprint: other-vegetables
+  density: 1
+  unit: ml
+
+dashi-powder:
+  name: dashi powder
+  aliases: [instant dashi, hondashi]
+  aisle: tins
+  links: [tuna, milk]
+  animal: [fish, product]
+  estimate: { '15018': 0.25, '19335': 0.3, '02047': 0.36 }
+  footprint: fish
+  density: 0.65
+  weights: { sachet: 8 }
+  unit: tsp
+
+vegetable-stock-cube:
+  name: vegetable stock cube
+  plural: vegetable stock cubes
+  aliases: [vegetable bouillon cube, veg stock cube, vegetable stock pot]
+  aisle: tins
+  links: [celery, onion, vegetable-stock, wheat]
+  estimate: { '02047': 0.45, '20027': 0.2, '04615': 0.18, '11284': 0.12 }
+  footprint: other-vegetables
+  staple: true
+  weights: { each: 10, cube: 10 }
+  unit: each
+
+vegetable-bouillon-powder:
+  name: vegetable bouillon powder
+  aliases: [bouillon powder, vegetable bouillon, vegetable stock powder]
+  aisle: tins
+  links: [celery, onion, vegetable-stock]
+  estimate: { '02047': 0.44, '20027': 0.28, '04615': 0.06, '11284': 0.18 }
+  footprint: other-vegetables
+  density: 0.8
+  unit: tsp
+
+chicken-stock-cube:
+  name: chicken stock cube
+  plural: chicken stock cubes
+  aliases: [chicken bouillon cube, chicken bouillon, chicken stock powder, chicken bouillon powder, chicken stock pot]
+  aisle: tins
+  links: [celery, onion, chicken, wheat, soy]
+  animal: [meat]
+  usda: '06080'
+  fdcId: 171562
+  footprint: poultry
+  density: 0.8
+  weights: { each: 10, cube: 10 }
+  unit: each
+
+beef-stock-cube:
+  name: beef stock cube
+  plural: beef stock cubes
+  aliases: [beef bouillon cube, beef bouillon, beef bouillon powder, beef stock pot]
+  aisle: tins
+  links: [celery, onion, beef, wheat, soy]
+  animal: [meat]
+  usda: '06076'
+  fdcId: 171561
+  footprint: dairy-beef
+  density: 0.8
+  weights: { each: 10, cube: 10 }
+  unit: each
+
+gravy-granules:
+  name: gravy granules
+  aliases: [instant gravy, gravy mix]
+  aisle: tins
+  links: [celery, onion, beef, wheat, barley, soy, milk]
+  animal: [meat, product]
+  usda: '06957'
+  fdcId: 171588
+  footprint: wheat-and-rye
+  density: 0.5
+  unit: tbsp
+
+gravy:
+  name: gravy
+  aliases: [beef gravy, brown gravy]
+  aisle: tins
+  links: [celery, onion, beef, wheat, soy]
+  animal: [meat]
+  usda: '06116'
+  fdcId: 171564
+  footprint: other-vegetables
+  density: 1
+  unit: ml
+
+cream-of-mushroom-soup:
+  name: condensed mushroom soup
+  aliases: [cream of mushroom soup]
+  aisle: tins
+  links: [celery, onion, mushroom, milk, wheat, soy]
+  animal: [product]
+  usda: '06043'
+  fdcId: 171155
+  footprint: other-vegetables
+  density: 1.05
+  weights: { can: 298 }
+  unit: g
+
+cream-of-chicken-soup:
+  name: condensed chicken soup
+  aliases: [cream of chicken soup]
+  aisle: tins
+  links: [celery, onion, chicken, milk, wheat, soy]
+  animal: [meat, product]
+  usda: '06016'
+  fdcId: 171146
+  footprint: other-vegetables
+  density: 1.05
+  weights: { can: 298 }
+  unit: g
+
+cream-of-celery-soup:
+  name: condensed celery soup
+  aliases: [cream of celery soup]
+  aisle: tins
+  links: [celery, onion, milk, wheat, soy]
+  animal: [product]
+  usda: '06010'
+  fdcId: 171540
+  footprint: other-vegetables
+  density: 1.05
+  weights: { can: 298 }
+  unit: g
+
+condensed-tomato-soup:
+  name: condensed tomato soup
+  aliases: [tomato soup, cream of tomato soup]
+  aisle: tins
+  links: [celery, onion, tomato, wheat, milk]
+  animal: [product]
+  usda: '06159'
+  fdcId: 172882
+  footprint: tomatoes
+  density: 1.05
+  weights: { can: 298 }
+  unit: g
