@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module:react-native-dotenv', { allowlist: ['API_URL'], quiet: true }],
+    ['module-resolver', { alias: { '@': './src', '@domain': './domain' } }],
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,41 @@
+export function indexById<Item extends { id: string }>(
+  items: readonly Item[],
+): Map<string, Item> {
+  return new Map(items.map(item => [item.id, item]));
+}
+
+export function listUnique<Item>(items: readonly Item[]): Item[] {
+  return [...new Set(items)];
+}
+
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+export function splitIntoChunks<Item>(
+  items: readonly Item[],
+  chunkSize: number,
+): Item[][] {
+  const chunks: Item[][] = [];
+  for (let start = 0; start < items.length; start += chunkSize) {
+    chunks.push(items.slice(start, start + chunkSize));
+  }
+  return chunks;
+}

@@ -1,0 +1,55 @@
+/**
+ * Global mean kg CO₂e per kg of food. Source: Poore and Nemecek, Science, 2018,
+ * by way of Our World in Data.
+ */
+export const FOOTPRINT_KG_PER_KG = {
+  'wheat-and-rye': 1.57,
+  maize: 1.7,
+  barley: 1.18,
+  oats: 2.48,
+  rice: 4.45,
+  potatoes: 0.46,
+  cassava: 1.32,
+  'cane-sugar': 3.2,
+  'beet-sugar': 1.81,
+  'other-pulses': 1.79,
+  peas: 0.98,
+  nuts: 0.43,
+  groundnuts: 3.23,
+  'soy-drink': 0.98,
+  tofu: 3.16,
+  'soybean-oil': 6.32,
+  'palm-oil': 7.32,
+  'sunflower-oil': 3.6,
+  'rapeseed-oil': 3.77,
+  'olive-oil': 5.42,
+  tomatoes: 2.09,
+  'onions-and-leeks': 0.5,
+  'root-vegetables': 0.43,
+  brassicas: 0.51,
+  'other-vegetables': 0.53,
+  citrus: 0.39,
+  bananas: 0.86,
+  apples: 0.43,
+  'berries-and-grapes': 1.53,
+  wine: 1.79,
+  'other-fruit': 1.05,
+  coffee: 28.53,
+  'dark-chocolate': 46.65,
+  beef: 99.48,
+  'dairy-beef': 33.3,
+  lamb: 39.72,
+  pork: 12.31,
+  poultry: 9.87,
+  milk: 3.15,
+  cheese: 23.88,
+  eggs: 4.67,
+  fish: 13.63,
+  prawns: 26.87,
+} as const;
+
+export type FootprintClass = keyof typeof FOOTPRINT_KG_PER_KG;
+
+export const FOOTPRINT_CLASSES = Object.keys(
+  FOOTPRINT_KG_PER_KG,
+) as FootprintClass[];

@@ -1,0 +1,58 @@
+import type { Nutrients } from './nutrients';
+
+export const BOUNDED_NUTRIENTS = ['kcal', 'protein', 'carbs', 'fat'] as const;
+
+export type BoundedNutrient = (typeof BOUNDED_NUTRIENTS)[number];
+export type BoundKey = `${BoundedNutrient}${'Min' | 'Max'}`;
+
+/** Inclusive bounds per serving; null is no bound. */
+export type NutrientRange = Record<BoundKey, number | null>;
+
+export const EMPTY_NUTRIENT_RANGE: NutrientRange = {
+  kcalMin: null,
+  kcalMax: null,
+  proteinMin: null,
+  proteinMax: null,
+  carbsMin: null,
+  carbsMax: null,
+  fatMin: null,
+  fatMax: null,
+};
+
+export const BOUND_KEYS = Object.keys(EMPTY_NUTRIENT_RANGE) as BoundKey[];
+
+export function matchesNutrientRange(
+  perServing: Nutrients,
+  range: NutrientRange,
+): boolean {
+  return BOUNDED_NUTRIENTS.every(nutrient => {
+    const min = range[`${nutrient}Min`];
+    const max = range[`${nutrient}Max`];
+    const amount = perServing[nutrient];
+    if (amount === undefined) {
+      return min === null && max === null;
+    }
+    return amount >= (min ?? 0) && amount <= (max ?? Infinity);
+  });
+}
+
+const MEALS_PER_DAY = 3;
+const KCAL_TOLERANCE = 0.2;
+
+/** Converts daily goals to per-serving bounds. A null goal sets no bound. */
+export function convertDailyGoals(goals: {
+  kcal: number | null;
+  protein: number | null;
+}): Partial<NutrientRange> {
+  const range: Partial<NutrientRange> = {};
+  if (goals.kcal !== null) {
+    const midpoint = Math.round(goals.kcal / MEALS_PER_DAY);
+    const tolerance = Math.round(midpoint * KCAL_TOLERANCE);
+    range.kcalMin = midpoint - tolerance;
+    range.kcalMax = midpoint + tolerance;
+  }
+  if (goals.protein !== null) {
+    range.proteinMin = Math.ceil(goals.protein / MEALS_PER_DAY);
+  }
+  return range;
+}
