@@ -1,0 +1,139 @@
+import { listUnique, sumBy } from '../collections';
+import { getDailyShare, type NutrientKey } from '../nutrition/nutrients';
+import type { Recipe } from '../recipes/types';
+import {
+  BALANCE_NUTRIENTS,
+  GOAL_NUTRIENTS,
+  type BalanceNutrient,
+  type GoalNutrient,
+} from './planNutrients';
+import { WEEK_SLOTS } from './slots';
+import type { Meal } from './types';
+
+type MeasuredMeal = Meal<Pick<Recipe, 'nutrientsPerServing'>>;
+
+export interface DayTotals {
+  kcal: number;
+  protein: number;
+  /** True when `kcal` or `protein` is only a lower bound. */
+  incomplete: boolean;
+}
+
+export interface NutrientBalance {
+  /** Unrounded, in the nutrient's unit. */
+  dailyAverage: number;
+  /** `dailyAverage` as a fraction of the daily value. */
+  share: number;
+  /** True when `dailyAverage` is only a lower bound. */
+  incomplete: boolean;
+}
+
+/** Figures for one person. Averages cover the days that have a meal. */
+export interface WeekBalance {
+  nutrients: Record<BalanceNutrient, NutrientBalance>;
+  plantCount: number;
+  /** Estimated kg CO₂e. */
+  footprintKgPerDay: number;
+  mealCount: number;
+  /** True when a slot is empty. */
+  partlyFilled: boolean;
+  /** True when any of `nutrients` is incomplete. */
+  nutrientsIncomplete: boolean;
+  /** Lowest share first. Empty when `partlyFilled`; never an incomplete one. */
+  lowNutrients: (GoalNutrient | 'vitaminB12')[];
+  /** The first of `lowNutrients` that a swap can raise, which excludes B12. */
+  weakestNutrient: GoalNutrient | null;
+}
+
+const LOW_PERCENT_THRESHOLD = 90;
+
+function isIncomplete(recipe: Recipe, key: NutrientKey): boolean {
+  return (
+    recipe.nutrientsIncomplete ||
+    recipe.nutrientsPerServing[key] === undefined ||
+    recipe.partialNutrients.includes(key)
+  );
+}
+
+/** Sums one serving of each meal; an unknown amount adds nothing. */
+export function sumNutrient(
+  meals: readonly MeasuredMeal[],
+  key: NutrientKey,
+): number {
+  return sumBy(meals, meal => meal.recipe.nutrientsPerServing[key] ?? 0);
+}
+
+function averagePerDay(total: number, meals: readonly MeasuredMeal[]): number {
+  const dayCount = listUnique(meals.map(meal => meal.day)).length;
+  return dayCount === 0 ? 0 : total / dayCount;
+}
+
+/** Returns the daily average of `key` as a fraction of its daily value. */
+export function computeWeekShare(
+  meals: readonly MeasuredMeal[],
+  key: NutrientKey,
+): number {
+  return getDailyShare(key, averagePerDay(sumNutrient(meals, key), meals));
+}
+
+/** Rounds `share` to the whole percentage that screens display. */
+export function roundToPercent(share: number): number {
+  return Math.round(share * 100);
+}
+
+/** Totals one serving of each meal on `day`. */
+export function computeDayTotals(
+  meals: readonly Meal[],
+  day: number,
+): DayTotals {
+  const dayMeals = meals.filter(meal => meal.day === day);
+  return {
+    kcal: sumNutrient(dayMeals, 'kcal'),
+    protein: sumNutrient(dayMeals, 'protein'),
+    incomplete: dayMeals.some(
+      ({ recipe }) =>
+        isIncomplete(recipe, 'kcal') || isIncomplete(recipe, 'protein'),
+    ),
+  };
+}
+
+function computeNutrientBalance(
+  meals: readonly Meal[],
+  key: NutrientKey,
+): NutrientBalance {
+  return {
+    dailyAverage: averagePerDay(sumNutrient(meals, key), meals),
+    share: computeWeekShare(meals, key),
+    incomplete: meals.some(meal => isIncomplete(meal.recipe, key)),
+  };
+}
+
+function listLowNutrients(
+  nutrients: WeekBalance['nutrients'],
+): WeekBalance['lowNutrients'] {
+  return [...GOAL_NUTRIENTS, 'vitaminB12' as const]
+    .filter(key => !nutrients[key].incomplete)
+    .filter(key => roundToPercent(nutrients[key].share) < LOW_PERCENT_THRESHOLD)
+    .sort((left, right) => nutrients[left].share - nutrients[right].share);
+}
+
+export function computeWeekBalance(meals: readonly Meal[]): WeekBalance {
+  const nutrients = Object.fromEntries(
+    BALANCE_NUTRIENTS.map(key => [key, computeNutrientBalance(meals, key)]),
+  ) as WeekBalance['nutrients'];
+  const partlyFilled = meals.length < WEEK_SLOTS.length;
+  const lowNutrients = partlyFilled ? [] : listLowNutrients(nutrients);
+  const footprintKg = sumBy(meals, meal => meal.recipe.footprintKg);
+  return {
+    nutrients,
+    plantCount: listUnique(meals.flatMap(meal => meal.recipe.plants)).length,
+    footprintKgPerDay: averagePerDay(footprintKg, meals),
+    mealCount: meals.length,
+    partlyFilled,
+    nutrientsIncomplete: BALANCE_NUTRIENTS.some(
+      key => nutrients[key].incomplete,
+    ),
+    lowNutrients,
+    weakestNutrient: lowNutrients.find(key => key !== 'vitaminB12') ?? null,
+  };
+}

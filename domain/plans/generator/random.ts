@@ -1,0 +1,33 @@
+/* eslint no-bitwise: off -- mulberry32 is defined by bitwise operations. */
+
+/** Returns a pseudorandom number in [0, 1). */
+export type Random = () => number;
+
+/** Creates a mulberry32 generator from the low 32 bits of the integer `seed`. */
+export function createRandom(seed: number): Random {
+  let state = seed | 0;
+  return () => {
+    state = (state + 0x6d2b79f5) | 0;
+    let bits = Math.imul(state ^ (state >>> 15), state | 1);
+    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
+    return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
+  };
+}
+
+export function pickItem<Item>(items: readonly Item[], random: Random): Item {
+  const item = items[Math.floor(random() * items.length)];
+  if (item === undefined) {
+    throw new RangeError('items must not be empty');
+  }
+  return item;
+}
+
+export function shuffleItems<Item>(
+  items: readonly Item[],
+  random: Random,
+): Item[] {
+  return items
+    .map(item => ({ item, sortKey: random() }))
+    .sort((left, right) => left.sortKey - right.sortKey)
+    .map(({ item }) => item);
+}

@@ -1,0 +1,24 @@
+/** The cost of missing each goal, in the order of the goals' priority. */
+export const GOAL_WEIGHTS = {
+  /** Per day, times the squared relative kcal error. */
+  kcalError: 2500,
+  /** Per goal nutrient, times the missing fraction of its daily value. */
+  nutrientShortfall: 100,
+  /** Times the fraction by which sodium exceeds its daily value. */
+  sodiumExcess: 100,
+  /** Per meal of last week beyond `MAX_LAST_WEEK_MEALS`. */
+  lastWeekExcess: 10,
+  /** Per meal whose recipe was in last week, and in the week before. */
+  recentUse: [3, 1.5],
+  /** Per recipe beyond `MAX_RECIPES_PER_KEYWORD` that shares a title keyword. */
+  similarRecipe: 2,
+  /** Per different perishable ingredient. */
+  perishable: 1,
+  /** Per meal out of season. A meal in its peak season earns half of it back. */
+  outOfSeason: 0.6,
+  /** The upper bound of a random cost per recipe, which varies the optimum by seed. */
+  noise: 2,
+} as const;
+
+export const MAX_LAST_WEEK_MEALS = 7;
+export const MAX_RECIPES_PER_KEYWORD = 3;
