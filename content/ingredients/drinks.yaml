@@ -535,3 +535,9 @@ creme-de-cassis:
   footprint: wine
   density: 1.15
   unit: ml
+
+sulphites:
+  name: sulphites
+  aliases: [sulfites, sulphur dioxide, sulfur dioxide]
+  aisle: other
+  family: true

@@ -731,17 +731,6 @@ onion-chutney:
   density: 1.2
   unit: tbsp
 
-pickle-relish:
-  name: pickle relish
-  aliases: [sweet pickle relish, relish, sweet relish]
-  aisle: sauces
-  links: [cucumber, mustard, onion, bell-pepper]
-  usda: '11945'
-  fdcId: 168561
-  footprint: other-vegetables
-  density: 1.05
-  unit: tbsp
-
 cranberry-sauce:
   name: cranberry sauce
   aisle: sauces
