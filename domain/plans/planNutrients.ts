@@ -18,3 +18,7 @@ export const BALANCE_NUTRIENTS = [
 
 export type GoalNutrient = (typeof GOAL_NUTRIENTS)[number];
 export type BalanceNutrient = (typeof BALANCE_NUTRIENTS)[number];
+
+export function isGoalNutrient(key: string): key is GoalNutrient {
+  return (GOAL_NUTRIENTS as readonly string[]).includes(key);
+}

@@ -1,4 +1,5 @@
 import { indexById, sumBy } from '../collections';
+import type { NutrientKey } from '../nutrition/nutrients';
 import {
   matchesFilters,
   type FilterableRecipe,
@@ -15,7 +16,7 @@ import {
   getTagMismatch,
   meetsTimeLimit,
 } from './mealRules';
-import type { GoalNutrient } from './planNutrients';
+import { isGoalNutrient } from './planNutrients';
 import { findAtSlot, isSameSlot } from './slots';
 import type { Meal, SlotAddress } from './types';
 
@@ -144,7 +145,7 @@ function canReplaceMeal(
 function getNutrientChange(
   before: SwappableRecipe,
   after: SwappableRecipe,
-  key: GoalNutrient | 'kcal',
+  key: NutrientKey,
 ): number | null {
   const amountBefore = before.nutrientsPerServing[key];
   const amountAfter = after.nutrientsPerServing[key];
@@ -156,7 +157,7 @@ function getNutrientChange(
 
 /**
  * Finds the replacement of one meal that adds the most of `nutrient`. Returns
- * null when none raises the displayed percentage.
+ * null when none raises the displayed percentage or `nutrient` is not a goal.
  */
 export function findBestSwap<Candidate extends SwappableRecipe>({
   candidates,
@@ -166,8 +167,11 @@ export function findBestSwap<Candidate extends SwappableRecipe>({
   filters,
 }: SwapContext<Candidate> & {
   lockedSlots: readonly SlotAddress[];
-  nutrient: GoalNutrient;
+  nutrient: NutrientKey;
 }): NutrientSwap<Candidate> | null {
+  if (!isGoalNutrient(nutrient)) {
+    return null;
+  }
   const pool = candidates.filter(recipe => matchesFilters(recipe, filters));
   const replaceableMeals = meals
     .filter(meal => findAtSlot(lockedSlots, meal) === undefined)

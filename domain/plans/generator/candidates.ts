@@ -93,6 +93,7 @@ export function createCandidateLookup({
       ),
       wasInLastWeek: recentWeekIndex === 0,
       baseCost:
+        (recipe.nutrientsIncomplete ? GOAL_WEIGHTS.incompleteNutrients : 0) +
         (GOAL_WEIGHTS.recentUse[recentWeekIndex] ?? 0) +
         getSeasonCost(recipe, season) +
         GOAL_WEIGHTS.noise * random(),

@@ -2,6 +2,8 @@
 export const GOAL_WEIGHTS = {
   /** Per day, times the squared relative kcal error. */
   kcalError: 2500,
+  /** Per meal with incomplete nutrients, which may miss any target unseen. */
+  incompleteNutrients: 20,
   /** Per goal nutrient, times the missing fraction of its daily value. */
   nutrientShortfall: 100,
   /** Times the fraction by which sodium exceeds its daily value. */
