@@ -15,6 +15,7 @@ export const MILLILITRES_PER_VOLUME_UNIT = {
   dl: 100,
   l: 1000,
   tsp: 5,
+  dessertspoon: 10,
   tbsp: 15,
   cup: 236.6,
   'fl oz': 29.57,
@@ -25,6 +26,8 @@ export const MILLILITRES_PER_VOLUME_UNIT = {
   dash: 0.6,
   drop: 0.05,
   splash: 10,
+  shot: 30,
+  glass: 200,
 } as const;
 
 /** Units whose weight comes from `Ingredient.weights`. */
@@ -53,13 +56,18 @@ export const PIECE_UNITS = [
   'loaf',
   'package',
   'piece',
+  'punnet',
   'rasher',
+  'rib',
   'sachet',
   'scoop',
   'sheet',
   'slice',
+  'spear',
   'sprig',
+  'square',
   'stalk',
+  'stem',
   'stick',
   'strip',
   'tub',
@@ -70,6 +78,12 @@ export type MassUnit = keyof typeof GRAMS_PER_MASS_UNIT;
 export type VolumeUnit = keyof typeof MILLILITRES_PER_VOLUME_UNIT;
 export type PieceUnit = (typeof PIECE_UNITS)[number];
 export type Unit = typeof COUNT_UNIT | MassUnit | VolumeUnit | PieceUnit;
+
+/** A mass or a volume, such as 400 g. */
+export interface Measure {
+  quantity: number;
+  unit: MassUnit | VolumeUnit;
+}
 
 export const UNITS: readonly Unit[] = [
   COUNT_UNIT,

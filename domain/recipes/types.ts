@@ -1,6 +1,6 @@
 import type { Aisle } from '../ingredients/aisles';
 import type { AllergenId } from '../ingredients/allergens';
-import type { Unit } from '../ingredients/units';
+import type { Measure, Unit } from '../ingredients/units';
 import type { NutrientKey, Nutrients } from '../nutrition/nutrients';
 import type { Diet } from './diet';
 
@@ -17,6 +17,8 @@ export interface IngredientLine {
   /** The upper end of a range such as "2-3". */
   quantityMax: number | null;
   unit: Unit;
+  /** The size of one `unit`, where stated: 400 g in "2 x 400 g tins". */
+  unitSize?: Measure;
   aisle: Aisle;
   /** Preparation, such as "finely chopped". */
   note: string;

@@ -5,6 +5,7 @@ import type { IngredientLine } from './types';
 
 const DISCRETIONARY_AMOUNT =
   /to taste|as needed|optional|garnish|greas|dust|sprinkl/i;
+const SINGLE_ITEM = /^an? (?!few|little|bit|couple|drizzle|squeeze|touch|lot)/i;
 
 function isDiscretionary(line: IngredientLine, ingredient: Ingredient) {
   return (
@@ -16,17 +17,27 @@ function isDiscretionary(line: IngredientLine, ingredient: Ingredient) {
 
 /**
  * Returns the grams that `line` adds to a recipe: 0 for "salt to taste", the
- * midpoint for a range, and null when the amount cannot be converted.
+ * midpoint for a range, and null when the amount cannot be converted. A size
+ * that the line states takes precedence over the table's weights.
  */
 export function weighLine(
   line: IngredientLine,
   ingredient: Ingredient,
 ): number | null {
-  if (line.quantity === null && line.unit === COUNT_UNIT) {
+  const hasAmount =
+    line.quantity !== null ||
+    line.unit !== COUNT_UNIT ||
+    line.unitSize !== undefined ||
+    (SINGLE_ITEM.test(line.text) && 'each' in ingredient.weights);
+  if (!hasAmount) {
     return isDiscretionary(line, ingredient) ? 0 : null;
   }
-  // "Pinch of salt" has a unit and no quantity.
+  // "Pinch of salt" and "a lemon" have no quantity.
   const quantity = line.quantity ?? 1;
   const midpoint = (quantity + (line.quantityMax ?? quantity)) / 2;
-  return convertToGrams(midpoint, line.unit, ingredient);
+  const { unitSize } = line;
+  const statedGrams =
+    unitSize &&
+    convertToGrams(midpoint * unitSize.quantity, unitSize.unit, ingredient);
+  return statedGrams ?? convertToGrams(midpoint, line.unit, ingredient);
 }

@@ -1,0 +1,72 @@
+import type { IngredientSummary } from '../ingredients/types';
+import type { PhraseIndex } from './phraseIndex';
+
+/** Words such as "vegan" or "egg-free", which rule foods out. */
+export interface DietClaim {
+  tokens: string[];
+  /** The index of the token after the claim. */
+  end: number;
+  excludesFood(ingredient: IngredientSummary): boolean;
+}
+
+const ANIMAL = 'animal';
+const FLESH = 'flesh';
+
+/** What each claim rules out: ANIMAL, FLESH or an ingredient id. */
+const EXCLUSIONS_BY_CLAIM = new Map(
+  Object.entries({
+    vegan: ANIMAL,
+    'plant based': ANIMAL,
+    plantbased: ANIMAL,
+    vegetarian: FLESH,
+    veggie: FLESH,
+    meatless: FLESH,
+    'meat free': FLESH,
+    fishless: FLESH,
+    'fish free': FLESH,
+    mock: FLESH,
+    faux: FLESH,
+    'dairy free': 'milk',
+    'milk free': 'milk',
+    'non dairy': 'milk',
+    nondairy: 'milk',
+    eggless: 'egg',
+    'egg free': 'egg',
+    gf: 'gluten',
+    'gluten free': 'gluten',
+    'wheat free': 'wheat',
+    'nut free': 'tree-nuts',
+    'peanut free': 'peanut',
+    'soy free': 'soy',
+  }),
+);
+
+function isExcluded(
+  index: PhraseIndex,
+  ingredient: IngredientSummary,
+  exclusion: string,
+): boolean {
+  if (exclusion === ANIMAL) {
+    return ingredient.animalProduct;
+  }
+  return exclusion === FLESH
+    ? ingredient.containsMeat || ingredient.containsFish
+    : index.reachesId(ingredient, exclusion);
+}
+
+export function findDietClaims(
+  index: PhraseIndex,
+  tokens: readonly string[],
+): DietClaim[] {
+  return tokens.flatMap((token, start) => {
+    const end = start + (EXCLUSIONS_BY_CLAIM.has(token) ? 1 : 2);
+    const claimTokens = tokens.slice(start, end);
+    const exclusion = EXCLUSIONS_BY_CLAIM.get(claimTokens.join(' '));
+    if (!exclusion || /^no[nt]$/.test(tokens[start - 1] ?? '')) {
+      return [];
+    }
+    const excludesFood = (ingredient: IngredientSummary) =>
+      isExcluded(index, ingredient, exclusion);
+    return { tokens: claimTokens, end, excludesFood };
+  });
+}

@@ -1,0 +1,100 @@
+import { COUNT_UNIT } from '../ingredients/units';
+import type { IngredientLine } from '../recipes/types';
+import { cleanText, stripBullet } from './cleanText';
+import { readLineAmount, type LineAmount } from './readLineAmount';
+import { readPattern, type ReadResult } from './readNumber';
+import { readTrailingAmount } from './readTrailingAmount';
+import { readTrailingUnit } from './readUnit';
+import { joinNotes, splitNote } from './splitNote';
+import { findUnitSize } from './unitSize';
+
+export type ParsedLine = Pick<
+  IngredientLine,
+  'quantity' | 'quantityMax' | 'unit' | 'unitSize' | 'name' | 'note'
+>;
+
+const NO_AMOUNT: LineAmount = {
+  quantity: null,
+  quantityMax: null,
+  unit: COUNT_UNIT,
+  notes: [],
+};
+
+const LABEL =
+  /^(?:optional|garnish|topping|to (?:serve|garnish|finish)|for )[a-z ]{0,30}:|^\(optional\)/i;
+const APPROXIMATION =
+  /^(?:(?:about|approx(?:imately)?\.?|around|roughly|up to|at least|most of|just (?:under|over)|another|plus|scant|generous|heaped|heaping|rounded|level|good|an?) |[~≈] ?){1,3}/i;
+const PART_OF_FOOD =
+  /^(?:[a-z,&+/-]{1,12} ){0,5}?(?:juice|zest|rind|peel|seeds|leaves|kernels|flesh|pulp|segments|whites?|yolks?|ends?) (?:[a-z&]{1,12} ){0,4}?(?:of|from) (?:about )?|^(?:(?:finely |grated |juice |zest |and |& )){1,5}/i;
+const FILLER = /^(?:of (?:an? |the )?|an? (?!few|little)|each:? (?:of )?)/i;
+const SIZE_WORDS =
+  /^(?:(?:very|extra)[ -])?(?:small|sm|medium|med|large|lg|big|jumbo)(?:(?: to | or |[-/])(?:medium|large))?(?:[ -]sized?)?[.,]? (?!grain|or )/i;
+
+/** Reads an amount after words that match `prefixPattern`, which become a note. */
+function readPrefixedAmount(
+  text: string,
+  prefixPattern: RegExp,
+): ReadResult<LineAmount> | null {
+  const prefix = readPattern(text, prefixPattern);
+  const amount = prefix && readLineAmount(prefix.rest);
+  if (!prefix || !amount) {
+    return null;
+  }
+  const note = prefix.value.replace(/^an? | (?:of|from) (?:about )?$/gi, '');
+  const notes = [note, ...amount.value.notes];
+  return { value: { ...amount.value, notes }, rest: amount.rest };
+}
+
+function extractAmount(text: string): ReadResult<LineAmount> {
+  const amount =
+    readPrefixedAmount(text, PART_OF_FOOD) ??
+    readLineAmount(text) ??
+    readPrefixedAmount(text, APPROXIMATION) ??
+    readTrailingAmount(text);
+  if (!amount) {
+    return { value: NO_AMOUNT, rest: text };
+  }
+  // With no food after it, the unit in "5 cloves" is the spice.
+  if (amount.value.unit === 'clove' && !/garlic|shallot/i.test(amount.rest)) {
+    const { quantity, quantityMax } = amount.value;
+    return {
+      value: { ...NO_AMOUNT, quantity, quantityMax },
+      rest: text.slice(text.search(/(?:whole )?clove/i)),
+    };
+  }
+  return amount;
+}
+
+/** Splits an ingredient line into its amount, its food and the cook's remarks. */
+export function parseIngredientLine(text: string): ParsedLine {
+  const line = stripBullet(cleanText(text)).replace(/\(e?s\)/gi, '');
+  const label = readPattern(line, LABEL);
+  const hasLabel = label !== null && label.rest !== '';
+  const { value: amount, rest } = extractAmount(hasLabel ? label.rest : line);
+  const { quantity, quantityMax } = amount;
+
+  const foodText = rest.replace(FILLER, '');
+  const isCount = amount.unit === COUNT_UNIT;
+  const size = isCount ? readPattern(foodText, SIZE_WORDS) : null;
+  const food = splitNote(size?.rest ?? foodText);
+  const trailingUnit = isCount ? readTrailingUnit(food.name) : null;
+
+  const unit = trailingUnit?.value ?? amount.unit;
+  const name = (trailingUnit?.rest ?? food.name).replace(FILLER, '');
+  const note = joinNotes([
+    hasLabel ? label.value : '',
+    ...amount.notes,
+    size?.value ?? '',
+    food.note,
+  ]);
+  const midpoint = ((quantity ?? 1) + (quantityMax ?? quantity ?? 1)) / 2;
+  const unitSize = amount.unitSize ?? findUnitSize(note, midpoint, unit);
+  return {
+    quantity,
+    quantityMax,
+    unit,
+    name,
+    note,
+    ...(unitSize && { unitSize }),
+  };
+}

@@ -1,0 +1,81 @@
+import { indexById } from '../collections';
+import { expandLinks } from '../ingredients/links';
+import type { IngredientSummary, IngredientTable } from '../ingredients/types';
+import { tokenizeFood } from './vocabulary';
+
+/** The tokens from `start` up to `end` that name `ingredient`. */
+export interface Phrase {
+  ingredient: IngredientSummary;
+  start: number;
+  end: number;
+}
+
+export interface PhraseIndex {
+  table: IngredientTable<IngredientSummary>;
+  /** Returns the ingredient whose name, plural or alias is exactly `tokens`. */
+  findExact(tokens: readonly string[]): IngredientSummary | undefined;
+  /** Returns, in order, every phrase that is not part of a longer one. */
+  findPhrases(tokens: readonly string[]): Phrase[];
+  /** True when `ingredient` is, contains or is a kind of the food `id`. */
+  reachesId(ingredient: IngredientSummary, id: string): boolean;
+}
+
+const MAX_PHRASE_LENGTH = 7;
+
+export function listNames(ingredient: IngredientSummary): string[] {
+  const { name, plural, aliases } = ingredient;
+  return plural ? [name, plural, ...aliases] : [name, ...aliases];
+}
+
+export function createPhraseIndex(
+  ingredients: readonly IngredientSummary[],
+): PhraseIndex {
+  const table = indexById(ingredients);
+  // Keys have no spaces, so "bread crumbs" finds "breadcrumbs".
+  const ingredientsByKey = new Map<string, IngredientSummary>();
+  for (const ingredient of ingredients) {
+    for (const name of listNames(ingredient)) {
+      ingredientsByKey.set(tokenizeFood(name).join(''), ingredient);
+    }
+  }
+  ingredientsByKey.delete('');
+
+  function findPhrases(tokens: readonly string[]): Phrase[] {
+    const phrases: Phrase[] = [];
+    let coveredEnd = 0;
+    for (let start = 0; start < tokens.length; start += 1) {
+      const maxEnd = Math.min(tokens.length, start + MAX_PHRASE_LENGTH);
+      let longest: Phrase | undefined;
+      let key = '';
+      for (let end = start + 1; end <= maxEnd; end += 1) {
+        key += tokens[end - 1];
+        const ingredient = ingredientsByKey.get(key);
+        longest = ingredient ? { ingredient, start, end } : longest;
+      }
+      if (longest && longest.end > coveredEnd) {
+        phrases.push(longest);
+        coveredEnd = longest.end;
+      }
+    }
+    return phrases;
+  }
+
+  return {
+    table,
+    findPhrases,
+    findExact: tokens => ingredientsByKey.get(tokens.join('')),
+    reachesId: (ingredient, id) =>
+      expandLinks([ingredient.id], table).includes(id),
+  };
+}
+
+/** Finds `prefix` before any name of `ingredient`: "dried" and "garbanzos". */
+export function findVariant(
+  index: PhraseIndex,
+  prefix: readonly string[],
+  ingredient: IngredientSummary,
+): IngredientSummary | undefined {
+  return listNames(ingredient)
+    .map(name => index.findExact([...prefix, ...tokenizeFood(name)]))
+    .find(Boolean);
+}

@@ -1,0 +1,99 @@
+import { load, type CheerioAPI } from 'cheerio/slim';
+import {
+  DomHandler,
+  isTag,
+  isText,
+  type AnyNode,
+  type Document,
+} from 'domhandler';
+import { decodeBuffer } from 'encoding-sniffer';
+import { Parser } from 'htmlparser2';
+import { cleanText } from '@domain/parsing/cleanText';
+
+/** Parsing costs O(depth) per tag, and the tree walks here are recursive. */
+const MAX_NESTING_DEPTH = 512;
+
+const BLOCK_TAG =
+  /^(?:address|article|blockquote|br|dd|div|dl|dt|h[1-6]|header|hr|li|ol|p|section|table|tr|ul)$/;
+const CELL_TAG = /^t[dh]$/;
+const NON_CONTENT_TAG =
+  /^(?:button|figcaption|iframe|nav|noscript|script|select|style|svg|template|textarea|video)$/;
+
+class DepthLimitedHandler extends DomHandler {
+  private activeParser: Parser | undefined;
+
+  override onparserinit(parser: Parser): void {
+    super.onparserinit(parser);
+    this.activeParser = parser;
+  }
+
+  override onopentag(name: string, attributes: Record<string, string>): void {
+    super.onopentag(name, attributes);
+    if (this.tagStack.length > MAX_NESTING_DEPTH) {
+      this.activeParser?.pause();
+    }
+  }
+}
+
+/** Parses `html` up to the first element that exceeds MAX_NESTING_DEPTH. */
+export function parseHtml(html: string): Document {
+  const handler = new DepthLimitedHandler();
+  new Parser(handler).end(html);
+  return handler.root;
+}
+
+export function loadPage(
+  body: Buffer,
+  contentType: string | undefined,
+): CheerioAPI {
+  const html = decodeBuffer(body, {
+    transportLayerEncodingLabel: contentType?.match(/charset="?([\w-]+)/i)?.[1],
+    defaultEncoding: 'utf-8',
+  });
+  // Cheerio's selectors are quadratic in the number of top-level elements.
+  return load(parseHtml(`<page-root>${html}`));
+}
+
+export function isContentElement(node: AnyNode): boolean {
+  return isTag(node) && !NON_CONTENT_TAG.test(node.name);
+}
+
+/** Returns the text of `node`, with "\n" at the edges of block elements. */
+function renderText(node: AnyNode): string {
+  if (isText(node)) {
+    return node.data.replace(/\s+/g, ' ');
+  }
+  if (!isTag(node) || !isContentElement(node)) {
+    return '';
+  }
+  let text = '';
+  for (const child of node.children) {
+    text += renderText(child);
+  }
+  if (BLOCK_TAG.test(node.name)) {
+    return `\n${text}\n`;
+  }
+  return CELL_TAG.test(node.name) ? `${text} ` : text;
+}
+
+/** Returns the non-empty lines of text that a browser shows for `nodes`. */
+export function renderLines(nodes: readonly AnyNode[]): string[] {
+  return nodes
+    .map(renderText)
+    .join('')
+    .split('\n')
+    .map(cleanText)
+    .filter(Boolean);
+}
+
+function stripMarkup(text: string): string[] {
+  return renderLines(parseHtml(text.replace(/[\r\n]+/g, '<br>')).children);
+}
+
+/** Returns the lines of a string that may hold tags, entities and newlines. */
+export function parseTextLines(text: string): string[] {
+  // Sites often escape their markup twice: "&amp;amp;", "&lt;p&gt;".
+  return stripMarkup(text).flatMap(line =>
+    /&#?\w{1,8};|<\/\w{1,8}>|<br/.test(line) ? stripMarkup(line) : line,
+  );
+}

@@ -1,0 +1,93 @@
+import type { CheerioAPI } from 'cheerio/slim';
+import { cleanText } from '@domain/parsing/cleanText';
+import { loadPage } from './html';
+import { findJsonLdRecipes } from './jsonLd';
+import { findMicrodataRecipe } from './microdata';
+import {
+  readImageUrl,
+  readIngredientLines,
+  readServings,
+  readSteps,
+  readTotalMinutes,
+} from './recipeFields';
+import { readTexts, type SchemaNode } from './schemaValues';
+
+export interface RecipePage {
+  /** False for a page without recipe markup, which gives only its metadata. */
+  recognised: boolean;
+  title: string;
+  description: string;
+  servings: number | null;
+  /** The whole time to the table. */
+  prepMinutes: number | null;
+  lines: string[];
+  steps: string[];
+  imageUrl: string | null;
+}
+
+type RecipeFields = Omit<RecipePage, 'recognised'>;
+
+function readFields(recipe: SchemaNode, url: string): RecipeFields {
+  return {
+    title: readTexts([recipe.name, recipe.headline])[0] ?? '',
+    description: readTexts(recipe.description)[0] ?? '',
+    servings: readServings(recipe),
+    prepMinutes: readTotalMinutes(recipe),
+    lines: readIngredientLines(recipe),
+    steps: readSteps(recipe),
+    imageUrl: readImageUrl([recipe.image, recipe.thumbnailurl], url),
+  };
+}
+
+function readPageMetadata($: CheerioAPI): SchemaNode {
+  const readMeta = (name: string) =>
+    $(`meta:is([property="${name}"], [name="${name}"])`).attr('content');
+  return {
+    name: [
+      readMeta('og:title'),
+      cleanText($('title:not(svg title)').first().text()),
+      $('h1').first().text(),
+    ],
+    description: [readMeta('og:description'), readMeta('description')],
+    image: readMeta('og:image'),
+  };
+}
+
+function fillMissingFields(
+  fields: RecipeFields,
+  fallback: RecipeFields,
+): RecipeFields {
+  return {
+    title: fields.title || fallback.title,
+    description: fields.description || fallback.description,
+    servings: fields.servings ?? fallback.servings,
+    prepMinutes: fields.prepMinutes ?? fallback.prepMinutes,
+    lines: fields.lines.length > 0 ? fields.lines : fallback.lines,
+    steps: fields.steps.length > 0 ? fields.steps : fallback.steps,
+    imageUrl: fields.imageUrl ?? fallback.imageUrl,
+  };
+}
+
+/** Reads the schema.org recipe of the HTML page `body`, fetched from `url`. */
+export function readRecipePage(
+  body: Buffer,
+  contentType: string | undefined,
+  url: string,
+): RecipePage {
+  const $ = loadPage(body, contentType);
+  const jsonLdRecipes = findJsonLdRecipes($);
+  // Teasers for other recipes are Recipe nodes without ingredients.
+  const jsonLdRecipe =
+    jsonLdRecipes.find(recipe => readIngredientLines(recipe).length > 0) ??
+    jsonLdRecipes[0];
+  const recipes = [jsonLdRecipe, findMicrodataRecipe($)].filter(
+    recipe => recipe !== undefined,
+  );
+  const fields = [...recipes, readPageMetadata($)]
+    .map(node => readFields(node, url))
+    .reduce(fillMissingFields);
+  return {
+    recognised: fields.lines.length > 0 || fields.steps.length > 0,
+    ...fields,
+  };
+}
