@@ -1,0 +1,5 @@
+<resources>
+    <color name="brand">#1E7A46</color>
+    <color name="accent">#1E7A46</color>
+    <color name="surface">#FFFFFF</color>
+</resources>
