@@ -21,19 +21,27 @@ export const EMPTY_NUTRIENT_RANGE: NutrientRange = {
 
 export const BOUND_KEYS = Object.keys(EMPTY_NUTRIENT_RANGE) as BoundKey[];
 
+function isWithinBounds(
+  amount: number | undefined,
+  min: number | null,
+  max: number | null,
+): boolean {
+  if (amount === undefined) {
+    return min === null && max === null;
+  }
+  return (min === null || amount >= min) && (max === null || amount <= max);
+}
+
 export function matchesNutrientRange(
   perServing: Nutrients,
   range: NutrientRange,
 ): boolean {
-  return BOUNDED_NUTRIENTS.every(nutrient => {
-    const min = range[`${nutrient}Min`];
-    const max = range[`${nutrient}Max`];
-    const amount = perServing[nutrient];
-    if (amount === undefined) {
-      return min === null && max === null;
-    }
-    return amount >= (min ?? 0) && amount <= (max ?? Infinity);
-  });
+  return (
+    isWithinBounds(perServing.kcal, range.kcalMin, range.kcalMax) &&
+    isWithinBounds(perServing.protein, range.proteinMin, range.proteinMax) &&
+    isWithinBounds(perServing.carbs, range.carbsMin, range.carbsMax) &&
+    isWithinBounds(perServing.fat, range.fatMin, range.fatMax)
+  );
 }
 
 const MEALS_PER_DAY = 3;

@@ -32,3 +32,8 @@ export function shiftWeek(weekStart: string, weekCount: number): string {
 export function isWeekStart(value: string): boolean {
   return /^2\d{3}-\d{2}-\d{2}$/.test(value) && isMonday(parseISO(value));
 }
+
+/** Lists last week, then the week before. */
+export function listPreviousWeeks(weekStart: string): string[] {
+  return [shiftWeek(weekStart, -1), shiftWeek(weekStart, -2)];
+}

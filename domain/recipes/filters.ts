@@ -1,8 +1,10 @@
 import {
+  EMPTY_NUTRIENT_RANGE,
   matchesNutrientRange,
   type NutrientRange,
 } from '../nutrition/nutrientRange';
 import { matchesDiet, type Diet } from './diet';
+import type { RelaxableFilter } from './responses';
 import type { Recipe } from './types';
 
 export interface SearchFilters extends NutrientRange {
@@ -39,4 +41,28 @@ export function matchesFilters(
     findExcludedId(recipe, filters.excluded) === undefined &&
     matchesNutrientRange(recipe.nutrientsPerServing, filters)
   );
+}
+
+export const NO_FILTERS: SearchFilters = {
+  ...EMPTY_NUTRIENT_RANGE,
+  diet: 'flexitarian',
+  maxMinutes: null,
+  excluded: [],
+};
+
+/** Returns `filters` without `filter`. `requiredExcluded` is never removed. */
+export function removeFilter(
+  filters: SearchFilters,
+  filter: RelaxableFilter,
+  requiredExcluded: string[],
+): SearchFilters {
+  switch (filter) {
+    case 'diet':
+    case 'maxMinutes':
+      return { ...filters, [filter]: NO_FILTERS[filter] };
+    case 'excluded':
+      return { ...filters, excluded: requiredExcluded };
+    default:
+      return { ...filters, [`${filter}Min`]: null, [`${filter}Max`]: null };
+  }
 }

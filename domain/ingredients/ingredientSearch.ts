@@ -1,0 +1,84 @@
+import { listUnique } from '../collections';
+import { tokenizeText } from '../text/tokenize';
+import { findCorrections } from '../text/typos';
+import { ALLERGEN_IDS } from './allergens';
+import type { IngredientSummary } from './types';
+
+export interface IngredientSearch<Entry> {
+  /** Best match first. Among equal matches, the widest family comes first. */
+  search(query: string, limit: number): Entry[];
+  /** Finds the ingredient whose name or alias is exactly `text`. */
+  findByName(text: string): Entry | undefined;
+}
+
+const NO_MATCH = Infinity;
+
+/** A lower rank is a better match. */
+function rankPhrase(phrase: string, queryWords: string[]): number {
+  const query = queryWords.join(' ');
+  if (phrase === query) {
+    return 0;
+  }
+  if (phrase.startsWith(query)) {
+    return 1;
+  }
+  return queryWords.every(word => ` ${phrase}`.includes(` ${word}`))
+    ? 2
+    : NO_MATCH;
+}
+
+function sortWidestFirst<Entry extends IngredientSummary>(
+  ingredients: readonly Entry[],
+): Entry[] {
+  const linkCounts = new Map<string, number>(
+    ALLERGEN_IDS.map(id => [id, ingredients.length]),
+  );
+  for (const id of ingredients.flatMap(({ linkedIds }) => linkedIds)) {
+    linkCounts.set(id, (linkCounts.get(id) ?? 0) + 1);
+  }
+  return [...ingredients].sort(
+    (left, right) =>
+      (linkCounts.get(right.id) ?? 0) - (linkCounts.get(left.id) ?? 0) ||
+      left.name.length - right.name.length,
+  );
+}
+
+export function createIngredientSearch<Entry extends IngredientSummary>(
+  ingredients: readonly Entry[],
+): IngredientSearch<Entry> {
+  const entries = sortWidestFirst(ingredients).map(ingredient => ({
+    ingredient,
+    phrases: [ingredient.name, ...ingredient.aliases].map(text =>
+      tokenizeText(text).join(' '),
+    ),
+  }));
+  const vocabulary = listUnique(
+    entries.flatMap(({ phrases }) => phrases.join(' ').split(' ')),
+  );
+
+  function correctWord(typed: string): string {
+    return vocabulary.some(word => word.startsWith(typed))
+      ? typed
+      : (findCorrections(typed, vocabulary)[0] ?? typed);
+  }
+
+  return {
+    search(query, limit) {
+      const queryWords = tokenizeText(query).map(correctWord);
+      return entries
+        .map(({ ingredient, phrases }) => ({
+          ingredient,
+          rank: Math.min(...phrases.map(text => rankPhrase(text, queryWords))),
+        }))
+        .filter(({ rank }) => rank !== NO_MATCH)
+        .sort((left, right) => left.rank - right.rank)
+        .slice(0, limit)
+        .map(({ ingredient }) => ingredient);
+    },
+    findByName(text) {
+      const phrase = tokenizeText(text).join(' ');
+      return entries.find(({ phrases }) => phrases.includes(phrase))
+        ?.ingredient;
+    },
+  };
+}

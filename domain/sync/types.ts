@@ -1,0 +1,58 @@
+import type { Profile } from '../account/types';
+import type { Aisle } from '../ingredients/aisles';
+import type { IngredientSummary } from '../ingredients/types';
+import type { Unit } from '../ingredients/units';
+import type { PlanEntry } from '../plans/types';
+
+/** Of two versions of a record, the one with the later `changedAt` wins. */
+export interface Timestamped {
+  changedAt: string;
+}
+
+export interface SaveRecord extends Timestamped {
+  recipeId: string;
+  saved: boolean;
+}
+
+export interface SlotRecord extends Omit<PlanEntry, 'recipeId'>, Timestamped {
+  weekStart: string;
+  /** Null for an emptied slot. */
+  recipeId: string | null;
+}
+
+/** A manual row, or the tick or clear of a row that is derived from the plan. */
+export interface ItemRecord extends Timestamped {
+  id: string;
+  name: string;
+  /** For a derived row, the amount at the time of the tick or clear. */
+  quantity: number | null;
+  unit: Unit;
+  aisle: Aisle;
+  checked: boolean;
+  manual: boolean;
+  removed: boolean;
+}
+
+export interface SyncedRecords {
+  saves: SaveRecord[];
+  slots: SlotRecord[];
+  items: ItemRecord[];
+}
+
+/** One account's data for the requested weeks. */
+export interface Snapshot extends SyncedRecords {
+  version: string;
+  profile: Profile;
+  weekStarts: string[];
+  ownRecipeIds: string[];
+  /** Catalogue recipes that are stored for offline swaps. */
+  poolRecipeIds: string[];
+  /** `updatedAt` by id, for every recipe that the snapshot references. */
+  recipeVersions: Record<string, string>;
+  ingredientVersion: string;
+}
+
+export interface IngredientIndex {
+  version: string;
+  items: IngredientSummary[];
+}

@@ -1,0 +1,30 @@
+import { compress } from 'hono/compress';
+import { listAllergens } from '@domain/ingredients/allergens';
+import { expandLinks } from '@domain/ingredients/links';
+import { searchQuerySchema } from '@domain/recipes/schemas';
+import { parseQuery } from '../http/input';
+import { createRouter } from '../http/router';
+import type { Services } from '../services';
+
+const querySchema = searchQuerySchema.pick(['q', 'limit']);
+
+export function createIngredientRoutes({ getCatalogue }: Services) {
+  return createRouter()
+    .get('/', async context => {
+      const { q, limit } = parseQuery(context, querySchema);
+      const { ingredients } = await getCatalogue();
+      const items = ingredients.search(q, limit).map(ingredient => ({
+        ...ingredient,
+        allergens: listAllergens(
+          expandLinks([ingredient.id], ingredients.table),
+        ),
+      }));
+      return context.json({ items });
+    })
+    .get('/index', compress(), async context => {
+      const { index } = (await getCatalogue()).ingredients;
+      return context.req.query('version') === index.version
+        ? context.body(null, 204)
+        : context.json(index);
+    });
+}

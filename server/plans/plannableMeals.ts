@@ -1,0 +1,36 @@
+import { indexById } from '@domain/collections';
+import {
+  toPlannableRecipe,
+  type PlannableRecipe,
+} from '@domain/plans/plannable';
+import type { Meal, TemplateEntry } from '@domain/plans/types';
+import type { Catalogue } from '../catalogue/catalogueCache';
+import type { Database } from '../db/connection';
+import { findRecipes } from '../recipes/queries';
+
+export function toTemplateEntry(meal: Meal<PlannableRecipe>): TemplateEntry {
+  return { day: meal.day, slot: meal.slot, recipeId: meal.recipe.id };
+}
+
+/** Resolves `entries`, including own and archived recipes, which are not indexed. */
+export async function loadPlannableMeals(
+  db: Database,
+  { recipesById, ingredients }: Catalogue,
+  uid: string,
+  entries: readonly TemplateEntry[],
+): Promise<Meal<PlannableRecipe>[]> {
+  const unindexedIds = entries
+    .map(({ recipeId }) => recipeId)
+    .filter(id => !recipesById.has(id));
+  const unindexedRecipes = await findRecipes(db, unindexedIds, uid);
+  const unindexedById = indexById(
+    unindexedRecipes.map(recipe =>
+      toPlannableRecipe(recipe, ingredients.table),
+    ),
+  );
+  return entries.flatMap(({ day, slot, recipeId }) => {
+    const recipe =
+      recipesById.get(recipeId)?.plannable ?? unindexedById.get(recipeId);
+    return recipe ? { day, slot, recipe } : [];
+  });
+}

@@ -1,0 +1,96 @@
+import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { LIMITS } from '@domain/limits';
+import { isWeekStart } from '@domain/plans/weekDates';
+import { getItemWeekStart } from '@domain/shopping/deriveItems';
+import type { ItemRecord } from '@domain/sync/types';
+import { writeAccountData } from '../account/profiles';
+import type { Database } from '../db/connection';
+import { shoppingItems } from '../db/schema';
+import { assertNoFieldErrors, listItemErrors } from '../http/errors';
+import { upsertLatest } from '../sync/latestWins';
+
+/** Reads the manual rows, and the ticks and clears of `weekStarts`. */
+export function readItemRecords(
+  db: Database,
+  uid: string,
+  weekStarts: string[],
+): Promise<ItemRecord[]> {
+  const {
+    id,
+    name,
+    quantity,
+    unit,
+    aisle,
+    checked,
+    manual,
+    removed,
+    changedAt,
+  } = shoppingItems;
+  return db
+    .select({
+      id,
+      name,
+      quantity,
+      unit,
+      aisle,
+      checked,
+      manual,
+      removed,
+      changedAt,
+    })
+    .from(shoppingItems)
+    .where(
+      and(
+        eq(shoppingItems.uid, uid),
+        or(
+          inArray(shoppingItems.weekStart, weekStarts),
+          and(isNull(shoppingItems.weekStart), eq(removed, false)),
+        ),
+      ),
+    );
+}
+
+/** Applies all of `records` or none. */
+export async function writeItemRecords(
+  db: Database,
+  uid: string,
+  records: ItemRecord[],
+): Promise<void> {
+  assertNoFieldErrors(
+    listItemErrors(
+      'items',
+      records,
+      ({ id, manual }) => manual === isWeekStart(getItemWeekStart(id)),
+      ({ id }) =>
+        `id ${id} must start with a week if, and only if, manual is false`,
+    ),
+  );
+  const rows = records.map(record => ({
+    ...record,
+    uid,
+    weekStart: record.manual ? null : getItemWeekStart(record.id),
+  }));
+  await writeAccountData(db, uid, async transaction => {
+    const manualBefore = await readItemRecords(transaction, uid, []);
+    const existingIds = new Set(manualBefore.map(({ id }) => id));
+    const addedIds = records
+      .filter(
+        ({ id, manual, removed }) => manual && !removed && !existingIds.has(id),
+      )
+      .map(({ id }) => id);
+    const removedCount = records.filter(
+      ({ id, removed }) => removed && existingIds.has(id),
+    ).length;
+    const freeCount = LIMITS.manualItemCount - existingIds.size + removedCount;
+    const refusedIds = new Set(addedIds.slice(Math.max(0, freeCount)));
+    assertNoFieldErrors(
+      listItemErrors(
+        'items',
+        records,
+        ({ id }) => refusedIds.has(id),
+        () => `A list holds at most ${LIMITS.manualItemCount} manual items`,
+      ),
+    );
+    await upsertLatest(transaction, shoppingItems, ['uid', 'id'], rows);
+  });
+}
