@@ -1,4 +1,5 @@
+<!-- These values mirror src/theme/colors.ts. -->
 <resources>
-    <color name="accent">#6FCF97</color>
-    <color name="surface">#121212</color>
+    <color name="accent">#67C992</color>
+    <color name="surface">#121412</color>
 </resources>

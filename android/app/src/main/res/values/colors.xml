@@ -1,3 +1,4 @@
+<!-- These values mirror src/theme/colors.ts. -->
 <resources>
     <color name="brand">#1E7A46</color>
     <color name="accent">#1E7A46</color>
