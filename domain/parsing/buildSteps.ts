@@ -1,9 +1,13 @@
 import { groupBy, listUnique } from '../collections';
 import type { IngredientLine, Step } from '../recipes/types';
 import { cleanText } from './cleanText';
-import { isModifier } from './matchSegment';
 import { readStepTimer } from './stepTimer';
-import { COLOURS, createTokenSet, tokenizeFood } from './vocabulary';
+import {
+  COLOURS,
+  createTokenSet,
+  isModifier,
+  tokenizeFood,
+} from './vocabulary';
 
 /** A phrase by which a step may refer to a line. A lower `rank` is closer. */
 interface LineReference {

@@ -1,5 +1,6 @@
 import type { IngredientSummary } from '../ingredients/types';
-import type { PhraseIndex } from './phraseIndex';
+import type { Phrase, PhraseIndex } from './phraseIndex';
+import { createTokenSet } from './vocabulary';
 
 /** Words such as "vegan" or "egg-free", which rule foods out. */
 export interface DietClaim {
@@ -40,6 +41,23 @@ const EXCLUSIONS_BY_CLAIM = new Map(
     'soy free': 'soy',
   }),
 );
+
+const NEGATING_PREFIXES = createTokenSet('no not non without');
+const NEGATING_SUFFIXES = createTokenSet(
+  'free style less replacer alternative',
+);
+
+/** True for the food in "egg-free", "chicken-style" and "not peanut oil". */
+export function isNegated(
+  tokens: readonly string[],
+  { start, end }: Phrase,
+): boolean {
+  const isFreeRange = tokens[end + 1] === 'range';
+  return (
+    NEGATING_PREFIXES.has(tokens[start - 1] ?? '') ||
+    (NEGATING_SUFFIXES.has(tokens[end] ?? '') && !isFreeRange)
+  );
+}
 
 function isExcluded(
   index: PhraseIndex,

@@ -12,6 +12,7 @@ export interface FoodWords {
   noteClauses: string[][];
 }
 
+const MAX_ENDING_COUNT = 3;
 const CLAUSE_SEPARATOR = /[,;:.!?()—]| [-–] /;
 
 /** Returns "vegetable stock" for the note of "chicken, beef or vegetable stock". */
@@ -39,14 +40,20 @@ export function readFoodWords(
     ...(claimClause ?? []),
     ...tokenizeFood(name),
   ]);
-  const lastAlternative = segments
-    .filter(({ connector }) => connector === 'or' || connector === 'and')
-    .pop();
-  const ending = lastAlternative?.tokens ?? findListEnding(index, noteClauses);
+  const endings = [
+    ...segments
+      .filter(({ connector }) => connector === 'or' || connector === 'and')
+      .slice(0, MAX_ENDING_COUNT)
+      .map(({ tokens }) => tokens),
+    findListEnding(index, noteClauses),
+  ];
   return {
-    segments: segments.map(segment => ({
-      ...segment,
-      tokens: completeSegment(index, segment.tokens, ending),
+    segments: segments.map(({ connector, tokens }) => ({
+      connector,
+      tokens:
+        endings
+          .map(ending => completeSegment(index, tokens, ending))
+          .find(Boolean) ?? tokens,
     })),
     noteClauses,
   };

@@ -1,7 +1,7 @@
 import type { IngredientSummary } from '../ingredients/types';
-import { findDietClaims } from './dietClaims';
+import { findDietClaims, isNegated } from './dietClaims';
 import { findVariant, type Phrase, type PhraseIndex } from './phraseIndex';
-import { COLOURS, DESCRIPTORS, FORM_WORDS, createTokenSet } from './vocabulary';
+import { FORM_WORDS, createTokenSet, isModifier } from './vocabulary';
 
 /** More tokens than this are a sentence, not the name of a food. */
 const MAX_TOKEN_COUNT = 16;
@@ -9,7 +9,7 @@ const MAX_TOKEN_COUNT = 16;
 /** Nouns that the preceding word can turn into another food: "shea butter". */
 const GENERIC_NOUNS = createTokenSet(`
   milk butter cream flour oil fat pepper bean nut seed water egg meat mince
-  steak sauce paste powder juice syrup stock berry pea tea ice chip
+  steak sauce paste powder juice syrup stock berry pea tea ice chip cheese noodle
 `);
 
 /** Foods whose name before another food is usually a flavour: "garlic naan". */
@@ -18,12 +18,19 @@ const FLAVOURS = createTokenSet(`
   rosemary sesame salt sugar
 `);
 
-export function isModifier(token: string): boolean {
+/** Descriptors that name another food when they come last: "lamb fat". */
+const BY_PRODUCTS = createTokenSet('fat bone skin');
+const SPICE_FORMS = createTokenSet('powder seasoning spice mix');
+
+/** True when `food` followed by `suffix` is still that food. */
+function isNeutralSuffix(suffix: string[], food: IngredientSummary): boolean {
   return (
-    DESCRIPTORS.has(token) ||
-    FORM_WORDS.has(token) ||
-    COLOURS.has(token) ||
-    /^[\d¼-¾]/.test(token)
+    !BY_PRODUCTS.has(suffix.join(' ')) &&
+    suffix.every(
+      token =>
+        isModifier(token) ||
+        (food.aisle === 'spices' && SPICE_FORMS.has(token)),
+    )
   );
 }
 
@@ -33,14 +40,33 @@ export function findFoodPhrases(
   tokens: readonly string[],
 ): Phrase[] {
   return index.findPhrases(tokens).filter((phrase, phraseIndex, phrases) => {
-    const previousEnd = phrases[phraseIndex - 1]?.end ?? -1;
-    return (
-      previousEnd < phrase.start ||
-      !tokens
-        .slice(previousEnd, phrase.end)
-        .every(token => FORM_WORDS.has(token))
-    );
+    const previous = phrases[phraseIndex - 1];
+    if (!previous || previous.end < phrase.start) {
+      return true;
+    }
+    const addsOnlyForm = tokens
+      .slice(previous.end, phrase.end)
+      .every(token => FORM_WORDS.has(token));
+    // "Lettuce leaves" adds nothing to "butter lettuce", which it overlaps.
+    const isSameFood =
+      previous.end === phrase.start ||
+      index.reachesId(previous.ingredient, phrase.ingredient.id);
+    return !(addsOnlyForm && isSameFood);
   });
+}
+
+/** True for "garlic" and "herb cheese", which are one food: a flavoured cheese. */
+export function isFlavourPair(
+  index: PhraseIndex,
+  tokens: readonly string[],
+  nextTokens: readonly string[],
+): boolean {
+  const head = findFoodPhrases(index, nextTokens).pop();
+  return (
+    tokens.every(token => FLAVOURS.has(token) || isModifier(token)) &&
+    FLAVOURS.has(nextTokens[0] ?? '') &&
+    (head?.start ?? 0) > 0
+  );
 }
 
 /** Joins `head` to words that stand apart from it: "red" in "red ripe chilli". */
@@ -110,15 +136,18 @@ export function matchSegment(
   index: PhraseIndex,
   tokens: readonly string[],
 ): IngredientSummary | null {
-  const phrases = findFoodPhrases(index, tokens);
-  const head = phrases.pop();
+  const head = findFoodPhrases(index, tokens).pop();
   if (
     !head ||
+    isNegated(tokens, head) ||
     tokens.length > MAX_TOKEN_COUNT ||
-    !tokens.slice(head.end).every(isModifier)
+    !isNeutralSuffix(tokens.slice(head.end), head.ingredient)
   ) {
     return null;
   }
+  const phrases = findFoodPhrases(index, tokens.slice(0, head.start)).filter(
+    phrase => !isNegated(tokens, phrase),
+  );
   const splitName = findSplitName(index, tokens, head);
   const previousToken = tokens[head.start - 1];
   const isUnknownCompound =

@@ -1,26 +1,18 @@
-import { listUnique } from '../collections';
 import { expandLinks } from '../ingredients/links';
-import { findDietClaims } from './dietClaims';
+import { findDietClaims, isNegated } from './dietClaims';
 import type { FoodWords } from './foodWords';
-import { findFoodPhrases, isModifier } from './matchSegment';
+import { findFoodPhrases } from './matchSegment';
 import type { Phrase, PhraseIndex } from './phraseIndex';
-import { splitSegments } from './segments';
-import { createTokenSet } from './vocabulary';
+import { splitSegments, type Segment } from './segments';
+import { createTokenSet, isModifier } from './vocabulary';
 
-const NEGATING_PREFIXES = createTokenSet('no not non without');
-const NEGATING_SUFFIXES = createTokenSet(
-  'free style less replacer alternative',
-);
+const PLANT_BASES = createTokenSet(`
+  flax flaxseed linseed chia tofu soy oat pea hemp seed nut cashew macadamia
+  walnut pecan pistachio shea
+`);
+const IMITATED_FOODS = createTokenSet('milk butter egg');
 /** How many tokens before a food a claim such as "vegan" may start. */
 const CLAIM_WINDOW = 6;
-
-function isNegated(tokens: readonly string[], { start, end }: Phrase): boolean {
-  const isFreeRange = tokens[end + 1] === 'range';
-  return (
-    NEGATING_PREFIXES.has(tokens[start - 1] ?? '') ||
-    (NEGATING_SUFFIXES.has(tokens[end] ?? '') && !isFreeRange)
-  );
-}
 
 /** Returns the food of `phrase`, or what remains of it under a diet claim. */
 function listPhraseIds(
@@ -47,9 +39,24 @@ function listPhraseIds(
   });
 }
 
-function listSegmentIds(index: PhraseIndex, tokens: readonly string[]) {
+/** True for the second word of "flax egg" and "macadamia milk". */
+function isPlantImitation(tokens: readonly string[], { start, end }: Phrase) {
+  return (
+    PLANT_BASES.has(tokens[start - 1] ?? '') &&
+    IMITATED_FOODS.has(tokens.slice(start, end).join(' '))
+  );
+}
+
+function listSegmentIds(
+  index: PhraseIndex,
+  tokens: readonly string[],
+  omitsHead: boolean,
+) {
   return findFoodPhrases(index, tokens)
-    .filter(phrase => !isNegated(tokens, phrase))
+    .slice(0, omitsHead ? -1 : undefined)
+    .filter(
+      phrase => !isNegated(tokens, phrase) && !isPlantImitation(tokens, phrase),
+    )
     .flatMap(phrase => listPhraseIds(index, tokens, phrase));
 }
 
@@ -68,18 +75,32 @@ function completeKind(index: PhraseIndex, tokens: string[], noun: string) {
   return isKind ? completed : tokens;
 }
 
-/** Returns every food that a line names, unless the line rules it out. */
+/** Leaves out the verb in "to sprinkle", which is also the name of a food. */
+function omitVerbs(tokens: string[]): string[] {
+  return tokens.filter(
+    (token, tokenIndex) =>
+      tokens[tokenIndex - 1] !== 'to' ||
+      !/^(?:sprinkle|toast|wrap)$/.test(token),
+  );
+}
+
+/**
+ * Returns every food that a line names and does not rule out, apart from the
+ * main noun of `matchedSegment`, which the match already accounts for.
+ */
 export function listMentionedIds(
   index: PhraseIndex,
   { segments, noteClauses }: FoodWords,
+  matchedSegment?: Segment,
 ): string[] {
   const noun = segments[segments.length - 1]?.tokens.slice(-1)[0] ?? '';
-  const noteTokenLists = noteClauses
-    .flatMap(clause => splitSegments(index, clause))
-    .map(({ tokens }) => completeKind(index, tokens, noun));
-  return listUnique(
-    [...segments.map(({ tokens }) => tokens), ...noteTokenLists].flatMap(
-      tokens => listSegmentIds(index, tokens),
-    ),
+  const nameIds = segments.flatMap(segment =>
+    listSegmentIds(index, segment.tokens, segment === matchedSegment),
   );
+  const noteIds = noteClauses
+    .flatMap(clause => splitSegments(index, omitVerbs(clause)))
+    .flatMap(({ tokens }) =>
+      listSegmentIds(index, completeKind(index, tokens, noun), false),
+    );
+  return [...nameIds, ...noteIds];
 }

@@ -21,14 +21,23 @@ const NO_AMOUNT: LineAmount = {
 };
 
 const LABEL =
-  /^(?:optional|garnish|topping|to (?:serve|garnish|finish)|for )[a-z ]{0,30}:|^\(optional\)/i;
+  /^(?:optional|garnish|topping|to (?:serve|garnish|finish)|for )[a-z ]{0,30}:|^\(optional\)|^(?:0 )?(?:to (?:your )?taste|as (?:needed|required|you like))\b/i;
 const APPROXIMATION =
   /^(?:(?:about|approx(?:imately)?\.?|around|roughly|up to|at least|most of|just (?:under|over)|another|plus|scant|generous|heaped|heaping|rounded|level|good|an?) |[~≈] ?){1,3}/i;
 const PART_OF_FOOD =
   /^(?:[a-z,&+/-]{1,12} ){0,5}?(?:juice|zest|rind|peel|seeds|leaves|kernels|flesh|pulp|segments|whites?|yolks?|ends?) (?:[a-z&]{1,12} ){0,4}?(?:of|from) (?:about )?|^(?:(?:finely |grated |juice |zest |and |& )){1,5}/i;
-const FILLER = /^(?:of (?:an? |the )?|an? (?!few|little)|each:? (?:of )?)/i;
+const FILLER =
+  /^(?:of (?:an? |the )?|an? (?!few|little)|(?:each:?|items?|servings?|portions?|links?|nos?\.|numbers?),? (?:of )?)/i;
 const SIZE_WORDS =
-  /^(?:(?:very|extra)[ -])?(?:small|sm|medium|med|large|lg|big|jumbo)(?:(?: to | or |[-/])(?:medium|large))?(?:[ -]sized?)?[.,]? (?!grain|or )/i;
+  /^(?:(?:very|extra)[ -])?(?:small|sm|medium|med|md|large|lg|big|jumbo)(?:(?: to | or |[-/])(?:medium|large))?(?:[ -]sized?)?[.,]? (?!grain|or )/i;
+const VAGUE_AMOUNT =
+  /^(?:an? )?(?:(?:small|big|good|generous) )?(?:few|couple|some|little(?! gem)|bit|drizzle|squeeze|sprinkl(?:e|ing)(?= of)|dollop|glug|touch|plenty)(?: of)? /i;
+
+/** An article is no quantity, but it marks where the food starts. */
+function readArticle(text: string): ReadResult<LineAmount> | null {
+  const article = readPattern(text, /^an? /i);
+  return article && { value: NO_AMOUNT, rest: article.rest };
+}
 
 /** Reads an amount after words that match `prefixPattern`, which become a note. */
 function readPrefixedAmount(
@@ -36,7 +45,8 @@ function readPrefixedAmount(
   prefixPattern: RegExp,
 ): ReadResult<LineAmount> | null {
   const prefix = readPattern(text, prefixPattern);
-  const amount = prefix && readLineAmount(prefix.rest);
+  const amount =
+    prefix && (readLineAmount(prefix.rest) ?? readArticle(prefix.rest));
   if (!prefix || !amount) {
     return null;
   }
@@ -75,7 +85,9 @@ export function parseIngredientLine(text: string): ParsedLine {
 
   const foodText = rest.replace(FILLER, '');
   const isCount = amount.unit === COUNT_UNIT;
-  const size = isCount ? readPattern(foodText, SIZE_WORDS) : null;
+  const size = isCount
+    ? (readPattern(foodText, VAGUE_AMOUNT) ?? readPattern(foodText, SIZE_WORDS))
+    : null;
   const food = splitNote(size?.rest ?? foodText);
   const trailingUnit = isCount ? readTrailingUnit(food.name) : null;
 

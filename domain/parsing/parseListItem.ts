@@ -36,7 +36,8 @@ export function parseListItem(
   const item = cleanText(text);
   // A known name is taken whole, even if it starts with a number.
   const namedFood = matcher.findByName(item);
-  const food = namedFood ?? matcher.matchLine(parseIngredientLine(item));
+  const food =
+    namedFood ?? matcher.matchLine(parseIngredientLine(item)).ingredient;
   const parts = namedFood ? null : splitAmount(item);
   return {
     ...(parts ?? { name: item, quantity: null, unit: COUNT_UNIT }),

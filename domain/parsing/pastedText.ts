@@ -7,10 +7,14 @@ const MAX_HEADING_LENGTH = 60;
 /** A shorter line ended because its writer ended it, not at a page margin. */
 const MIN_WRAPPED_LENGTH = 40;
 const SECTION_TITLE =
-  /^(?:ingredients?(?: list)?|(?:what )?you(?:ll| will)? need|method|instructions?|directions?|preparation|procedure|steps?|to (?:serve|garnish|finish|assemble|decorate)|(?:serves|makes|servings) \d+(?: \w+){0,2}|1x ?2x ?3x)$/;
-const GROUP_TITLE = /^(?:for (?:the )?[^\d:,.]+|ingredients (?:for |\().*)$/i;
+  /^(?:ingredients?(?: list)?|(?:what )?you(?:ll| will)? need|method|instructions?|directions?|preparation|procedure|steps?|to (?:serve|garnish|finish|assemble|decorate)|(?:serves|makes|servings) \d+(?: \w+){0,2}|\d+ (?:serving|portion)(?: ?s)?|1x ?2x ?3x)$/;
+const COMPONENT_TITLE =
+  /^(?:(?:dry|wet|main|other|optional) ingredients|(?:optional )?(?:sauce|dressing|topping|filling|dough|batter|crust|base|marinade|glaze|garnish|seasoning|side|assembly)(?:e?s)?)$/;
+const GROUP_TITLE =
+  /^(?:for (?:the(?: [^\d\s:,.]+){1,4}|[a-z]+)|ingredients (?:for |\().*)$/i;
 const DECORATED_TITLE =
   /^(?:#{1,6} .*|(\*\*|__|==|--)[^\d]*\1:?|\[[^\d\]]{2,}\])$/;
+const UPPER_CASE_TITLE = /^[A-Z][A-Z &'’-]{4,40}$/;
 const INGREDIENT_NUMBER = /^\(?\d{1,2}(?:\) ?|\. |\.(?=[a-z]))/i;
 const STEP_NUMBER =
   /^(?:step ?\d{1,2}\b(?: of \d{1,2})? ?[-–—.:)]?|\(?\d{1,2}(?:\.?\)|[.:](?!\d)| ?[-–—] (?!\d)|$)) ?/i;
@@ -39,6 +43,7 @@ export function isIngredientHeading(line: string): boolean {
   const isLabel = text.endsWith(':') || GROUP_TITLE.test(text);
   return (
     isTitle(line) ||
+    COMPONENT_TITLE.test(foldText(line)) ||
     (isLabel && text.length <= MAX_HEADING_LENGTH && !readNumber(text))
   );
 }
@@ -52,24 +57,23 @@ function isStepHeading(line: string): boolean {
   );
 }
 
-/** True for a short line in capitals, which is a heading among mixed case. */
-function isUpperCaseTitle(line: string): boolean {
-  return /^[A-Z][A-Z &'’-]{2,40}$/.test(line);
-}
-
 /** Splits `text` into lines, with each heading replaced by an empty line. */
 function blankHeadings(
   text: string,
   isHeading: (line: string) => boolean,
 ): string[] {
   const hasLowerCase = /[a-z]/.test(text);
-  return splitLines(text).map(line =>
-    isHeading(line) ||
-    foldText(line) === '' ||
-    (hasLowerCase && isUpperCaseTitle(line))
+  return splitLines(text).map((line, index, lines) => {
+    // Capitals mark a heading only where they open a group: "MSG" is a food.
+    const isUpperCaseTitle =
+      hasLowerCase &&
+      UPPER_CASE_TITLE.test(line) &&
+      index < lines.length - 1 &&
+      !lines[index - 1];
+    return isHeading(line) || isUpperCaseTitle || foldText(line) === ''
       ? ''
-      : line,
-  );
+      : line;
+  });
 }
 
 /** Returns one string per ingredient, without bullets, numbering or headings. */

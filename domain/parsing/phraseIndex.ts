@@ -27,15 +27,30 @@ export function listNames(ingredient: IngredientSummary): string[] {
   return plural ? [name, plural, ...aliases] : [name, ...aliases];
 }
 
+/** Keys have no spaces, so "bread crumbs" finds "breadcrumbs". */
+function createKeyBuilder(): (name: string) => string {
+  // Names share most of their words, and tokenising dominates the build time.
+  const keysByWord = new Map<string, string>();
+  return name => {
+    let key = '';
+    for (const word of name.split(' ')) {
+      const wordKey = keysByWord.get(word) ?? tokenizeFood(word).join('');
+      keysByWord.set(word, wordKey);
+      key += wordKey;
+    }
+    return key;
+  };
+}
+
 export function createPhraseIndex(
   ingredients: readonly IngredientSummary[],
 ): PhraseIndex {
   const table = indexById(ingredients);
-  // Keys have no spaces, so "bread crumbs" finds "breadcrumbs".
+  const getKey = createKeyBuilder();
   const ingredientsByKey = new Map<string, IngredientSummary>();
   for (const ingredient of ingredients) {
     for (const name of listNames(ingredient)) {
-      ingredientsByKey.set(tokenizeFood(name).join(''), ingredient);
+      ingredientsByKey.set(getKey(name), ingredient);
     }
   }
   ingredientsByKey.delete('');

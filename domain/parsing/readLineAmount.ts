@@ -19,7 +19,7 @@ export interface LineAmount {
 }
 
 const NUMBERED_NAME =
-  /^(?:0+ |[\d.,]{1,6} ?%|\d{1,3}(?::\d|\/\d\d (?:ground|lean|beef|mince))|(?:5|7|13|five|seven)[ -]?spice\b|\w{1,5}-(?:grain|cheese|bean|seed|minute)\b|7[ -]?up\b|half[ -](?:and|&|n)[ -]half\b|half[ -]fat\b|1000 island)/i;
+  /^(?:0+ |[\d.,]{1,6} ?%|\d{1,3}(?::\d|\/\d\d (?:ground|lean|beef|mince))|(?:5|7|13|five|seven)[ -]?spice\b|\w{1,5}-(?:grain|cheese|bean|seed|minute)\b|7[ -]?up\b|half[ -](?:and|&|n)[ -]half\b|half[ -]fat\b|1000 island|(?:[6-9]|[1-3]\d)[- ]?(?:inch|["”]))/i;
 const MULTIPLICATION_SIGN = /^(?:[x×*](?![a-z])|[-–,](?= ?\d)) ?/i;
 const BRACKETED_TEXT = /^[([][^()[\]]{1,60}[)\]]/;
 const ALTERNATIVE_SEPARATOR = /^(?:[/|=]|or\b|[-–,](?= ?\d)) ?/i;
@@ -56,8 +56,8 @@ function readSizedCount(count: Amount, text: string): ReadResult<LineAmount> {
   const size = readAmount(sizeNote);
   const pack = readQualifiedUnit(afterSize.replace(/^-/, ''));
   const { quantity, quantityMax } = count;
-  // "2 (300 g) onions" states their total; "2 (6-ounce) fillets" states each.
-  const isTotal = bracket && !pack && !/[-–] ?[a-z]/i.test(sizeNote);
+  // "2 (300 g) onions" states their total; "2 (6 oz) fillets" states each.
+  const isTotal = bracket && !pack && !/[-–] ?[a-z]|oz|ounce/i.test(sizeNote);
   return {
     value: {
       quantity,

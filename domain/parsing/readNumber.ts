@@ -109,7 +109,9 @@ function readMixedNumber(text: string): ReadResult<number> | null {
 
 /** Reads "2", "1,5", "1 1/2", "2¼", "one and a half" or "half a dozen". */
 export function readNumber(text: string): ReadResult<number> | null {
-  const number = readFraction(text) ?? readMixedNumber(text);
+  // Pages lose the space in "1 1/2", and no cook means eleven halves.
+  const spacedText = text.replace(/^([1-9])(1\/[234]|2\/3|3\/4)\b/, '$1 $2');
+  const number = readFraction(spacedText) ?? readMixedNumber(spacedText);
   const dozen = readPattern(number?.rest ?? text, DOZEN);
   return dozen
     ? { value: (number?.value ?? 1) * 12, rest: dozen.rest }

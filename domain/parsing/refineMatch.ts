@@ -1,8 +1,8 @@
 import type { IngredientSummary } from '../ingredients/types';
 import { COUNT_UNIT, type Unit } from '../ingredients/units';
 import type { ParsedLine } from './parseLine';
-import { findVariant, type PhraseIndex } from './phraseIndex';
-import { createTokenSet } from './vocabulary';
+import { findVariant, listNames, type PhraseIndex } from './phraseIndex';
+import { createTokenSet, tokenizeFood } from './vocabulary';
 
 /** A match by name alone, with the context that can make it more exact. */
 export interface NameMatch {
@@ -12,7 +12,17 @@ export interface NameMatch {
   line: ParsedLine;
 }
 
-const STATES = ['tinned', 'dried', 'cooked', 'ground'];
+const PRESERVED_STATES = ['pickled', 'preserved', 'candied', 'dried'];
+const STATES = [
+  ...PRESERVED_STATES,
+  'tinned',
+  'cooked',
+  'steamed',
+  'boiled',
+  'ground',
+];
+/** Units that are part of some names: "cinnamon stick", "stock cube". */
+const NAMING_UNITS: readonly Unit[] = ['stick', 'cube', 'bag', 'ear'];
 const SEASONING_UNITS: readonly Unit[] = ['tsp', 'pinch', 'dash'];
 /** A teaspoon of one of these, with no other word, comes from the spice rack. */
 const RACK_SEASONINGS = createTokenSet(`
@@ -21,6 +31,30 @@ const RACK_SEASONINGS = createTokenSet(`
 `);
 const FRESH_NOTE = /fresh|chop|grate|mince|crush|leaves/i;
 const TINNED_NOTE = /(?:^|\d ?|\b(?:g|ml|oz|ounces?)\.? )(?:can|tin)s?(?:,|$)/i;
+
+function isTinned(line: ParsedLine): boolean {
+  return line.unit === 'can' || TINNED_NOTE.test(line.note);
+}
+
+/** Returns a state that the line gives and no name of the matched food does. */
+function findState({ food, tokens }: NameMatch): string | undefined {
+  return STATES.find(
+    state =>
+      tokens.includes(state) &&
+      !listNames(food).some(name => tokenizeFood(name).includes(state)),
+  );
+}
+
+/** "Chopped tomatoes" come in a tin, unless they are counted or spooned. */
+function refineTomato(index: PhraseIndex, { tokens, line }: NameMatch) {
+  const isFresh =
+    /^(?:(?:finely|fresh|ripe) )*(?:chopped|diced) tomato$/.test(
+      tokens.join(' '),
+    ) &&
+    [COUNT_UNIT, 'cup', 'tbsp'].includes(line.unit) &&
+    !/\b(?:can|tin)|\d/i.test(line.note);
+  return isFresh ? index.table.get('tomato') : undefined;
+}
 
 /** "Pepper" is a spice or a vegetable, and only the amount tells which. */
 function refinePepper(index: PhraseIndex, { food, tokens, line }: NameMatch) {
@@ -32,13 +66,16 @@ function refinePepper(index: PhraseIndex, { food, tokens, line }: NameMatch) {
   if (food.id === 'black-pepper' && !tokens.includes('black') && isVegetable) {
     return index.table.get('bell-pepper');
   }
-  return food.id === 'red-pepper' && SEASONING_UNITS.includes(line.unit)
+  return food.id === 'red-pepper' &&
+    !isVegetable &&
+    !tokens.includes('bell') &&
+    SEASONING_UNITS.includes(line.unit)
     ? index.table.get('chilli-flakes')
     : undefined;
 }
 
 function refineByUnit(index: PhraseIndex, { tokens, line }: NameMatch) {
-  if (line.unit === 'stick' || line.unit === 'cube' || line.unit === 'bag') {
+  if (NAMING_UNITS.includes(line.unit)) {
     return index.findExact([...tokens, line.unit]);
   }
   const isFromRack =
@@ -59,17 +96,16 @@ function refineByNote(index: PhraseIndex, { tokens, noteClauses }: NameMatch) {
     token =>
       /ed$/.test(token) && !/^(?:dried|tinned|smoked|unsalted)$/.test(token),
   );
-  return clause.length === 0 || isPreparation
+  const hasAlternatives = noteClauses.some(words => words.includes('or'));
+  return clause.length === 0 || isPreparation || hasAlternatives
     ? undefined
     : index.findExact([...clause, ...tokens]);
 }
 
-function refineByState(index: PhraseIndex, { food, tokens, line }: NameMatch) {
-  const isTinned = line.unit === 'can' || TINNED_NOTE.test(line.note);
-  const state = isTinned
-    ? 'tinned'
-    : STATES.find(word => tokens.includes(word));
-  if (!state || food.id.includes(state)) {
+function refineByState(index: PhraseIndex, match: NameMatch) {
+  const { food } = match;
+  const state = isTinned(match.line) ? 'tinned' : findState(match);
+  if (!state) {
     return undefined;
   }
   // Cooking triples the weight of a grain, so "cooked penne" is cooked pasta.
@@ -84,16 +120,33 @@ function refineByState(index: PhraseIndex, { food, tokens, line }: NameMatch) {
     .find(Boolean);
 }
 
-/** Uses a line's amount and note to choose between the forms of its food. */
-export function refineMatch(
+/** Uses a line's note and amount to tell apart foods that share a name. */
+export function disambiguateFood(
   index: PhraseIndex,
   match: NameMatch,
 ): IngredientSummary {
   return (
     refineByNote(index, match) ??
     refinePepper(index, match) ??
+    refineTomato(index, match) ??
+    match.food
+  );
+}
+
+/**
+ * Chooses between the fresh, dried, tinned and cooked entries of a food.
+ * Returns null for preserved produce that the table lacks.
+ */
+export function selectFoodForm(
+  index: PhraseIndex,
+  match: NameMatch,
+): IngredientSummary | null {
+  const isOtherProduct =
+    match.food.aisle === 'produce' &&
+    PRESERVED_STATES.includes(findState(match) ?? '');
+  return (
     refineByState(index, match) ??
     refineByUnit(index, match) ??
-    match.food
+    (isOtherProduct ? null : match.food)
   );
 }

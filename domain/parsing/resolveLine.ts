@@ -14,21 +14,22 @@ export function resolveIngredientLine(
   chosenIngredientId?: string | null,
 ): IngredientLine {
   const parsed = parseIngredientLine(text);
-  const automaticMatch = matcher.matchLine(parsed);
+  const match = matcher.matchLine(parsed);
   const ingredient =
     chosenIngredientId === undefined
-      ? automaticMatch
+      ? match.ingredient
       : matcher.getIngredient(chosenIngredientId ?? '');
-  // An unmatched line keeps every mention, so exclusions still apply to it.
-  const mainFoodIds = ingredient ? [ingredient.id, automaticMatch?.id] : [];
+  // A line that is left unmatched keeps every food, so exclusions still apply.
+  const rejectedIds =
+    !ingredient && match.ingredient ? [match.ingredient.id] : [];
   return {
     ...parsed,
     name: parsed.name || cleanText(text),
     ingredientId: ingredient?.id ?? null,
     aisle: ingredient?.aisle ?? DEFAULT_AISLE,
     text: cleanText(text),
-    mentionedIds: matcher
-      .listMentionedIds(parsed)
-      .filter(id => !mainFoodIds.includes(id)),
+    mentionedIds: [...rejectedIds, ...match.mentionedIds].filter(
+      id => id !== ingredient?.id,
+    ),
   };
 }

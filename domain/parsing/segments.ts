@@ -18,7 +18,10 @@ export function splitSegments(
 ): Segment[] {
   const isInPhrase = tokens.map(() => false);
   for (const { start, end } of index.findPhrases(tokens)) {
-    isInPhrase.fill(true, start, end);
+    // "Sea salt and pepper" is split, since "sea salt" has claimed "salt".
+    if (!isInPhrase[start]) {
+      isInPhrase.fill(true, start, end);
+    }
   }
   let segment: Segment = { connector: '', tokens: [] };
   const segments = [segment];
@@ -41,7 +44,7 @@ export function completeSegment(
   index: PhraseIndex,
   tokens: string[],
   otherTokens: readonly string[],
-): string[] {
+): string[] | null {
   const maxCount = Math.min(MAX_SHARED_TOKEN_COUNT, otherTokens.length - 1);
   // An alternative with its own amount is a whole food: "or 2 tbsp lime juice".
   const isIndependent =
@@ -60,5 +63,5 @@ export function completeSegment(
       return completed;
     }
   }
-  return tokens;
+  return null;
 }

@@ -1,9 +1,9 @@
-import { tokenizeText } from '../text/tokenize';
-import { DESCRIPTORS } from './vocabulary';
+import { DESCRIPTORS, tokenizeFood } from './vocabulary';
 
-const NOTE_PUNCTUATION = /,(?!\d)|[;:]| [-–—] |—| \+ (?=more|extra|\d)/;
+const NOTE_PUNCTUATION =
+  /,(?!\d)|;|:(?!\d)| [-–—] |—| \+ (?=more|extra|[\d¼-¾])/;
 const NOTE_PHRASE =
-  / (?=(?:or |and )?(?:to (?:taste|serve|garnish|decorate|finish|top|cover|coat|dust|drizzle|sprinkle|grease|fry|make|thin)|(?:as|if) (?:needed|required|desired|necessary|preferred|using|you)|for|plus|such as|like|preferably|ideally|optional|divided|about|approx|at room|room temp\w*|of (?:your )?choice|from|see|(?:cut|torn|broken|sliced|chopped) (?:in|into)|(?:mixed|dissolved|soaked|beaten|whisked) (?:in|with)|or (?:more|less|so))\b)/;
+  / (?=(?:or |and )?(?:to (?:your|taste|serve|garnish|decorate|finish|top|cover|coat|dust|drizzle|sprinkle|grease|fry|make|thin)|(?:as|if) (?:needed|required|desired|necessary|preferred|using|you)|for|plus|such as|like|preferably|ideally|optional|divided|about|approx|at room|room temp\w*|of (?:your )?choice|from|see|on (?:top|the (?:vine|side|bone))|made (?:with|from)|(?:packed|tied) in|(?:I|we) (?:used?|like|prefer)|(?:cut|torn|broken|sliced|chopped) (?:in|into)|(?:mixed|dissolved|soaked|beaten|whisked) (?:in|with)|or (?:more|less|so))\b)/;
 const NOTE_START = new RegExp(
   `${NOTE_PUNCTUATION.source}|${NOTE_PHRASE.source}`,
   'gi',
@@ -40,7 +40,7 @@ function extractBrackets(text: string) {
 }
 
 function hasFoodWord(text: string): boolean {
-  return tokenizeText(text).some(token => !DESCRIPTORS.has(token));
+  return tokenizeFood(text).some(token => !DESCRIPTORS.has(token));
 }
 
 function findNoteIndex(text: string): number {

@@ -5,16 +5,22 @@ const CANONICAL_TOKENS = new Map(
   Object.entries({
     bbq: 'barbecue',
     broth: 'stock',
+    buttered: 'butter',
+    buttery: 'butter',
     canned: 'tinned',
+    cheesy: 'cheese',
     chile: 'chilli',
     chili: 'chilli',
     chilly: 'chilli',
     coloring: 'colouring',
     dry: 'dried',
+    eggy: 'egg',
+    favorite: 'favourite',
     filet: 'fillet',
     flavor: 'flavour',
     flavored: 'flavour',
     flavoured: 'flavour',
+    honeyed: 'honey',
     lite: 'light',
     mayo: 'mayonnaise',
     phyllo: 'filo',
@@ -61,7 +67,8 @@ export const DESCRIPTORS = createTokenSet(`
   drained undrained soaked strained sifted squeezed juiced zested beaten whisked
   melted softened cooled warmed heated thawed defrosted cooked uncooked boiled
   steamed toasted roasted grilled fried baked blanched divided separated
-  cleaned split cut and or
+  cleaned split cut a the some any more additional real nonfat lowfat neutral
+  sharp mature aged spicy tap grass fed range virgin free added no semi ready favourite and or
 `);
 
 /** Words that may follow a food without making it another food. */
@@ -72,9 +79,19 @@ export const FORM_WORDS = createTokenSet(`
   shaving shred sliver crumble curl matchstick coin flake granule crystal
   fillet filet steak portion cutlet rasher link sheet block ball loaf square
   bar bag packet package can tin jar bottle cup spray blend style variety
-  only optional total each
+  crumb trimming only optional total each
 `);
 
 export const COLOURS = createTokenSet(
   'red green yellow white black brown purple pink golden blue',
 );
+
+/** True for a word or number that describes a food without naming one. */
+export function isModifier(token: string): boolean {
+  return (
+    DESCRIPTORS.has(token) ||
+    FORM_WORDS.has(token) ||
+    COLOURS.has(token) ||
+    /^[\d¼-¾]/.test(token)
+  );
+}

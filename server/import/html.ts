@@ -5,6 +5,7 @@ import {
   isText,
   type AnyNode,
   type Document,
+  type Element,
 } from 'domhandler';
 import { decodeBuffer } from 'encoding-sniffer';
 import { Parser } from 'htmlparser2';
@@ -54,8 +55,27 @@ export function loadPage(
   return load(parseHtml(`<page-root>${html}`));
 }
 
-export function isContentElement(node: AnyNode): boolean {
-  return isTag(node) && !NON_CONTENT_TAG.test(node.name);
+export function isContentElement(element: Element): boolean {
+  // An accordion's heading holds its text in a button.
+  const isHeadingButton =
+    element.name === 'button' &&
+    element.parent !== null &&
+    isTag(element.parent) &&
+    /^h\d$/.test(element.parent.name);
+  return isHeadingButton || !NON_CONTENT_TAG.test(element.name);
+}
+
+export function isBlockElement(element: Element): boolean {
+  return BLOCK_TAG.test(element.name);
+}
+
+/** Cells and adjacent spans are spaced by CSS, not by whitespace. */
+export function getSeparatorAfter(element: Element): string {
+  const isSpaced =
+    isBlockElement(element) ||
+    CELL_TAG.test(element.name) ||
+    (element.next !== null && isTag(element.next));
+  return isSpaced ? ' ' : '';
 }
 
 /** Returns the text of `node`, with "\n" at the edges of block elements. */
@@ -70,10 +90,7 @@ function renderText(node: AnyNode): string {
   for (const child of node.children) {
     text += renderText(child);
   }
-  if (BLOCK_TAG.test(node.name)) {
-    return `\n${text}\n`;
-  }
-  return CELL_TAG.test(node.name) ? `${text} ` : text;
+  return isBlockElement(node) ? `\n${text}\n` : text + getSeparatorAfter(node);
 }
 
 /** Returns the non-empty lines of text that a browser shows for `nodes`. */
@@ -90,10 +107,17 @@ function stripMarkup(text: string): string[] {
   return renderLines(parseHtml(text.replace(/[\r\n]+/g, '<br>')).children);
 }
 
+/** Restores "½" and "é" in text that a site stored as "Â½" and "Ã©". */
+function repairMojibake(text: string): string {
+  return text.replace(/[ÂÃ][\u00a0-\u00bf]/g, pair =>
+    Buffer.from(pair, 'latin1').toString('utf8'),
+  );
+}
+
 /** Returns the lines of a string that may hold tags, entities and newlines. */
 export function parseTextLines(text: string): string[] {
   // Sites often escape their markup twice: "&amp;amp;", "&lt;p&gt;".
-  return stripMarkup(text).flatMap(line =>
+  return stripMarkup(repairMojibake(text)).flatMap(line =>
     /&#?\w{1,8};|<\/\w{1,8}>|<br/.test(line) ? stripMarkup(line) : line,
   );
 }

@@ -5,8 +5,9 @@ import { normalizeTerm, type SchemaNode } from './schemaValues';
 
 type Properties = Record<string, unknown[]>;
 
-/** Each level of nested properties renders its text again. */
+// Each level of nested properties or recipes renders its text again.
 const MAX_PROPERTY_DEPTH = 4;
+const MAX_RECIPE_COUNT = 8;
 const URL_PROPERTY = /^(?:image|photo|url|contenturl|thumbnailurl)$/;
 
 function listTerms(attribute: string | undefined): string[] {
@@ -63,10 +64,11 @@ function readItem(element: Element, depth: number): SchemaNode {
   return { ...properties, '@type': listTerms(element.attribs.itemtype) };
 }
 
-/** Returns the page's first microdata recipe, in the shape of a JSON-LD node. */
-export function findMicrodataRecipe($: CheerioAPI): SchemaNode | undefined {
-  const scope = $('[itemtype]')
+/** Returns the page's microdata recipes, in the shape of JSON-LD nodes. */
+export function findMicrodataRecipes($: CheerioAPI): SchemaNode[] {
+  return $('[itemtype]')
     .toArray()
-    .find(element => listTerms(element.attribs.itemtype).includes('recipe'));
-  return scope && readItem(scope, 0);
+    .filter(element => listTerms(element.attribs.itemtype).includes('recipe'))
+    .slice(0, MAX_RECIPE_COUNT)
+    .map(scope => readItem(scope, 0));
 }

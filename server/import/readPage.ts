@@ -1,8 +1,10 @@
 import type { CheerioAPI } from 'cheerio/slim';
 import { cleanText } from '@domain/parsing/cleanText';
+import { foldText } from '@domain/text/foldText';
 import { loadPage } from './html';
 import { findJsonLdRecipes } from './jsonLd';
-import { findMicrodataRecipe } from './microdata';
+import { findMicrodataRecipes } from './microdata';
+import { completeFromPage } from './pageSections';
 import {
   readImageUrl,
   readIngredientLines,
@@ -26,6 +28,8 @@ export interface RecipePage {
 }
 
 type RecipeFields = Omit<RecipePage, 'recognised'>;
+
+const MAX_TITLE_LENGTH = 300;
 
 function readFields(recipe: SchemaNode, url: string): RecipeFields {
   return {
@@ -68,6 +72,22 @@ function fillMissingFields(
   };
 }
 
+/** Prefers a recipe with ingredients to a teaser, then the one in `pageTitle`. */
+function selectMainRecipe(
+  recipes: RecipeFields[],
+  pageTitle: string,
+): RecipeFields | undefined {
+  const foldedPageTitle = foldText(pageTitle.slice(0, MAX_TITLE_LENGTH));
+  const completeRecipes = recipes.filter(({ lines }) => lines.length > 0);
+  return (
+    completeRecipes.find(({ title }) =>
+      foldedPageTitle.includes(foldText(title)),
+    ) ??
+    completeRecipes[0] ??
+    recipes[0]
+  );
+}
+
 /** Reads the schema.org recipe of the HTML page `body`, fetched from `url`. */
 export function readRecipePage(
   body: Buffer,
@@ -75,19 +95,20 @@ export function readRecipePage(
   url: string,
 ): RecipePage {
   const $ = loadPage(body, contentType);
-  const jsonLdRecipes = findJsonLdRecipes($);
-  // Teasers for other recipes are Recipe nodes without ingredients.
-  const jsonLdRecipe =
-    jsonLdRecipes.find(recipe => readIngredientLines(recipe).length > 0) ??
-    jsonLdRecipes[0];
-  const recipes = [jsonLdRecipe, findMicrodataRecipe($)].filter(
-    recipe => recipe !== undefined,
+  const metadata = readFields(readPageMetadata($), url);
+  const recipes = [findJsonLdRecipes($), findMicrodataRecipes($)].flatMap(
+    nodes =>
+      selectMainRecipe(
+        nodes.map(node => readFields(node, url)),
+        metadata.title,
+      ) ?? [],
   );
-  const fields = [...recipes, readPageMetadata($)]
-    .map(node => readFields(node, url))
-    .reduce(fillMissingFields);
-  return {
-    recognised: fields.lines.length > 0 || fields.steps.length > 0,
-    ...fields,
-  };
+  if (recipes.length === 0) {
+    return { recognised: false, ...metadata };
+  }
+  const fields = [...recipes, metadata].reduce(fillMissingFields);
+  const { lines, steps } = completeFromPage($, fields);
+  return lines.length > 0 || steps.length > 0
+    ? { recognised: true, ...fields, lines, steps }
+    : { recognised: false, ...fillMissingFields(metadata, fields) };
 }

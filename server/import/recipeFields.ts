@@ -4,6 +4,8 @@ import {
   isIngredientHeading,
   splitStepBlock,
 } from '@domain/parsing/pastedText';
+import { readNumber } from '@domain/parsing/readNumber';
+import { foldText } from '@domain/text/foldText';
 import {
   isSchemaNode,
   listValues,
@@ -14,18 +16,27 @@ import {
 
 const ISO_DURATION =
   /^P(?:0+Y)?(?:0+M)?(?:([\d.]+)D)?T?(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?$/i;
+const RANGE_START = /\b\d{1,4} ?(?:[-–]|to) ?(?=\d)/g;
 const SERVING_COUNT =
-  /(?:serves|servings?:|feeds|for) ?(\d{1,4})|(\d{1,4})(?: ?(?:[-–]|to) ?\d{1,4})? (?:serv|portion|people|person)/i;
+  /(?:serves|servings?:|feeds|for) ?(\d{1,4})|(\d{1,4}) (?:serv|portion|people|person)/i;
 /** A count such as "12 muffins", but not a size such as "500 g" or "9-inch". */
 const YIELD_COUNT =
   /(?<![\d.,/])\d{1,4}(?![\d/]|[\d ./½-]{0,6}(?:g|grams?|kg|ml|l|lit(?:re|er)s?|oz|ounces?|lbs?|pounds?|inch|cm)\b)/i;
+const COMMA_BEFORE_NUMBER = /, (?=[\d¼-¾])/;
+const PLACEHOLDER_STEP_NAME =
+  /^(?:\p{L}* ?\d+|step|instructions?|directions?|method|)$/u;
 
+/** A range such as "serves 4-6" gives its upper end. */
 export function readServings(recipe: SchemaNode): number | null {
-  const text = readTexts(recipe.recipeyield ?? recipe.yield).join('; ');
+  const text = readTexts(recipe.recipeyield ?? recipe.yield)
+    .join('; ')
+    .replace(RANGE_START, '');
   const stated = SERVING_COUNT.exec(text);
-  return (
-    Number(stated?.[1] ?? stated?.[2] ?? YIELD_COUNT.exec(text)?.[0]) || null
-  );
+  const countIndex = text.search(YIELD_COUNT);
+  const count = stated
+    ? Number(stated[1] ?? stated[2])
+    : countIndex >= 0 && readNumber(text.slice(countIndex))?.value;
+  return count ? Math.ceil(count) : null;
 }
 
 function readMinutes(value: unknown): number {
@@ -65,35 +76,67 @@ function readIngredient(value: unknown): string[] {
   return [readTexts([quantity, unit, value.name]).join(' ')];
 }
 
+/** Splits a whole list that a site published as one comma-separated string. */
+function splitCommaList(line: string): string[] {
+  const parts = line.split(COMMA_BEFORE_NUMBER);
+  return parts.length > 2 ? parts : [line];
+}
+
 export function readIngredientLines(recipe: SchemaNode): string[] {
   const entries = listValues(
-    recipe.recipeingredient ?? recipe.recipeingredients ?? recipe.ingredients,
-  ).map(readIngredient);
+    recipe.recipeingredient ??
+      recipe.recipeingredients ??
+      recipe.ingredients ??
+      recipe.ingredient,
+  )
+    .flatMap(entry =>
+      isSchemaNode(entry) && entry.itemlistelement
+        ? listValues(entry.itemlistelement)
+        : entry,
+    )
+    .map(readIngredient);
   // A single entry is the whole list; otherwise each entry is one line.
   const lines =
     entries.length === 1
-      ? entries.flat()
+      ? entries.flat().flatMap(splitCommaList)
       : entries.map(parts => parts.join(' '));
   return lines
     .map(stripBullet)
     .filter(line => line && !isIngredientHeading(line));
 }
 
+/** Puts a step's name before its text, unless it only repeats or numbers it. */
+function readStepLines(step: SchemaNode): string[] {
+  const lines = readLines(step);
+  const [firstLine = '', ...otherLines] = lines;
+  const [name = ''] = readTexts(step.name);
+  const foldedName = foldText(name);
+  const isTitle =
+    !PLACEHOLDER_STEP_NAME.test(foldedName) &&
+    !foldText(lines.join(' ')).includes(foldedName.slice(0, 30));
+  if (!isTitle) {
+    return lines;
+  }
+  const title = /[.!?:]$/.test(name) ? name : `${name}:`;
+  return [`${title} ${firstLine}`, ...otherLines];
+}
+
 function listInstructionLines(value: unknown): string[] {
   return listValues(value).flatMap(item => {
-    const children = isSchemaNode(item)
-      ? listInstructionLines(
-          item.itemlistelement ?? item.steps ?? item.step ?? item.item,
-        )
-      : [];
-    return children.length > 0 ? children : readLines(item);
+    if (!isSchemaNode(item)) {
+      return readLines(item);
+    }
+    const childLines = listInstructionLines(
+      item.itemlistelement ?? item.steps ?? item.step ?? item.item,
+    );
+    return childLines.length > 0 ? childLines : readStepLines(item);
   });
 }
 
 export function readSteps(recipe: SchemaNode): string[] {
-  return listInstructionLines([
+  return listInstructionLines(
     recipe.recipeinstructions ?? recipe.instructions,
-  ]).flatMap(splitStepBlock);
+  ).flatMap(splitStepBlock);
 }
 
 /** Returns the first http(s) URL in `value`, resolved against `pageUrl`. */

@@ -3,6 +3,8 @@ import { parseTextLines } from './html';
 /** A schema.org item, from JSON-LD or microdata. Keys are lower-cased. */
 export type SchemaNode = Record<string, unknown>;
 
+const MAX_LIST_DEPTH = 8;
+
 export function isSchemaNode(value: unknown): value is SchemaNode {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
@@ -14,7 +16,9 @@ export function normalizeTerm(term: string): string {
 
 /** Any schema.org property may hold one value or a list. */
 export function listValues(value: unknown): unknown[] {
-  return [value].flat(3).filter(item => item !== null && item !== undefined);
+  return [value]
+    .flat(MAX_LIST_DEPTH)
+    .filter(item => item !== null && item !== undefined);
 }
 
 export function hasType(node: SchemaNode, type: string): boolean {
