@@ -1,4 +1,4 @@
-import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { Platform } from 'react-native';
 import {
   accelerometer,
   SensorTypes,
@@ -6,8 +6,6 @@ import {
   type SensorData,
 } from 'react-native-sensors';
 import type { MotionSample, Unsubscribe } from '../types';
-
-type MotionListener = (sample: MotionSample) => void;
 
 const SAMPLE_INTERVAL_MS = 20;
 const STANDARD_GRAVITY = 9.80665;
@@ -25,7 +23,9 @@ function normalizeReading(reading: SensorData): MotionSample {
   };
 }
 
-function startAccelerometer(listener: MotionListener): Unsubscribe {
+export function subscribeToMotion(
+  listener: (sample: MotionSample) => void,
+): Unsubscribe {
   setUpdateIntervalForType(SensorTypes.accelerometer, SAMPLE_INTERVAL_MS);
   const subscription = accelerometer.subscribe({
     next: reading => listener(normalizeReading(reading)),
@@ -33,23 +33,4 @@ function startAccelerometer(listener: MotionListener): Unsubscribe {
     error: () => {},
   });
   return () => subscription.unsubscribe();
-}
-
-/** Runs the accelerometer only while the app is in the foreground. */
-export function subscribeToMotion(listener: MotionListener): Unsubscribe {
-  let stopAccelerometer: Unsubscribe | undefined;
-
-  function handleAppState(status: AppStateStatus) {
-    stopAccelerometer?.();
-    stopAccelerometer =
-      status === 'active' ? startAccelerometer(listener) : undefined;
-  }
-
-  handleAppState(AppState.currentState);
-  const subscription = AppState.addEventListener('change', handleAppState);
-
-  return () => {
-    subscription.remove();
-    stopAccelerometer?.();
-  };
 }
