@@ -9,7 +9,7 @@ ingredients:
   - 0.5 can cannellini-beans, drained and rinsed
   - 1 avocado
   - 0.5 lime
-  - 3 slice sourdough-bread
+  - 4 slice sourdough-bread, small
   - 60 g radish, thinly sliced
   - 0.25 tsp chilli-flakes
 steps:

@@ -11,9 +11,9 @@ ingredients:
   - 0.5 tsp fennel-seeds
   - 0.25 tsp chilli-flakes
   - 1 can tinned-tomatoes
-  - 140 g orzo
-  - 200 g prawn, raw and peeled
-  - 60 g feta, crumbled
+  - 150 g orzo
+  - 210 g prawn, raw and peeled
+  - 50 g feta, crumbled
   - 10 g parsley, chopped
 steps:
   - text: Heat the oil in a frying pan over a medium heat. Fry the onion for 5 minutes, until soft, then add the garlic, fennel seeds and chilli flakes for 1 minute.
