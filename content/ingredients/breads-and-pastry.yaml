@@ -425,7 +425,7 @@ paratha:
 flour-tortilla:
   name: flour tortilla
   plural: flour tortillas
-  aliases: [tortilla, tortilla wrap, wrap, wheat tortilla, soft tortilla]
+  aliases: [tortilla, tortilla wrap, wheat tortilla, soft tortilla]
   aisle: bakery
   links: [wheat]
   usda: '18364'
@@ -830,7 +830,7 @@ tortilla-chips:
 
 potato-crisps:
   name: potato crisps
-  aliases: [crisps, potato chips, ready salted crisps]
+  aliases: [potato chips, ready salted crisps]
   aisle: other
   links: [potato]
   usda: '19411'

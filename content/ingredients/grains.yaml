@@ -754,7 +754,7 @@ granola:
 vegan-granola:
   name: vegan granola
   aisle: grains
-  links: [oat, gluten, wheat, tree-nuts]
+  links: [oat, gluten, wheat, tree-nuts, sesame]
   estimate: { '08120': 0.62, '12061': 0.1, '19353': 0.18, '04582': 0.1 }
   footprint: oats
   plant: oat

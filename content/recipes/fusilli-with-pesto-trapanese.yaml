@@ -1,7 +1,7 @@
 title: Fusilli with pesto trapanese
 description: Western Sicily's raw pesto of almonds, tomatoes and basil is ready before the pasta is.
 tags: [lunch, dinner, italian, summer, pasta]
-minutes: 15
+minutes: 20
 servings: 2
 published: 2026-12-29
 ingredients:

@@ -1,7 +1,7 @@
 title: Lemon ricotta farfalle with spinach
 description: Ricotta, lemon and a ladle of pasta water make a creamy sauce that needs no cooking.
 tags: [lunch, dinner, italian, spring, pasta]
-minutes: 15
+minutes: 20
 servings: 2
 published: 2026-04-17
 ingredients:

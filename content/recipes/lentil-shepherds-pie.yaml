@@ -1,7 +1,7 @@
 title: Lentil shepherd's pie
 description: Savoury lentils and vegetables in a dark gravy, under a crisp-ridged blanket of mash.
 tags: [dinner, british, autumn, winter, family, batch]
-minutes: 70
+minutes: 75
 servings: 4
 published: 2026-07-27
 ingredients:

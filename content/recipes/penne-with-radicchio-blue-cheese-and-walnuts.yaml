@@ -1,7 +1,7 @@
 title: Penne with radicchio, blue cheese and walnuts
 description: Bitter leaves mellow in the pan and meet their match in a quick blue cheese sauce.
 tags: [lunch, dinner, italian, autumn, winter, pasta]
-minutes: 15
+minutes: 20
 servings: 2
 published: 2026-03-09
 ingredients:

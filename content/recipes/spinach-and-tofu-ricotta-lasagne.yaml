@@ -1,7 +1,7 @@
 title: Spinach and tofu ricotta lasagne
 description: Layers of tomato and lemony whipped tofu with spinach, under a creamy top that browns in the oven.
 tags: [dinner, italian, spring, summer, autumn, winter, pasta, family, batch]
-minutes: 75
+minutes: 85
 servings: 4
 published: 2026-11-20
 ingredients:

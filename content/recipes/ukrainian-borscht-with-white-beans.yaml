@@ -1,7 +1,7 @@
 title: Ukrainian borscht with white beans
 description: A deep red, sweet and sour soup with enough beetroot, cabbage and beans to stand a spoon in.
 tags: [lunch, dinner, ukrainian, autumn, winter, soup, batch, budget]
-minutes: 55
+minutes: 60
 servings: 4
 published: 2026-04-29
 ingredients:
