@@ -1,5 +1,6 @@
 import { listUnique, sumBy } from '../collections';
 import { getDailyShare, type NutrientKey } from '../nutrition/nutrients';
+import { MEAL_SLOTS } from '../recipes/tags';
 import type { Recipe } from '../recipes/types';
 import {
   BALANCE_NUTRIENTS,
@@ -24,7 +25,7 @@ export interface NutrientBalance {
   dailyAverage: number;
   /** `dailyAverage` as a fraction of the daily value. */
   share: number;
-  /** True when `dailyAverage` is only a lower bound. */
+  /** True when figures are missing, so `share` is a lower bound, not a shortfall. */
   incomplete: boolean;
 }
 
@@ -47,11 +48,9 @@ export interface WeekBalance {
 
 const LOW_PERCENT_THRESHOLD = 90;
 
-function isIncomplete(recipe: Recipe, key: NutrientKey): boolean {
+function isMissing(recipe: Recipe, key: NutrientKey): boolean {
   return (
-    recipe.nutrientsIncomplete ||
-    recipe.nutrientsPerServing[key] === undefined ||
-    recipe.partialNutrients.includes(key)
+    recipe.nutrientsIncomplete || recipe.nutrientsPerServing[key] === undefined
   );
 }
 
@@ -91,20 +90,45 @@ export function computeDayTotals(
     kcal: sumNutrient(dayMeals, 'kcal'),
     protein: sumNutrient(dayMeals, 'protein'),
     incomplete: dayMeals.some(
-      ({ recipe }) =>
-        isIncomplete(recipe, 'kcal') || isIncomplete(recipe, 'protein'),
+      ({ recipe }) => isMissing(recipe, 'kcal') || isMissing(recipe, 'protein'),
     ),
   };
+}
+
+function isLowShare(share: number): boolean {
+  return roundToPercent(share) < LOW_PERCENT_THRESHOLD;
+}
+
+/**
+ * Returns the week's share of `key` if every meal with a partial figure gave at
+ * least a third of the daily value. Most weeks have such a meal (vinegar has no
+ * B12 figure), so partial figures matter only where they can explain a low share.
+ */
+function computeOptimisticShare(
+  meals: readonly Meal[],
+  key: NutrientKey,
+): number {
+  const totalShare = sumBy(meals, ({ recipe }) => {
+    const share = getDailyShare(key, recipe.nutrientsPerServing[key] ?? 0);
+    return recipe.partialNutrients.includes(key)
+      ? Math.max(share, 1 / MEAL_SLOTS.length)
+      : share;
+  });
+  return averagePerDay(totalShare, meals);
 }
 
 function computeNutrientBalance(
   meals: readonly Meal[],
   key: NutrientKey,
 ): NutrientBalance {
+  const share = computeWeekShare(meals, key);
+  const isInconclusive =
+    isLowShare(share) && !isLowShare(computeOptimisticShare(meals, key));
   return {
     dailyAverage: averagePerDay(sumNutrient(meals, key), meals),
-    share: computeWeekShare(meals, key),
-    incomplete: meals.some(meal => isIncomplete(meal.recipe, key)),
+    share,
+    incomplete:
+      isInconclusive || meals.some(meal => isMissing(meal.recipe, key)),
   };
 }
 
@@ -113,7 +137,7 @@ function listLowNutrients(
 ): WeekBalance['lowNutrients'] {
   return [...GOAL_NUTRIENTS, 'vitaminB12' as const]
     .filter(key => !nutrients[key].incomplete)
-    .filter(key => roundToPercent(nutrients[key].share) < LOW_PERCENT_THRESHOLD)
+    .filter(key => isLowShare(nutrients[key].share))
     .sort((left, right) => nutrients[left].share - nutrients[right].share);
 }
 

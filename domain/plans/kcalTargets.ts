@@ -36,12 +36,15 @@ function estimateMealKcal(
     .filter(meal => meal.slot === slot)
     .map(meal => meal.recipe)
     .filter(hasKcal);
-  const poolRecipes = pool.filter(hasKcal);
   const sample =
     plannedRecipes.length >= MIN_SAMPLE_SIZE
       ? plannedRecipes
-      : poolRecipes.filter(recipe => recipe.tags.includes(slot));
-  return getMeanKcal(sample) ?? getMeanKcal(poolRecipes) ?? DEFAULT_MEAL_KCAL;
+      : pool.filter(recipe => recipe.tags.includes(slot) && hasKcal(recipe));
+  return (
+    getMeanKcal(sample) ??
+    getMeanKcal(pool.filter(hasKcal)) ??
+    DEFAULT_MEAL_KCAL
+  );
 }
 
 /**

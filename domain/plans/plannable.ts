@@ -4,6 +4,7 @@ import type { IngredientSummary, IngredientTable } from '../ingredients/types';
 import { BOUNDED_NUTRIENTS } from '../nutrition/nutrientRange';
 import type { Nutrients } from '../nutrition/nutrients';
 import type { FilterableRecipe } from '../recipes/filters';
+import { MEAL_SLOTS, SEASONS } from '../recipes/tags';
 import type { Recipe } from '../recipes/types';
 import { tokenizeText } from '../text/tokenize';
 import { BALANCE_NUTRIENTS } from './planNutrients';
@@ -15,8 +16,8 @@ export interface PlannableRecipe extends FilterableRecipe {
   nutrientsIncomplete: boolean;
   /** Ids of the fresh ingredients that have to be bought. */
   perishableIds: string[];
-  /** Words such as "porridge" or "tofu" that identify similar dishes. */
-  titleKeywords: string[];
+  /** Title words and tags, such as "tofu" or "italian", that identify similar dishes. */
+  keywords: string[];
 }
 
 const PERISHABLE_AISLES: readonly Aisle[] = [
@@ -29,7 +30,13 @@ const RETAINED_NUTRIENTS = listUnique([
   ...BOUNDED_NUTRIENTS,
   ...BALANCE_NUTRIENTS,
 ]);
-const STOP_WORDS = new Set(['a', 'and', 'in', 'of', 'on', 'the', 'with']);
+/** Title words and tags that do not make two dishes taste alike. */
+const IGNORED_KEYWORDS = new Set<string>([
+  ...MEAL_SLOTS,
+  ...SEASONS,
+  ...['batch', 'budget', 'family', 'lunchbox', 'no-cook', 'one-pot'],
+  ...['a', 'and', 'in', 'of', 'on', 'the', 'with'],
+]);
 
 function pickRetainedNutrients(nutrients: Nutrients): Nutrients {
   const retainedNutrients: Nutrients = {};
@@ -55,6 +62,12 @@ function listPerishableIds(
   );
 }
 
+function listKeywords({ title, tags }: Recipe): string[] {
+  return listUnique([...tokenizeText(title), ...tags]).filter(
+    keyword => !IGNORED_KEYWORDS.has(keyword),
+  );
+}
+
 export function toPlannableRecipe(
   recipe: Recipe,
   table: IngredientTable<IngredientSummary>,
@@ -69,8 +82,6 @@ export function toPlannableRecipe(
     nutrientsIncomplete: recipe.nutrientsIncomplete,
     tags: recipe.tags,
     perishableIds: listPerishableIds(recipe, table),
-    titleKeywords: listUnique(tokenizeText(recipe.title)).filter(
-      word => !STOP_WORDS.has(word),
-    ),
+    keywords: listKeywords(recipe),
   };
 }

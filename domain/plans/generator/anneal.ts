@@ -6,7 +6,7 @@ import { computePlacementPenalty } from './placementPenalty';
 import type { Random } from './random';
 
 // A step count instead of a timeout keeps the result a function of the seed.
-const MAX_STEP_COUNT = 50_000;
+const MAX_STEP_COUNT = 25_000;
 const STEPS_PER_OPTION = 30;
 // Temperatures are in the units of `GOAL_WEIGHTS`.
 const START_TEMPERATURE = 3;
@@ -30,7 +30,7 @@ export function annealDraft(
   let cost = computeGoalCost(draft);
 
   for (let step = 0; step < stepCount; step++) {
-    const move = proposeMove(openSlots, random);
+    const move = proposeMove(draft, openSlots, random);
     applyMove(draft, move);
     const newCost = computeGoalCost(draft);
     const isCostAccepted = random() < Math.exp((cost - newCost) / temperature);

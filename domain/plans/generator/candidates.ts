@@ -1,4 +1,5 @@
 import { getDailyShare, type NutrientKey } from '../../nutrition/nutrients';
+import type { Diet } from '../../recipes/diet';
 import {
   MEAL_SLOTS,
   listPeakSeasons,
@@ -34,6 +35,7 @@ export interface Candidate {
 }
 
 interface CandidateContext {
+  diet: Diet;
   season: Season;
   recentRecipeIds: readonly (readonly string[])[];
   random: Random;
@@ -68,6 +70,7 @@ function getOrCreateCounter(counters: Map<string, Counter>, key: string) {
 
 /** Returns a function that gives the one `Candidate` of each recipe id. */
 export function createCandidateLookup({
+  diet,
   season,
   recentRecipeIds,
   random,
@@ -88,13 +91,14 @@ export function createCandidateLookup({
       perishableCounters: recipe.perishableIds.map(id =>
         getOrCreateCounter(perishableCounters, id),
       ),
-      keywordCounters: recipe.titleKeywords.map(keyword =>
+      keywordCounters: recipe.keywords.map(keyword =>
         getOrCreateCounter(keywordCounters, keyword),
       ),
       wasInLastWeek: recentWeekIndex === 0,
       baseCost:
         (recipe.nutrientsIncomplete ? GOAL_WEIGHTS.incompleteNutrients : 0) +
         (GOAL_WEIGHTS.recentUse[recentWeekIndex] ?? 0) +
+        (recipe.diet === diet ? 0 : GOAL_WEIGHTS.stricterDiet) +
         getSeasonCost(recipe, season) +
         GOAL_WEIGHTS.noise * random(),
       useCount: 0,

@@ -12,7 +12,8 @@ import type { Meal } from '../types';
 import { annealDraft } from './anneal';
 import { createCandidateLookup } from './candidates';
 import { assignCandidate, createDraft } from './draft';
-import { fillOpenSlots, listOptions } from './initialFill';
+import { fillOpenSlots } from './initialFill';
+import { listOptions } from './options';
 import { createRandom, shuffleItems } from './random';
 
 export interface WeekRequest {
@@ -59,17 +60,19 @@ function listExternalLeftovers({
 export function generateWeek(request: WeekRequest): Meal<PlannableRecipe>[] {
   const { filters, fixedMeals, recentRecipeIds, leftovers } = request;
   const random = createRandom(request.seed);
-  const season = getSeason(request.weekStart);
   const getCandidate = createCandidateLookup({
-    season,
+    diet: filters.diet,
+    season: getSeason(request.weekStart),
     recentRecipeIds,
     random,
   });
   const recipes = request.recipes.filter(recipe =>
     matchesFilters(recipe, filters),
   );
-  const pool = shuffleItems(recipes.map(getCandidate), random);
-  const optionsByMeal = mapMealSlots(slot => listOptions(pool, slot));
+  const pool = shuffleItems(recipes, random);
+  const optionsByMeal = mapMealSlots(slot =>
+    listOptions(pool, slot).map(getCandidate),
+  );
 
   const targets = computeKcalTargets(recipes, fixedMeals, filters);
   const draft = createDraft(targets, leftovers);

@@ -7,7 +7,7 @@ function getExcess(value: number, limit: number): number {
 }
 
 /** An empty or unknown meal counts as on target, so the others do not grow. */
-function getSlotKcal(slot: DraftSlot): number {
+export function getSlotKcal(slot: DraftSlot): number {
   return slot.candidate?.kcal ?? slot.targetKcal;
 }
 

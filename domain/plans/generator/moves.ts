@@ -1,7 +1,9 @@
 import { MAX_USES_PER_WEEK, meetsTimeLimit } from '../mealRules';
 import type { Candidate } from './candidates';
 import { assignCandidate, type Draft, type DraftSlot } from './draft';
+import { getSlotKcal } from './goalCost';
 import { pickItem, type Random } from './random';
+import { GOAL_WEIGHTS } from './weights';
 
 interface Change {
   slot: DraftSlot;
@@ -15,6 +17,49 @@ export type Move = readonly Change[];
 const EXCHANGE_PROBABILITY = 0.2;
 /** Small pools need moves that split a leftover pair to reach their best week. */
 const SPLIT_PAIR_PROBABILITY = 0.1;
+const MAX_TOURNAMENT_SIZE = 8;
+/** Exceeds the other terms of the estimate, so that an unused recipe wins. */
+const REPEAT_COST = 1000;
+
+/** A cheap, read-only estimate of the cost of `candidate` in `slot`. */
+function estimateCost(
+  draft: Draft,
+  slot: DraftSlot,
+  candidate: Candidate,
+): number {
+  const kcalChange =
+    ((candidate.kcal ?? slot.targetKcal) - getSlotKcal(slot)) /
+    draft.targetDayKcal;
+  let newPerishableCount = 0;
+  for (const counter of candidate.perishableCounters) {
+    newPerishableCount += counter.count === 0 ? 1 : 0;
+  }
+  return (
+    REPEAT_COST * candidate.useCount +
+    GOAL_WEIGHTS.kcalError * kcalChange * kcalChange +
+    GOAL_WEIGHTS.perishable * newPerishableCount +
+    candidate.baseCost
+  );
+}
+
+/**
+ * Tournament selection, because the search rejects nearly all uniform picks.
+ * The size is random and may be 1, so that every option stays reachable.
+ */
+function pickOption(draft: Draft, slot: DraftSlot, random: Random): Candidate {
+  const rivalCount = Math.floor(random() * MAX_TOURNAMENT_SIZE);
+  let bestOption = pickItem(slot.options, random);
+  let bestCost = estimateCost(draft, slot, bestOption);
+  for (let round = 0; round < rivalCount; round++) {
+    const option = pickItem(slot.options, random);
+    const cost = estimateCost(draft, slot, option);
+    if (cost < bestCost) {
+      bestOption = option;
+      bestCost = cost;
+    }
+  }
+  return bestOption;
+}
 
 function createChange(slot: DraftSlot, after: Candidate | null): Change {
   return { slot, before: slot.candidate, after };
@@ -37,13 +82,14 @@ function createReplacement(
 
 /** Proposes another recipe for one slot, or an exchange between two slots. */
 export function proposeMove(
+  draft: Draft,
   openSlots: readonly DraftSlot[],
   random: Random,
 ): Move {
   const slot = pickItem(openSlots, random);
   const keepsPair = random() >= SPLIT_PAIR_PROBABILITY;
   if (random() >= EXCHANGE_PROBABILITY) {
-    return createReplacement(slot, pickItem(slot.options, random), keepsPair);
+    return createReplacement(slot, pickOption(draft, slot, random), keepsPair);
   }
   const otherSlot = pickItem(openSlots, random);
   return [

@@ -26,8 +26,12 @@ export function shuffleItems<Item>(
   items: readonly Item[],
   random: Random,
 ): Item[] {
-  return items
-    .map(item => ({ item, sortKey: random() }))
-    .sort((left, right) => left.sortKey - right.sortKey)
-    .map(({ item }) => item);
+  const shuffledItems: Item[] = [];
+  // The inside-out variant of the Fisher-Yates shuffle.
+  items.forEach((item, index) => {
+    const swapIndex = Math.floor(random() * (index + 1));
+    shuffledItems.push(shuffledItems[swapIndex] ?? item);
+    shuffledItems[swapIndex] = item;
+  });
+  return shuffledItems;
 }

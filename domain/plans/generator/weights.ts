@@ -12,8 +12,10 @@ export const GOAL_WEIGHTS = {
   lastWeekExcess: 10,
   /** Per meal whose recipe was in last week, and in the week before. */
   recentUse: [3, 1.5],
-  /** Per recipe beyond `MAX_RECIPES_PER_KEYWORD` that shares a title keyword. */
+  /** Per recipe beyond `MAX_RECIPES_PER_KEYWORD` that shares a keyword. */
   similarRecipe: 2,
+  /** Per meal of a stricter diet, so that a flexitarian week is not all vegan. */
+  stricterDiet: 1,
   /** Per different perishable ingredient. */
   perishable: 1,
   /** Per meal out of season. A meal in its peak season earns half of it back. */

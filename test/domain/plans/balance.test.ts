@@ -111,7 +111,6 @@ describe('computeWeekBalance', () => {
   it.each<[string, RecipeOverrides]>([
     ['an unweighed line', { nutrientsIncomplete: true }],
     ['no calcium figure', { nutrients: { calcium: undefined } }],
-    ['a partial calcium figure', { partialNutrients: ['calcium'] }],
   ])('flags a meal with %s instead of a shortfall', (_, overrides) => {
     const week = createWeek({ nutrients: { calcium: 150 } });
     const meals = placeRecipe(week, createRecipe('own', overrides), [
@@ -122,6 +121,27 @@ describe('computeWeekBalance', () => {
       nutrientsIncomplete: true,
       lowNutrients: [],
     });
+  });
+
+  it('flags partial figures that can explain a low share', () => {
+    const meals = createWeek({
+      nutrients: { calcium: 150 },
+      partialNutrients: ['calcium'],
+    });
+    expect(computeWeekBalance(meals)).toMatchObject({
+      nutrientsIncomplete: true,
+      lowNutrients: [],
+    });
+  });
+
+  it('reports a low share that one partial figure cannot explain', () => {
+    const nutrients = { vitaminB12: 0 };
+    const salad = createRecipe('salad', {
+      nutrients,
+      partialNutrients: ['vitaminB12'],
+    });
+    const meals = placeRecipe(createWeek({ nutrients }), salad, [MONDAY_LUNCH]);
+    expect(computeWeekBalance(meals).lowNutrients).toEqual(['vitaminB12']);
   });
 
   it('gives zeros for an empty week', () => {

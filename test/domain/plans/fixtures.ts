@@ -67,7 +67,7 @@ export function createRecipe(
     plants: [],
     footprintKg: 0.5,
     perishableIds: [],
-    titleKeywords: [],
+    keywords: [],
     ...overrides,
   };
 }

@@ -150,9 +150,9 @@ describe('the variety goal', () => {
     expect(countMealsByPrefix(meals, 'last')).toBeLessThanOrEqual(7);
   });
 
-  it('limits recipes that share a title keyword', () => {
+  it('limits recipes that share a keyword', () => {
     const recipes = [
-      ...createRecipes('tofu', 40, { titleKeywords: ['tofu'] }),
+      ...createRecipes('tofu', 40, { keywords: ['tofu'] }),
       ...createRecipes('other', 40),
     ];
     const meals = generateWeek({ ...request, recipes });

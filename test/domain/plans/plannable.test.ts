@@ -32,9 +32,20 @@ describe('toPlannableRecipe', () => {
     });
   });
 
+  it('takes keywords from the cuisine and dish tags', () => {
+    const recipe = createRecipe('ribollita', {
+      tags: ['dinner', 'winter', 'budget', 'italian', 'soup'],
+    });
+    expect(toPlannableRecipe(recipe, TABLE).keywords).toEqual([
+      'ribollita',
+      'italian',
+      'soup',
+    ]);
+  });
+
   it('takes singular keywords from the title', () => {
     const recipe = createRecipe('bowl', { title: 'Tofu with leeks and rice' });
-    expect(toPlannableRecipe(recipe, TABLE).titleKeywords).toEqual([
+    expect(toPlannableRecipe(recipe, TABLE).keywords).toEqual([
       'tofu',
       'leek',
       'rice',
