@@ -5,7 +5,7 @@ minutes: 30
 servings: 2
 published: 2026-04-03
 ingredients:
-  - 3 tbsp extra-virgin-olive-oil
+  - 2 tbsp extra-virgin-olive-oil
   - 5 spring-onion, sliced
   - 1 carrot, thinly sliced
   - 350 g new-potato, quartered

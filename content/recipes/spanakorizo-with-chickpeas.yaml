@@ -5,12 +5,12 @@ minutes: 30
 servings: 2
 published: 2026-12-26
 ingredients:
-  - 2.5 tbsp extra-virgin-olive-oil
+  - 2 tbsp extra-virgin-olive-oil
   - 6 spring-onion, sliced
   - 350 g spinach, roughly chopped
-  - 130 g risotto-rice
+  - 110 g risotto-rice
   - 0.5 can chickpea, drained and rinsed
-  - 400 ml vegetable-stock, hot
+  - 350 ml vegetable-stock, hot
   - 15 g dill, chopped
   - 0.25 tsp black-pepper
   - 1 lemon

@@ -5,12 +5,12 @@ minutes: 30
 servings: 4
 published: 2026-11-01
 ingredients:
-  - 4 tbsp olive-oil
+  - 3 tbsp olive-oil
   - 1 onion, chopped
   - 2 carrot, grated
   - 2 tbsp tomato-puree
   - 2 tsp ground-cumin
-  - 280 g red-lentils, rinsed
+  - 250 g red-lentils, rinsed
   - 1400 ml low-salt-vegetable-stock, hot
   - 0.25 tsp salt
   - 2 tsp dried-mint
