@@ -140,7 +140,7 @@ vegan-fish-sauce:
   name: vegan fish sauce
   aliases: [vegetarian fish sauce, fish-free sauce]
   aisle: sauces
-  links: [soy]
+  links: [soy, wheat, mushroom]
   estimate: { '16124': 0.5, '19335': 0.08, '02047': 0.08 }
   footprint: tofu
   density: 1.15
