@@ -12,7 +12,7 @@ ingredients:
   - 0.25 tsp chilli-flakes
   - 1 can tinned-tomatoes
   - 150 g orzo
-  - 210 g prawn, raw and peeled
+  - 220 g prawn, raw and peeled
   - 50 g feta, crumbled
   - 10 g parsley, chopped
 steps:
