@@ -65,14 +65,16 @@ function extractAmount(text: string): ReadResult<LineAmount> {
     return { value: NO_AMOUNT, rest: text };
   }
   // With no food after it, the unit in "5 cloves" is the spice.
-  if (amount.value.unit === 'clove' && !/garlic|shallot/i.test(amount.rest)) {
-    const { quantity, quantityMax } = amount.value;
-    return {
-      value: { ...NO_AMOUNT, quantity, quantityMax },
-      rest: text.slice(text.search(/(?:whole )?clove/i)),
-    };
-  }
-  return amount;
+  const isSpice =
+    amount.value.unit === 'clove' &&
+    /^(?:$|[,(])/.test(amount.rest) &&
+    !/garlic/i.test(text);
+  return isSpice
+    ? {
+        value: { ...amount.value, unit: COUNT_UNIT },
+        rest: `cloves ${amount.rest}`,
+      }
+    : amount;
 }
 
 /** Splits an ingredient line into its amount, its food and the cook's remarks. */

@@ -30,7 +30,7 @@ export function readQualifiedUnit(
 
 function readSingleAmount(text: string): ReadResult<Amount> | null {
   const number = readNumber(text);
-  if (!number) {
+  if (!number || number.value === 0) {
     return null;
   }
   const unit = readQualifiedUnit(

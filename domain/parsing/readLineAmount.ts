@@ -136,7 +136,7 @@ export function readLineAmount(text: string): ReadResult<LineAmount> | null {
     return null;
   }
   const amount = readAmount(text);
-  if (!amount || amount.value.quantity === 0) {
+  if (!amount) {
     return readBareUnit(text);
   }
   return amount.value.unit === COUNT_UNIT

@@ -1,11 +1,11 @@
 import { load, type CheerioAPI } from 'cheerio/slim';
 import {
   DomHandler,
+  Element,
   isTag,
   isText,
   type AnyNode,
   type Document,
-  type Element,
 } from 'domhandler';
 import { decodeBuffer } from 'encoding-sniffer';
 import { Parser } from 'htmlparser2';
@@ -13,15 +13,20 @@ import { cleanText } from '@domain/parsing/cleanText';
 
 /** Parsing costs O(depth) per tag, and the tree walks here are recursive. */
 const MAX_NESTING_DEPTH = 512;
+/** Bounds the time for which one page blocks the event loop. */
+const MAX_ELEMENT_COUNT = 40_000;
 
+/** decodeBuffer throws for x-user-defined, which is not a text encoding. */
+const CHARSET = /charset="?(?!x-user-defined)([\w-]+)/i;
 const BLOCK_TAG =
   /^(?:address|article|blockquote|br|dd|div|dl|dt|h[1-6]|header|hr|li|ol|p|section|table|tr|ul)$/;
 const CELL_TAG = /^t[dh]$/;
 const NON_CONTENT_TAG =
   /^(?:button|figcaption|iframe|nav|noscript|script|select|style|svg|template|textarea|video)$/;
 
-class DepthLimitedHandler extends DomHandler {
+class BoundedHandler extends DomHandler {
   private activeParser: Parser | undefined;
+  private elementCount = 0;
 
   override onparserinit(parser: Parser): void {
     super.onparserinit(parser);
@@ -30,15 +35,19 @@ class DepthLimitedHandler extends DomHandler {
 
   override onopentag(name: string, attributes: Record<string, string>): void {
     super.onopentag(name, attributes);
-    if (this.tagStack.length > MAX_NESTING_DEPTH) {
+    this.elementCount += 1;
+    if (
+      this.tagStack.length > MAX_NESTING_DEPTH ||
+      this.elementCount > MAX_ELEMENT_COUNT
+    ) {
       this.activeParser?.pause();
     }
   }
 }
 
-/** Parses `html` up to the first element that exceeds MAX_NESTING_DEPTH. */
+/** Parses `html` until it exceeds MAX_NESTING_DEPTH or MAX_ELEMENT_COUNT. */
 export function parseHtml(html: string): Document {
-  const handler = new DepthLimitedHandler();
+  const handler = new BoundedHandler();
   new Parser(handler).end(html);
   return handler.root;
 }
@@ -48,11 +57,15 @@ export function loadPage(
   contentType: string | undefined,
 ): CheerioAPI {
   const html = decodeBuffer(body, {
-    transportLayerEncodingLabel: contentType?.match(/charset="?([\w-]+)/i)?.[1],
+    transportLayerEncodingLabel: contentType?.match(CHARSET)?.[1],
     defaultEncoding: 'utf-8',
   });
   // Cheerio's selectors are quadratic in the number of top-level elements.
-  return load(parseHtml(`<page-root>${html}`));
+  const root = new Element('div', {}, parseHtml(html).children);
+  for (const child of root.children) {
+    child.parent = root;
+  }
+  return load(root);
 }
 
 export function isContentElement(element: Element): boolean {

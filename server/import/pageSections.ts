@@ -22,6 +22,7 @@ interface Section {
 /** Markup in which fewer lines have a quantity has left the amounts out. */
 const MIN_QUANTITY_RATIO = 0.25;
 const MIN_SHARED_WORD_RATIO = 0.7;
+const MAX_BLOCK_COUNT = 5000;
 const MAX_TITLE_LENGTH = 70;
 const INGREDIENTS_TITLE =
   /^(?:(?:the |recipe )?ingredients?(?: list| needed| for .*| \d.*)?|(?:what )?you(?:ll| will)? need)$/;
@@ -117,7 +118,11 @@ function readSectionSteps(section: Section): string[] {
 /** Reads the lists under a page's "Ingredients" and "Method" titles. */
 function readVisibleRecipe($: CheerioAPI): RecipeText {
   const sections = splitSections(
-    $.root().children().toArray().flatMap(listTextBlocks),
+    $.root()
+      .children()
+      .toArray()
+      .flatMap(listTextBlocks)
+      .slice(0, MAX_BLOCK_COUNT),
   );
   // A blog post discusses its ingredients before the card that lists amounts.
   const [ingredients] = sections

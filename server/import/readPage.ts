@@ -30,6 +30,7 @@ export interface RecipePage {
 type RecipeFields = Omit<RecipePage, 'recognised'>;
 
 const MAX_TITLE_LENGTH = 300;
+const MAX_ENTRY_COUNT = 500;
 
 function readFields(recipe: SchemaNode, url: string): RecipeFields {
   return {
@@ -37,8 +38,8 @@ function readFields(recipe: SchemaNode, url: string): RecipeFields {
     description: readTexts(recipe.description)[0] ?? '',
     servings: readServings(recipe),
     prepMinutes: readTotalMinutes(recipe),
-    lines: readIngredientLines(recipe),
-    steps: readSteps(recipe),
+    lines: readIngredientLines(recipe).slice(0, MAX_ENTRY_COUNT),
+    steps: readSteps(recipe).slice(0, MAX_ENTRY_COUNT),
     imageUrl: readImageUrl([recipe.image, recipe.thumbnailurl], url),
   };
 }
