@@ -17,7 +17,7 @@ const DECORATED_TITLE =
 const UPPER_CASE_TITLE = /^[A-Z][A-Z &'’-]{4,40}$/;
 const INGREDIENT_NUMBER = /^\(?\d{1,2}(?:\) ?|\. |\.(?=[a-z]))/i;
 const STEP_NUMBER =
-  /^(?:step ?\d{1,2}\b(?: of \d{1,2})? ?[-–—.:)]?|\(?\d{1,2}(?:\.?\)|[.:](?!\d)| ?[-–—] (?!\d)|$)) ?/i;
+  /^(?:step ?\d{1,2}\b(?: of \d{1,2})? ?[-–—.:)]?|\(?\d{1,2}(?:\ufe0f?\u20e3|\.?\)|[.:](?!\d)| ?[-–—] (?!\d)|$)) ?/i;
 const INLINE_STEP_START = /(?<=[.!?]) ?(?=(?:[Ss]tep )?\d{1,2}[.):] ?[A-Z])/;
 const SENTENCE_END = /[.!?:][)"”]?$/;
 

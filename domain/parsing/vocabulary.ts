@@ -1,4 +1,4 @@
-import { tokenizeText } from '../text/tokenize';
+import { singularizeWord, tokenizeText } from '../text/tokenize';
 
 /** The ingredient table's spelling of words that cooks spell in several ways. */
 const CANONICAL_TOKENS = new Map(
@@ -34,12 +34,11 @@ const CANONICAL_TOKENS = new Map(
 
 /** Splits `text` into folded, singular words in their canonical spelling. */
 export function tokenizeFood(text: string): string[] {
-  const spelledOut = text.replace(/[&+/]/g, sign =>
-    sign === '/' ? ' or ' : ' and ',
-  );
-  return tokenizeText(spelledOut).map(
-    token => CANONICAL_TOKENS.get(token) ?? token,
-  );
+  // Most words of the table need no folding, which is slow on Hermes.
+  const tokens = /^[a-z]+$/.test(text)
+    ? [singularizeWord(text)]
+    : tokenizeText(text.replace(/[&+]/g, ' and ').replace(/\//g, ' or '));
+  return tokens.map(token => CANONICAL_TOKENS.get(token) ?? token);
 }
 
 /** Builds a set of tokens from whitespace-separated `words`. */

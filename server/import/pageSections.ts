@@ -4,6 +4,7 @@ import {
   splitIngredientBlock,
   splitStepBlock,
 } from '@domain/parsing/pastedText';
+import { readAmount } from '@domain/parsing/readAmount';
 import { foldText } from '@domain/text/foldText';
 import { tokenizeText } from '@domain/text/tokenize';
 import { listTextBlocks, type TextBlock } from './textBlocks';
@@ -73,7 +74,10 @@ function readEntries(
 }
 
 function hasQuantity(line: string): boolean {
-  return parseIngredientLine(line).quantity !== null;
+  // Most lines start with their amount, which saves parsing them in full.
+  return (
+    (readAmount(line)?.value ?? parseIngredientLine(line)).quantity !== null
+  );
 }
 
 function countQuantities(lines: string[]): number {

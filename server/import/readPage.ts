@@ -45,16 +45,25 @@ function readFields(recipe: SchemaNode, url: string): RecipeFields {
 }
 
 function readPageMetadata($: CheerioAPI): SchemaNode {
-  const readMeta = (name: string) =>
-    $(`meta:is([property="${name}"], [name="${name}"])`).attr('content');
+  const contentsByName = new Map(
+    $('meta')
+      .toArray()
+      // Reversed so that the first element of each name wins.
+      .reverse()
+      .map(({ attribs }) => [
+        attribs.property ?? attribs.name,
+        attribs.content?.trim(),
+      ]),
+  );
+  const readText = (selector: string) => cleanText($(selector).first().text());
   return {
-    name: [
-      readMeta('og:title'),
-      cleanText($('title:not(svg title)').first().text()),
-      $('h1').first().text(),
-    ],
-    description: [readMeta('og:description'), readMeta('description')],
-    image: readMeta('og:image'),
+    name:
+      contentsByName.get('og:title') ||
+      readText('title:not(svg title)') ||
+      readText('h1'),
+    description:
+      contentsByName.get('og:description') || contentsByName.get('description'),
+    image: contentsByName.get('og:image'),
   };
 }
 

@@ -36,6 +36,7 @@ describe('splitStepBlock', () => {
     ['lines', 'Chop the leeks.\nFry them.'],
     ['paragraphs', '\ufeffMethod\r\n\r\nChop the leeks.\r\n\r\nFry them.'],
     ['numbers', '1. Chop the leeks.\n2) Fry them.'],
+    ['keycap numbers', '1️⃣ Chop the leeks.\n2️⃣ Fry them.'],
     ['numbers on one line', '1. Chop the leeks. 2. Fry them.'],
     ['step titles', 'Step 1\nChop the leeks.\n\nSTEP 2:\n\nFry them.'],
     ['wrapped numbered lines', '1. Chop the\n   leeks.\n2. Fry them.'],
