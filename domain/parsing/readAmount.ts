@@ -12,7 +12,7 @@ export interface Amount {
 
 const RANGE_SEPARATOR = /^(?:-?(?:to|or)[ -]|[-‐‑–—−~])/i;
 const UNIT_QUALIFIERS =
-  /^(?:(?:very|extra|small|sm|medium|med|md|large|lg|big|little|tiny|huge|fat|plump|thin|thick|long|short|wide|good|nice|decent|generous|scant|heaped|heaping|level|rounded|full|whole|fresh|firmly|tightly|loosely|lightly|finely|thinly|packed|minced|crushed|chopped|sliced|peeled|leafy|thumb|sized?|standard|regular|individual|us|metric|to|or|more|so)[.,]?[ /-]){1,4}/i;
+  /^(?:(?:very|extra|small|sm|medium|med|md|large|lg|big|little|tiny|huge|fat|plump|thin|thick|wide|good|nice|decent|generous|scant|heaped|heaping|level|rounded|full|whole|fresh|firmly|tightly|loosely|lightly|finely|thinly|packed|minced|crushed|chopped|sliced|peeled|leafy|thumb|sized?|standard|regular|individual|us|metric|to|or|more|so)[.,]?[ /-]){1,4}/i;
 
 /** Reads a unit with any size words before it: "large handfuls". */
 export function readQualifiedUnit(

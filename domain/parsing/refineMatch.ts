@@ -74,6 +74,12 @@ function refinePepper(index: PhraseIndex, { food, tokens, line }: NameMatch) {
     : undefined;
 }
 
+/** Their tokens are equal, but only American "chili powder" is a mild blend. */
+function refineChilliPowder(index: PhraseIndex, { tokens, line }: NameMatch) {
+  const id = /chili/i.test(line.name) ? 'mild-chilli-powder' : 'chilli-powder';
+  return tokens.join(' ') === 'chilli powder' ? index.table.get(id) : undefined;
+}
+
 function refineByUnit(index: PhraseIndex, { tokens, line }: NameMatch) {
   if (NAMING_UNITS.includes(line.unit)) {
     return index.findExact([...tokens, line.unit]);
@@ -129,6 +135,7 @@ export function disambiguateFood(
     refineByNote(index, match) ??
     refinePepper(index, match) ??
     refineTomato(index, match) ??
+    refineChilliPowder(index, match) ??
     match.food
   );
 }

@@ -32,6 +32,8 @@ describe('match', () => {
     ['30 g vegan butter', 'vegan-butter'],
     ['30 g butter (vegan)', 'vegan-butter'],
     ['100 ml milk, oat', 'oat-milk'],
+    ['1 tsp chilli powder', 'chilli-powder'],
+    ['1 tsp chili powder', 'mild-chilli-powder'],
     ['2 peppers', 'bell-pepper'],
     ['½ tsp pepper', 'black-pepper'],
     ['200 g egg-free pasta', 'pasta'],
