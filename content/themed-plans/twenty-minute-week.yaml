@@ -1,10 +1,10 @@
 title: On the table in twenty minutes
-description: For a week with no time to spare. Every breakfast, lunch and dinner takes 20 minutes or less.
+description: Tacos, gnocchi, paneer rolls and dan dan noodles for a busy week. Every breakfast, lunch and dinner takes 20 minutes or less.
 days:
-  - [mango-lassi-bowl, fattoush-with-chickpeas, black-bean-tacos]
-  - [avocado-and-white-bean-toast, village-salad, harissa-tofu-with-lemon-couscous]
-  - [tofu-scramble-with-spinach-and-tomatoes, black-bean-tacos, mapo-tofu-with-mushrooms]
-  - [mango-lassi-bowl, kimchi-fried-rice, seitan-shawarma-wraps]
-  - [avocado-and-white-bean-toast, seitan-shawarma-wraps, sweetcorn-and-jalapeno-quesadillas]
-  - [masala-omelette, fattoush-with-chickpeas, kimchi-fried-rice]
-  - [banana-pancakes, sweetcorn-and-jalapeno-quesadillas, harissa-tofu-with-lemon-couscous]
+  - [quick-bircher-muesli-with-apple-and-hazelnuts, halloumi-and-zaatar-wraps, red-lentil-penne-allarrabbiata]
+  - [mango-lassi-bowl, fattoush-with-chickpeas, tofu-pad-krapow]
+  - [avocado-and-white-bean-toast, cold-sesame-noodles, black-bean-tacos]
+  - [quick-bircher-muesli-with-apple-and-hazelnuts, coronation-chickpea-sandwich, gnocchi-alla-sorrentina]
+  - [cocoa-and-peanut-butter-smoothie, tuscan-beans-with-sage-and-tomato, paneer-kathi-rolls]
+  - [masala-omelette, kimchi-fried-rice, seitan-piccata-with-orzo]
+  - [banana-pancakes, huevos-rancheros, dan-dan-noodles]
