@@ -42,3 +42,10 @@ export function splitIntoChunks<Item>(
   }
   return chunks;
 }
+
+/** Removes `item` if `items` has it, and appends it otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}

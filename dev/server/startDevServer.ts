@@ -7,9 +7,9 @@ import { ensureDatabaseExists, getDevDatabaseUrl } from './databases';
 import { DEV_RATE_LIMITS } from './rateLimits';
 import { startSmtpServer, type ReceivedMail } from './smtpServer';
 import {
+  createTestAccounts,
   TEST_ACCOUNTS,
   TEST_PASSWORD,
-  createTestAccounts,
 } from './testAccounts';
 import { verifyLocalPurchase } from './verifyLocalPurchase';
 

@@ -40,6 +40,7 @@ export interface Profile extends Preferences {
   trialUsed: boolean;
   entitlement: Entitlement;
   createdAt: string;
+  updatedAt: string;
 }
 
 export interface TokenPair {

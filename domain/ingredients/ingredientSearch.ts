@@ -14,9 +14,14 @@ export interface IngredientSearch<Entry> {
 const NO_MATCH = Infinity;
 
 /** A lower rank is a better match. */
-function rankPhrase(phrase: string, queryWords: string[]): number {
+function rankPhrase(
+  phrase: string,
+  queryWords: string[],
+  isFamily: boolean,
+): number {
   const query = queryWords.join(' ');
-  if (phrase === query) {
+  // "Oats" must offer the family "oat products" before one of its members.
+  if (phrase === query || (isFamily && phrase.startsWith(`${query} `))) {
     return 0;
   }
   if (phrase.startsWith(query)) {
@@ -68,7 +73,11 @@ export function createIngredientSearch<Entry extends IngredientSummary>(
       return entries
         .map(({ ingredient, phrases }) => ({
           ingredient,
-          rank: Math.min(...phrases.map(text => rankPhrase(text, queryWords))),
+          rank: Math.min(
+            ...phrases.map(text =>
+              rankPhrase(text, queryWords, ingredient.family),
+            ),
+          ),
         }))
         .filter(({ rank }) => rank !== NO_MATCH)
         .sort((left, right) => left.rank - right.rank)

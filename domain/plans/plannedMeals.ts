@@ -1,6 +1,7 @@
 import { findExcludedId } from '../recipes/filters';
 import type { Recipe } from '../recipes/types';
 import type { SlotRecord } from '../sync/types';
+import { getPairedAddress } from './mealRules';
 import { findAtSlot, getSlotIndex } from './slots';
 import type { PlanEntry } from './types';
 
@@ -49,12 +50,17 @@ export function findLeftoverPartner<Entry extends PlanEntry>(
   entry: Entry,
   entries: readonly Entry[],
 ): Entry | undefined {
-  if (entry.slot === 'breakfast') {
-    return undefined;
-  }
-  const partner =
-    entry.slot === 'dinner'
-      ? findAtSlot(entries, { day: entry.day + 1, slot: 'lunch' })
-      : findAtSlot(entries, { day: entry.day - 1, slot: 'dinner' });
+  const address = getPairedAddress(entry);
+  const partner = address ? findAtSlot(entries, address) : undefined;
   return partner?.recipeId === entry.recipeId ? partner : undefined;
+}
+
+/** A dinner is cooked together with its leftover lunch. */
+export function findServingsToCook(
+  entry: PlanEntry,
+  entries: readonly PlanEntry[],
+): number {
+  const lunch =
+    entry.slot === 'dinner' ? findLeftoverPartner(entry, entries) : undefined;
+  return entry.servings + (lunch?.servings ?? 0);
 }

@@ -1,4 +1,4 @@
-import type { IngredientLine } from './types';
+import type { IngredientLine, Recipe } from './types';
 
 export const MIN_SERVINGS = 1;
 export const MAX_SERVINGS = 12;
@@ -10,22 +10,21 @@ function roundToTwoSignificantDigits(value: number): number {
   return Number(`${leadingDigits}e${Number(exponent) - 1}`);
 }
 
-/** Scales the original `line` of a recipe for `recipeServings` to `servings`. */
-export function scaleLine(
-  line: IngredientLine,
-  recipeServings: number,
+/** Scales from the original amounts, which stay exact at the recipe's own servings. */
+export function scaleLines(
+  recipe: Pick<Recipe, 'ingredients' | 'servings'>,
   servings: number,
-): IngredientLine {
-  if (servings === recipeServings) {
-    return line;
+): IngredientLine[] {
+  if (servings === recipe.servings) {
+    return recipe.ingredients;
   }
   const scaleQuantity = (quantity: number | null) =>
     quantity === null
       ? null
-      : roundToTwoSignificantDigits((quantity * servings) / recipeServings);
-  return {
+      : roundToTwoSignificantDigits((quantity * servings) / recipe.servings);
+  return recipe.ingredients.map(line => ({
     ...line,
     quantity: scaleQuantity(line.quantity),
     quantityMax: scaleQuantity(line.quantityMax),
-  };
+  }));
 }

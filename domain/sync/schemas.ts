@@ -34,7 +34,8 @@ export const manualItemSchema = object({
 });
 
 export const itemChangesSchema = object({
-  weekStart: weekStartField,
+  /** The week whose list the response holds. Without it the response is 204. */
+  weekStart: weekStartField.optional(),
   items: array(
     manualItemSchema.shape({
       id: createTextField(LIMITS.itemNameLength).required(),

@@ -45,9 +45,7 @@ export interface Snapshot extends SyncedRecords {
   profile: Profile;
   weekStarts: string[];
   ownRecipeIds: string[];
-  /** Catalogue recipes that are stored for offline swaps. */
-  poolRecipeIds: string[];
-  /** `updatedAt` by id, for every recipe that the snapshot references. */
+  /** `updatedAt` by id, for saved and planned recipes and a pool for offline swaps. */
   recipeVersions: Record<string, string>;
   ingredientVersion: string;
 }

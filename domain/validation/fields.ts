@@ -96,7 +96,11 @@ export const tagsField = yup
 export const weekStartField = yup
   .string()
   .required()
-  .test('week-start', 'Must be a Monday as YYYY-MM-DD', isWeekStart);
+  .test(
+    'week-start',
+    'Must be a Monday as YYYY-MM-DD',
+    value => value === undefined || isWeekStart(value),
+  );
 
 export const timestampField = yup
   .string()

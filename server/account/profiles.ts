@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import {
   DEFAULT_PREFERENCES,
   type Preferences,
@@ -28,6 +29,7 @@ export function toProfile(row: ProfileRow): Profile {
     trialUsed: row.trialUsed,
     entitlement: { active, period: row.entitlementPeriod, expiresAt },
     createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
   };
 }
 
@@ -58,10 +60,10 @@ export async function insertProfile(
 }
 
 /** Also increments the revision, so that the account's devices sync. */
-export async function updateProfile(
+async function writeProfileRow(
   db: Database,
   uid: string,
-  changes: Partial<ProfileRow>,
+  changes: PgUpdateSetSource<typeof profiles>,
 ): Promise<Profile> {
   const [row] = await db
     .update(profiles)
@@ -74,6 +76,18 @@ export async function updateProfile(
   return toProfile(row);
 }
 
+export function updateProfile(
+  db: Database,
+  uid: string,
+  changes: Partial<ProfileRow>,
+): Promise<Profile> {
+  // PostgreSQL's clock, so that `updatedAt` is ordered across server copies.
+  return writeProfileRow(db, uid, {
+    ...changes,
+    updatedAt: sql`clock_timestamp()`,
+  });
+}
+
 /**
  * Runs `write` in a transaction that holds the profile's row lock. This
  * serialises an account's writes, so limits hold under concurrent requests.
@@ -84,7 +98,7 @@ export function writeAccountData<Result>(
   write: (transaction: Database, profile: Profile) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async transaction =>
-    write(transaction, await updateProfile(transaction, uid, {})),
+    write(transaction, await writeProfileRow(transaction, uid, {})),
   );
 }
 

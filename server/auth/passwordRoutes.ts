@@ -11,7 +11,7 @@ import {
 } from '../account/profiles';
 import { passwordResets } from '../db/schema';
 import { getErrorDetails } from '../errorDetails';
-import { HttpError, createInputError } from '../http/errors';
+import { createInputError, HttpError } from '../http/errors';
 import { parseBody } from '../http/input';
 import { createRouter } from '../http/router';
 import type { Services } from '../services';

@@ -15,7 +15,6 @@ import { HttpError } from '../http/errors';
 import { parseBody } from '../http/input';
 import { createRouter } from '../http/router';
 import type { Services } from '../services';
-import { requireSession } from './authentication';
 import { verifyPassword } from './passwords';
 import { createSession, endSession, rotateTokens } from './sessions';
 
@@ -64,7 +63,8 @@ export function createAuthRoutes(services: Services) {
       return context.json(await rotateTokens(services, refreshToken));
     })
     .post('/logout', async context => {
-      await endSession(db, requireSession(context).id);
+      const { refreshToken } = await parseBody(context, refreshSchema);
+      await endSession(db, refreshToken);
       return context.body(null, 204);
     });
 }

@@ -19,6 +19,16 @@ function getSessionExpiry(): string {
   return addDays(new Date(), SESSION_IDLE_DAYS).toISOString();
 }
 
+function isSessionOfToken(db: Database, hash: string) {
+  return inArray(
+    sessions.id,
+    db
+      .select({ id: refreshTokens.sessionId })
+      .from(refreshTokens)
+      .where(eq(refreshTokens.hash, hash)),
+  );
+}
+
 async function issueTokens(
   db: Database,
   accessTokens: AccessTokens,
@@ -55,16 +65,12 @@ export function rotateTokens(
 ): Promise<TokenPair> {
   const hash = hashToken(refreshToken);
   return db.transaction(async transaction => {
-    const tokenSessionId = transaction
-      .select({ id: refreshTokens.sessionId })
-      .from(refreshTokens)
-      .where(eq(refreshTokens.hash, hash));
     const [session] = await transaction
       .update(sessions)
       .set({ expiresAt: getSessionExpiry() })
       .where(
         and(
-          inArray(sessions.id, tokenSessionId),
+          isSessionOfToken(transaction, hash),
           gt(sessions.expiresAt, getCurrentTimestamp()),
         ),
       )
@@ -88,8 +94,13 @@ export function rotateTokens(
   });
 }
 
-export async function endSession(db: Database, id: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, id));
+export async function endSession(
+  db: Database,
+  refreshToken: string,
+): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(isSessionOfToken(db, hashToken(refreshToken)));
 }
 
 export async function endAllSessions(

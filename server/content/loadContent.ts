@@ -44,7 +44,9 @@ async function excludeEdited<Item extends { id: string }>(
   };
 }
 
-async function loadDocuments<Table extends typeof articles | typeof themedPlans>(
+async function loadDocuments<
+  Table extends typeof articles | typeof themedPlans,
+>(
   db: Database,
   kind: EditorKind,
   table: Table,
@@ -101,7 +103,12 @@ export async function loadContent(db: Database, directory: string) {
   await db.transaction(async transaction => {
     const revision = await incrementCatalogueRevision(transaction);
     await loadFood(transaction, directory, revision);
-    await loadDocuments(transaction, 'articles', articles, readArticles(directory));
+    await loadDocuments(
+      transaction,
+      'articles',
+      articles,
+      readArticles(directory),
+    );
     await loadDocuments(
       transaction,
       'themed-plans',

@@ -30,5 +30,9 @@ function parseArticle(source: string, id: string): Article {
 }
 
 export function readArticles(contentDirectory: string): Article[] {
-  return parseFiles(path.join(contentDirectory, 'articles'), '.md', parseArticle);
+  return parseFiles(
+    path.join(contentDirectory, 'articles'),
+    '.md',
+    parseArticle,
+  );
 }

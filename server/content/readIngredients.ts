@@ -39,12 +39,15 @@ export type IngredientRecord = yup.InferType<typeof recordSchema>;
 export function readIngredientRecords(
   contentDirectory: string,
 ): IngredientRecord[] {
-  return parseFiles(path.join(contentDirectory, 'ingredients'), '.yaml', source =>
-    Object.entries(parseYaml(source, yup.object())).map(([id, fields]) =>
-      recordSchema.validateSync(Object.assign({ id }, fields), {
-        stripUnknown: false,
-      }),
-    ),
+  return parseFiles(
+    path.join(contentDirectory, 'ingredients'),
+    '.yaml',
+    source =>
+      Object.entries(parseYaml(source, yup.object())).map(([id, fields]) =>
+        recordSchema.validateSync(Object.assign({ id }, fields), {
+          stripUnknown: false,
+        }),
+      ),
   ).flat();
 }
 

@@ -63,7 +63,11 @@ function parseLine(source: string, table: IngredientTable): IngredientLine {
   };
 }
 
-function parseRecipe(source: string, id: string, table: IngredientTable): Recipe {
+function parseRecipe(
+  source: string,
+  id: string,
+  table: IngredientTable,
+): Recipe {
   const file = parseYaml(source, fileSchema);
   const lines = file.ingredients.map(line => parseLine(line, table));
   const publishedAt = new Date(file.published).toISOString();
@@ -101,8 +105,10 @@ export function readRecipes(
   contentDirectory: string,
   table: IngredientTable,
 ): Recipe[] {
-  return parseFiles(path.join(contentDirectory, 'recipes'), '.yaml', (source, id) =>
-    parseRecipe(source, id, table),
+  return parseFiles(
+    path.join(contentDirectory, 'recipes'),
+    '.yaml',
+    (source, id) => parseRecipe(source, id, table),
   );
 }
 

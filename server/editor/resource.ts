@@ -21,7 +21,7 @@ export interface EditorResource<Draft = unknown> {
     db: Database,
     id: string,
   ): Promise<{ status: ContentStatus; draft: Draft } | undefined>;
-  /** Throws when `draft` must not even be saved. */
+  /** Throws when publishing `draft` would clash with other records. */
   validateDraft?(id: string, draft: Draft, catalogue: Catalogue): void;
   listBlockers(draft: Draft, catalogue: Catalogue): PublishBlocker[];
   publish(

@@ -3,7 +3,7 @@ import {
   themedPlanDraftSchema,
   type ThemedPlanDraft,
 } from '@domain/editor/schemas';
-import { WEEK_SLOTS, findAtSlot } from '@domain/plans/slots';
+import { findAtSlot, WEEK_SLOTS } from '@domain/plans/slots';
 import { themedPlans } from '../db/schema';
 import { upsertRows } from '../db/upsert';
 import { createTableOperations } from './documentTable';

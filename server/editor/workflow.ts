@@ -75,7 +75,6 @@ function changeDocument(
 }
 
 export function saveDraft(target: EditTarget, version: number, draft: unknown) {
-  target.resource.validateDraft?.(target.id, draft, target.catalogue);
   return changeDocument(target, version, async () => draft);
 }
 

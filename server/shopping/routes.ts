@@ -49,7 +49,9 @@ export function createShoppingRoutes({ db, getCatalogue }: Services) {
     .put('/', async context => {
       const profile = requireProfile(context);
       const { weekStart, items } = await parseBody(context, itemChangesSchema);
-      const derivedItems = await loadDerivedItems(profile, weekStart);
+      const derivedItems = weekStart
+        ? await loadDerivedItems(profile, weekStart)
+        : [];
       const derivedById = indexById(derivedItems);
       // A tick that states no quantity applies to the current amount.
       const records = items.map(item => ({
@@ -57,6 +59,9 @@ export function createShoppingRoutes({ db, getCatalogue }: Services) {
         ...item,
       }));
       await writeItemRecords(db, profile.uid, records);
+      if (!weekStart) {
+        return context.body(null, 204);
+      }
       return context.json(
         await buildList(profile.uid, weekStart, derivedItems),
       );

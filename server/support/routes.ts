@@ -69,8 +69,8 @@ export function createTicketRoutes(services: Services) {
         row?.screenshot,
         'ticket with a screenshot',
       );
-      return context.body(new Uint8Array(screenshot), 200, {
-        'content-type': 'image/webp',
+      return context.json({
+        image: `data:image/webp;base64,${screenshot.toString('base64')}`,
       });
     })
     .patch('/:id', requireSupport, async context => {

@@ -37,11 +37,10 @@ export async function readSnapshot(
     readSlots(db, uid, weekStarts),
     readItemRecords(db, uid, weekStarts),
   ]);
-  const poolRecipeIds = listPoolRecipeIds(catalogue, profile);
   const recipeIds = listUnique([
     ...listLibraryIds(library),
     ...slots.flatMap(({ recipeId }) => recipeId ?? []),
-    ...poolRecipeIds,
+    ...listPoolRecipeIds(catalogue, profile),
   ]);
   return {
     profile,
@@ -49,7 +48,6 @@ export async function readSnapshot(
     ...library,
     slots,
     items,
-    poolRecipeIds,
     recipeVersions: Object.fromEntries(
       await findRecipeVersions(db, recipeIds, uid),
     ),

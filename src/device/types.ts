@@ -45,6 +45,8 @@ export interface Device {
   getSystemDescription(): string;
   /** Resolves when the share sheet closes, also when it is cancelled. */
   shareText(content: { title: string; message: string }): Promise<void>;
+  /** Shares `json` as the file `<baseName>.json`. */
+  shareJsonFile(baseName: string, json: string): Promise<void>;
   /** Resolves to an image data URI, or to null when the picker is cancelled. */
   pickPhoto(): Promise<string | null>;
   /** Resolves to an image data URI of the visible screen. */

@@ -19,6 +19,7 @@ CREATE TABLE "profiles" (
 	"entitlement_expires_at" timestamp(3) with time zone,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	"deleted_at" timestamp(3) with time zone,
 	CONSTRAINT "profiles_email_unique" UNIQUE("email")
 );

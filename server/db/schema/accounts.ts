@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -29,6 +30,9 @@ export const profiles = pgTable('profiles', {
   /** Incremented by every write to the account's synced data. */
   revision: integer().notNull().default(0),
   createdAt: isoTimestamp().notNull().$defaultFn(getCurrentTimestamp),
+  updatedAt: isoTimestamp()
+    .notNull()
+    .default(sql`clock_timestamp()`),
   deletedAt: isoTimestamp(),
 });
 

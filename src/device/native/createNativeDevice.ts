@@ -7,7 +7,7 @@ import { keychain } from './keychain';
 import { subscribeToMotion } from './motion';
 import { pickPhoto } from './photoPicker';
 import { captureScreen } from './screenCapture';
-import { shareText } from './share';
+import { shareJsonFile, shareText } from './share';
 import { storage } from './storage';
 import { WebPage } from './WebPage';
 
@@ -24,6 +24,7 @@ export function createNativeDevice(apiUrl: string): Device {
     getAppVersion,
     getSystemDescription,
     shareText,
+    shareJsonFile,
     pickPhoto,
     captureScreen,
     WebPage,

@@ -1,0 +1,18 @@
+import { createRoot } from 'react-dom/client';
+import App from '../../App';
+import { createLocalSubscriptions } from '../localSubscriptions';
+import { createBrowserDevice, simulateShake } from './browserDevice';
+
+const phoneElement = document.getElementById('phone');
+if (!phoneElement) {
+  throw new Error('index.html has no element with the id "phone"');
+}
+document.getElementById('shake')?.addEventListener('click', simulateShake);
+
+createRoot(phoneElement).render(
+  <App
+    apiUrl={`${window.location.origin}/api`}
+    device={createBrowserDevice(phoneElement)}
+    createSubscriptions={createLocalSubscriptions}
+  />,
+);

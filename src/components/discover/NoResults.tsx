@@ -1,0 +1,38 @@
+import { useAtom, useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { removeFilter } from '@domain/recipes/filters';
+import type { Relaxation } from '@domain/recipes/responses';
+import { StateView } from '@/components/feedback';
+import { ScrollBody } from '@/components/layout';
+import { Button } from '@/components/ui';
+import { excludedIdsAtom } from '@/store/atoms/account';
+import { appliedFiltersAtom } from '@/store/atoms/filters';
+
+export function NoResults({ relaxations }: { relaxations: Relaxation[] }) {
+  const { t } = useTranslation();
+  const [filters, setFilters] = useAtom(appliedFiltersAtom);
+  const profileExclusions = useAtomValue(excludedIdsAtom);
+  const advice =
+    profileExclusions.length > 0
+      ? t('discover.tryOtherWithExclusions')
+      : t('discover.tryOther');
+  return (
+    <ScrollBody>
+      <StateView
+        icon="search"
+        title={t('discover.noResults')}
+        message={relaxations.length > 0 ? t('discover.loosenOne') : advice}>
+        {relaxations.map(({ filter, total }) => (
+          <Button
+            key={filter}
+            variant="outline"
+            label={`${t(`discover.loosen.${filter}`)} (${total})`}
+            onPress={() =>
+              setFilters(removeFilter(filters, filter, profileExclusions))
+            }
+          />
+        ))}
+      </StateView>
+    </ScrollBody>
+  );
+}

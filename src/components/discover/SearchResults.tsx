@@ -1,0 +1,69 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { RecipeSummary } from '@domain/recipes/types';
+import { AdSlot, isFollowedByAd } from '@/components/ads/AdSlot';
+import { QueryView } from '@/components/feedback';
+import { CardList } from '@/components/layout';
+import { RecipeListCard } from '@/components/recipe/RecipeListCard';
+import { AppText } from '@/components/ui';
+import { useRecipeSearch } from '@/hooks/useRecipeSearch';
+import type { SearchParameters } from '@/services/recipesApi';
+import { spacing } from '@/theme';
+import { NoResults } from './NoResults';
+
+function renderCard({ item, index }: ListRenderItemInfo<RecipeSummary>) {
+  return (
+    <>
+      <RecipeListCard recipe={item} />
+      {isFollowedByAd(index) && <AdSlot style={styles.advertisement} />}
+    </>
+  );
+}
+
+/** `children` stand beside the count. */
+export function SearchResults({
+  parameters,
+  children,
+}: PropsWithChildren<{ parameters: SearchParameters }>) {
+  const { t } = useTranslation();
+  const query = useRecipeSearch(parameters);
+  return (
+    <QueryView query={query}>
+      {({ items, total, relaxations }) => (
+        <>
+          <View style={styles.summary}>
+            <AppText variant="label" aria-live="polite">
+              {t('discover.recipeCount', { count: total })}
+            </AppText>
+            <View style={styles.accessory}>{children}</View>
+          </View>
+          {total === 0 ? (
+            <NoResults relaxations={relaxations} />
+          ) : (
+            // The key starts each new result at the top.
+            <CardList
+              key={`${total}:${items[0]?.id}`}
+              data={items}
+              renderItem={renderCard}
+              drawDistance={600}
+              {...query.listProps}
+            />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  accessory: { flex: 1 },
+  advertisement: { marginTop: spacing.md },
+});

@@ -1,0 +1,4 @@
+export * from './Notice';
+export * from './QueryView';
+export * from './StateView';
+export * from './SyncStatus';

@@ -1,0 +1,108 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { IngredientSummary } from '@domain/ingredients/types';
+import { matchesQuery } from '@domain/text/matchesQuery';
+import { SearchField } from '@/components/forms';
+import { Card, Column } from '@/components/layout';
+import { AppText, Caption, Icon, Touchable } from '@/components/ui';
+import { capitalizeText } from '@/i18n/formatText';
+import {
+  ingredientIndexAtom,
+  ingredientSearchAtom,
+} from '@/store/atoms/ingredients';
+import { spacing } from '@/theme';
+
+const SUGGESTION_COUNT = 5;
+
+interface SuggestionsProps {
+  query: string;
+  onSelect: (ingredient: IngredientSummary) => void;
+}
+
+function Suggestions({ query, onSelect }: SuggestionsProps) {
+  const { t } = useTranslation();
+  const hasIndex = useAtomValue(ingredientIndexAtom) !== null;
+  const matches = useAtomValue(ingredientSearchAtom).search(
+    query,
+    SUGGESTION_COUNT,
+  );
+  if (matches.length === 0) {
+    return (
+      <Caption>
+        {hasIndex ? t('filters.noIngredient') : t('filters.noIndex')}
+      </Caption>
+    );
+  }
+  return (
+    <Card style={styles.list}>
+      {matches.map(ingredient => {
+        const alias =
+          !matchesQuery(ingredient.name, query) &&
+          ingredient.aliases.find(name => matchesQuery(name, query));
+        return (
+          <Touchable
+            key={ingredient.id}
+            onPress={() => onSelect(ingredient)}
+            style={styles.suggestion}>
+            <Icon name="plus" size={18} color="brand" />
+            <AppText style={styles.name}>
+              {capitalizeText(ingredient.name)}
+              {alias ? <Caption>{`  ${alias}`}</Caption> : null}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Card>
+  );
+}
+
+interface IngredientAutocompleteProps extends Pick<
+  SuggestionsProps,
+  'onSelect'
+> {
+  label: string;
+  initialQuery?: string;
+}
+
+/** Searches the on-device index, so it works offline. */
+export function IngredientAutocomplete({
+  label,
+  initialQuery = '',
+  onSelect,
+}: IngredientAutocompleteProps) {
+  const store = useStore();
+  const [query, setQuery] = useState(initialQuery);
+
+  function selectIngredient(ingredient: IngredientSummary | undefined) {
+    if (ingredient) {
+      setQuery('');
+      onSelect(ingredient);
+    }
+  }
+
+  return (
+    <Column gap="sm">
+      <SearchField
+        label={label}
+        isFilled={false}
+        value={query}
+        onChangeText={setQuery}
+        enterKeyHint="done"
+        onSubmitEditing={() =>
+          selectIngredient(store.get(ingredientSearchAtom).findByName(query))
+        }
+      />
+      {query.trim() !== '' && (
+        <Suggestions query={query} onSelect={selectIngredient} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 0, paddingVertical: 0 },
+  suggestion: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+export * from './CardList';
+export * from './Flex';
+export * from './Headers';
+export * from './Screen';
+export * from './Surfaces';

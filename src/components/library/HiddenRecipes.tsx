@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '@/components/layout';
+import { Sheet } from '@/components/sheets';
+import { AppText, Caption, LinkCard, TextLink } from '@/components/ui';
+import { useIngredientName } from '@/hooks/useIngredientName';
+import { useDeleteOwnRecipe } from '@/hooks/useOwnRecipes';
+import { useSaveActions } from '@/hooks/useSaveActions';
+import { libraryAtom } from '@/store/atoms/library';
+
+/** Saved and own recipes that contain something the user now excludes. */
+export function HiddenRecipes() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getName = useIngredientName();
+  const { removeSave } = useSaveActions();
+  const deleteRecipe = useDeleteOwnRecipe();
+  const { hiddenEntries } = useAtomValue(libraryAtom);
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t('library.hiddenCount', { hiddenCount: hiddenEntries.length });
+
+  function editRecipe(id: string) {
+    setIsOpen(false);
+    navigation.navigate('OwnRecipe', { id });
+  }
+
+  return (
+    <>
+      <LinkCard
+        icon="eye-off"
+        tone="quiet"
+        title={title}
+        detail={t('library.hiddenDetail')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          {hiddenEntries.map(({ recipe, excludedId }) => (
+            <Row key={recipe.id}>
+              <Column fill>
+                <AppText variant="label">{recipe.title}</AppText>
+                <Caption color="notice">
+                  {t('recipe.contains', { name: getName(excludedId) })}
+                </Caption>
+              </Column>
+              {recipe.ownerUid !== null && (
+                <TextLink
+                  label={t('common.edit')}
+                  onPress={() => editRecipe(recipe.id)}
+                />
+              )}
+              <TextLink
+                color="accent"
+                label={t('common.remove')}
+                aria-label={t('common.removeNamed', { name: recipe.title })}
+                onPress={() =>
+                  recipe.ownerUid === null
+                    ? removeSave(recipe)
+                    : deleteRecipe(recipe)
+                }
+              />
+            </Row>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useSetAtom } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
+import { toastAtom } from '@/store/atoms/overlays';
+import { createStylesHook, spacing } from '@/theme';
+import type { TabRoutes } from '@/types/navigation';
+
+const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
+  DiscoverTab: 'compass',
+  PlannerTab: 'calendar',
+  ShoppingTab: 'shopping-bag',
+  LibraryTab: 'heart',
+  ProfileTab: 'user',
+};
+
+export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const setToast = useSetAtom(toastAtom);
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'brand' : 'quietText';
+        const selectTab = () => {
+          // The event makes a selected tab return to its first screen.
+          navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
+          if (!isSelected) {
+            // Its Undo refers to the tab that is being left.
+            setToast(null);
+            navigation.navigate(name);
+          }
+        };
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={selectTab}
+            style={styles.tab}>
+            <Icon name={TAB_ICONS[name]} size={22} color={color} />
+            <AppText
+              variant={isSelected ? 'captionStrong' : 'caption'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={styles.label}>
+              {t(`tabs.${name}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: 'row',
+      borderTopWidth: 1,
+      borderColor: colors.line,
+      backgroundColor: colors.surface,
+    },
+    tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+    label: { fontSize: 12 },
+  }),
+);

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { WeekBalance } from '@domain/plans/balance';
+import {
+  GOAL_NUTRIENTS,
+  type BalanceNutrient,
+} from '@domain/plans/planNutrients';
+import { Card, Column, Row } from '@/components/layout';
+import { FootprintSheet } from '@/components/recipe/RecipeBadges';
+import { AppText, Caption, ProgressBar, Touchable } from '@/components/ui';
+import { formatNumber, formatPercent } from '@/i18n/formatNumber';
+import { capitalizeText } from '@/i18n/formatText';
+import { spacing } from '@/theme';
+
+const BAR_NUTRIENTS: BalanceNutrient[] = [
+  ...GOAL_NUTRIENTS,
+  'vitaminB12',
+  'sodium',
+];
+
+function FigureTile({ value, label }: { value: string; label: string }) {
+  return (
+    <Card isFilled style={styles.tile}>
+      <AppText
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={styles.figure}>
+        {value}
+      </AppText>
+      <Caption style={styles.centred}>{label}</Caption>
+    </Card>
+  );
+}
+
+export function BalanceTiles({ balance }: { balance: WeekBalance }) {
+  const { t } = useTranslation();
+  const [isExplaining, setIsExplaining] = useState(false);
+  const { dailyAverage, incomplete } = balance.nutrients.kcal;
+  return (
+    <Row style={styles.tiles}>
+      <FigureTile
+        value={`${incomplete ? '≥' : ''}${formatNumber(dailyAverage, 0)}`}
+        label={t('balance.kcalPerDay')}
+      />
+      <FigureTile
+        value={String(balance.plantCount)}
+        label={t('balance.plants')}
+      />
+      <Touchable onPress={() => setIsExplaining(true)} style={styles.fill}>
+        <FigureTile
+          value={`≈ ${formatNumber(balance.footprintKgPerDay, 1)}`}
+          label={t('balance.footprint')}
+        />
+      </Touchable>
+      {isExplaining && (
+        <FootprintSheet onClose={() => setIsExplaining(false)} />
+      )}
+    </Row>
+  );
+}
+
+export function NutrientBars({ balance }: { balance: WeekBalance }) {
+  const { t } = useTranslation();
+  return (
+    <Column role="list" gap="md">
+      {BAR_NUTRIENTS.map(key => {
+        const { share, incomplete } = balance.nutrients[key];
+        const needsAttention =
+          key === 'sodium'
+            ? share > 1
+            : balance.lowNutrients.some(low => low === key);
+        return (
+          <Row key={key} role="listitem" accessible>
+            <AppText variant="secondary" style={styles.name}>
+              {key === 'sodium'
+                ? t('balance.saltLimit')
+                : capitalizeText(t(`nutrients.${key}`))}
+            </AppText>
+            <ProgressBar
+              share={share}
+              color={needsAttention ? 'energy' : 'brand'}
+              style={styles.fill}
+            />
+            <AppText
+              variant="label"
+              style={
+                styles.percent
+              }>{`${incomplete ? '≥ ' : ''}${formatPercent(share)}`}</AppText>
+          </Row>
+        );
+      })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flex: 1,
+    gap: 0,
+    alignItems: 'center',
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+  },
+  figure: { fontSize: 24 },
+  fill: { flex: 1 },
+  centred: { textAlign: 'center' },
+  name: { width: '30%' },
+  percent: { minWidth: 56, textAlign: 'right' },
+});

@@ -1,0 +1,82 @@
+import { useAtomValue } from 'jotai';
+import {
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import type { SlotAddress } from '@domain/plans/types';
+import { AwaitingSyncView } from '@/components/feedback';
+import { Column } from '@/components/layout';
+import { useAccessGates } from '@/hooks/useAccessGates';
+import { usePlanEditor } from '@/hooks/usePlanEditor';
+import {
+  currentWeekAtom,
+  todayIndexAtom,
+  type Week,
+} from '@/store/atoms/weeks';
+import { spacing } from '@/theme';
+import { DayPills } from './DayPills';
+import { SlotSheet } from './SlotSheet';
+import { WeekView, type WeekViewHandle } from './WeekView';
+
+/** `summary` stays below the day pills; `children` scroll above Monday. */
+export function EditableWeek({
+  week,
+  summary,
+  children,
+}: PropsWithChildren<{ week: Week; summary: ReactNode }>) {
+  const { requireAccount } = useAccessGates();
+  const { moveMeal } = usePlanEditor(week.weekStart);
+  const dayIndex = useAtomValue(todayIndexAtom);
+  const todayIndex =
+    useAtomValue(currentWeekAtom) === week.weekStart ? dayIndex : undefined;
+  const weekViewRef = useRef<WeekViewHandle>(null);
+  const [topDay, setTopDay] = useState(todayIndex ?? 0);
+  const [openAddress, setOpenAddress] = useState<SlotAddress | null>(null);
+
+  async function openSlot(address: SlotAddress) {
+    if (await requireAccount('plan')) {
+      setOpenAddress(address);
+    }
+  }
+
+  return (
+    <>
+      <DayPills
+        weekStart={week.weekStart}
+        selectedDay={topDay}
+        onSelect={day => weekViewRef.current?.scrollToDay(day)}
+      />
+      {week.isStored ? (
+        <>
+          <Column inset gap="sm" style={styles.summary}>
+            {summary}
+          </Column>
+          <WeekView
+            key={week.weekStart}
+            ref={weekViewRef}
+            meals={week.meals}
+            hiddenEntries={week.hiddenEntries}
+            todayIndex={todayIndex}
+            initialDay={week.entries.length > 0 ? (todayIndex ?? 0) : undefined}
+            onPressSlot={openSlot}
+            onMove={moveMeal}
+            onTopDayChange={setTopDay}>
+            {children}
+          </WeekView>
+        </>
+      ) : (
+        <AwaitingSyncView />
+      )}
+      {openAddress && (
+        <SlotSheet address={openAddress} onClose={() => setOpenAddress(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

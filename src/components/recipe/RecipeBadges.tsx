@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { listRichNutrients } from '@domain/nutrition/nutrients';
+import type { Recipe } from '@domain/recipes/types';
+import { Row } from '@/components/layout';
+import { Sheet } from '@/components/sheets';
+import { AppText, Badge, Touchable } from '@/components/ui';
+import { formatNumber } from '@/i18n/formatNumber';
+import { formatRecipeTime } from '@/i18n/formatRecipe';
+import { spacing } from '@/theme';
+import { DietBadge } from './DietBadge';
+
+const RICH_BADGE_COUNT = 2;
+
+export function FootprintSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('recipe.footprintTitle')} onClose={onClose}>
+      <AppText>{t('recipe.footprintMethod')}</AppText>
+      <AppText color="quietText">{t('recipe.footprintCaveat')}</AppText>
+    </Sheet>
+  );
+}
+
+export function RecipeBadges({ recipe }: { recipe: Recipe }) {
+  const { t } = useTranslation();
+  const [isExplaining, setIsExplaining] = useState(false);
+  const time = formatRecipeTime(recipe);
+  const kg = formatNumber(Math.max(0.1, recipe.footprintKg), 1);
+  return (
+    <Row wrap style={styles.badges}>
+      <DietBadge recipe={recipe} />
+      {time && <Badge label={time} />}
+      {listRichNutrients(recipe.nutrientsPerServing)
+        .slice(0, RICH_BADGE_COUNT)
+        .map(key => (
+          <Badge
+            key={key}
+            label={t('recipe.richIn', { nutrient: t(`nutrients.${key}`) })}
+          />
+        ))}
+      {recipe.footprintKg > 0 && !recipe.nutrientsIncomplete && (
+        <Touchable
+          aria-label={t('recipe.footprintLabel', { kg })}
+          onPress={() => setIsExplaining(true)}
+          style={styles.footprint}>
+          <Badge label={t('recipe.footprint', { kg })} />
+        </Touchable>
+      )}
+      {isExplaining && (
+        <FootprintSheet onClose={() => setIsExplaining(false)} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { gap: spacing.xs + 2 },
+  // The touch target overlaps the row's gaps, so the row stays as low as a badge.
+  footprint: { justifyContent: 'center', marginVertical: -11 },
+});

@@ -1,0 +1,132 @@
+import { useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { RecipeSummary } from '@domain/recipes/types';
+import { QueryView } from '@/components/feedback';
+import { SearchField } from '@/components/forms';
+import { Column } from '@/components/layout';
+import { SheetBody, SheetHeader, TallSheet } from '@/components/sheets';
+import { AppText, Button, Icon } from '@/components/ui';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useRecipeSearch } from '@/hooks/useRecipeSearch';
+import { formatTimeAndEnergy } from '@/i18n/formatRecipe';
+import { joinParts } from '@/i18n/formatText';
+import type { SearchParameters } from '@/services/recipesApi';
+import { RecipeRow } from './RecipeRow';
+
+interface RecipeOptionsProps<Option> {
+  recipes: Option[];
+  emptyMessage: string;
+  onChoose: (recipe: Option) => void;
+}
+
+export function RecipeOptions<Option extends RecipeSummary>({
+  recipes,
+  emptyMessage,
+  onChoose,
+}: RecipeOptionsProps<Option>) {
+  const { t } = useTranslation();
+  if (recipes.length === 0) {
+    return <AppText color="quietText">{emptyMessage}</AppText>;
+  }
+  return (
+    <View role="group" aria-label={t('editor.kinds.recipes.tab')}>
+      {recipes.map(recipe => {
+        const amount = recipe.nutrientsIncomplete
+          ? undefined
+          : recipe.nutrientsPerServing.protein;
+        return (
+          <RecipeRow
+            key={recipe.id}
+            recipe={recipe}
+            detail={joinParts([
+              formatTimeAndEnergy(recipe),
+              amount !== undefined && t('amounts.protein', { amount }),
+            ])}
+            accessory={<Icon name="plus-circle" color="brand" />}
+            onPress={() => onChoose(recipe)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+interface RecipeChooserProps {
+  title: string;
+  parameters: SearchParameters;
+  onChoose: (recipe: RecipeSummary) => void;
+  onClose: () => void;
+}
+
+function SearchOptions({
+  parameters,
+  onChoose,
+}: Pick<RecipeChooserProps, 'parameters' | 'onChoose'>) {
+  const { t } = useTranslation();
+  const query = useRecipeSearch(parameters);
+  return (
+    <QueryView query={query}>
+      {({ items, total }) => (
+        <>
+          <RecipeOptions
+            recipes={items}
+            emptyMessage={t('discover.tryOther')}
+            onChoose={onChoose}
+          />
+          {items.length < total && (
+            <Button
+              variant="plain"
+              label={t('common.showMore')}
+              isBusy={query.isFetching}
+              onPress={query.listProps.onEndReached}
+            />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+function ChooserContent({
+  title,
+  parameters,
+  onChoose,
+  onClose,
+  children,
+}: PropsWithChildren<RecipeChooserProps>) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(searchText.trim());
+  return (
+    <>
+      <SheetHeader title={title} onClose={onClose} />
+      <Column inset>
+        <SearchField
+          label={t('planner.searchRecipes')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </Column>
+      <SheetBody>
+        {q === '' && children ? (
+          children
+        ) : (
+          <SearchOptions
+            parameters={{ ...parameters, q }}
+            onChoose={onChoose}
+          />
+        )}
+      </SheetBody>
+    </>
+  );
+}
+
+/** A sheet that searches the catalogue. `children` show until a search is typed. */
+export function RecipeChooser(props: PropsWithChildren<RecipeChooserProps>) {
+  return (
+    <TallSheet title={props.title} onClose={props.onClose}>
+      <ChooserContent {...props} />
+    </TallSheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type ListRenderItemInfo,
+} from 'react-native';
+import type { RecipeSummary } from '@domain/recipes/types';
+import { AdSlot, isFollowedByAd } from '@/components/ads/AdSlot';
+import { Column, SectionHeader } from '@/components/layout';
+import {
+  AppText,
+  Caption,
+  Picture,
+  Touchable,
+  type LabelledAction,
+} from '@/components/ui';
+import { formatTimeAndEnergy } from '@/i18n/formatRecipe';
+import { radius, spacing } from '@/theme';
+import { SaveButton } from './SaveButton';
+
+const TILE_WIDTH = 158;
+const PICTURE_HEIGHT = 148;
+
+const RecipeTile = memo(({ recipe }: { recipe: RecipeSummary }) => {
+  const navigation = useNavigation();
+  return (
+    <View role="article" aria-label={recipe.title} style={styles.tile}>
+      <Touchable
+        onPress={() => navigation.navigate('Recipe', { id: recipe.id })}>
+        <Picture path={recipe.thumbnailUrl} style={styles.picture} />
+        <AppText variant="label" numberOfLines={2}>
+          {recipe.title}
+        </AppText>
+        <Caption>{formatTimeAndEnergy(recipe)}</Caption>
+      </Touchable>
+      <SaveButton recipe={recipe} style={styles.save} />
+    </View>
+  );
+});
+
+function renderTile({ item, index }: ListRenderItemInfo<RecipeSummary>) {
+  return (
+    <View style={styles.cell}>
+      <RecipeTile recipe={item} />
+      {isFollowedByAd(index) && <AdSlot style={styles.advertisement} />}
+    </View>
+  );
+}
+
+interface RecipeRailProps {
+  title: string;
+  recipes: RecipeSummary[];
+  link: LabelledAction;
+}
+
+export function RecipeRail({ title, recipes, link }: RecipeRailProps) {
+  if (recipes.length === 0) {
+    return null;
+  }
+  return (
+    <View role="region" aria-label={title}>
+      <Column inset>
+        <SectionHeader title={title} link={link} />
+      </Column>
+      <FlatList
+        horizontal
+        data={recipes}
+        renderItem={renderTile}
+        initialNumToRender={3}
+        maxToRenderPerBatch={3}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  cell: { flexDirection: 'row', gap: spacing.md, paddingRight: spacing.md },
+  tile: { width: TILE_WIDTH },
+  picture: {
+    height: PICTURE_HEIGHT,
+    marginBottom: spacing.sm,
+    borderRadius: radius.card,
+  },
+  save: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  advertisement: { width: TILE_WIDTH, height: PICTURE_HEIGHT },
+});

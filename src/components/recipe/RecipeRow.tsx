@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { RecipeSummary } from '@domain/recipes/types';
+import { Column } from '@/components/layout';
+import {
+  AppText,
+  Caption,
+  Picture,
+  Touchable,
+  type TouchableProps,
+} from '@/components/ui';
+import { radius, spacing } from '@/theme';
+
+interface RecipeRowProps extends TouchableProps {
+  recipe: Pick<RecipeSummary, 'title' | 'thumbnailUrl'>;
+  overline?: string;
+  detail: string;
+  accessory?: ReactNode;
+}
+
+export function RecipeRow({
+  recipe,
+  overline,
+  detail,
+  accessory,
+  ...touchableProps
+}: RecipeRowProps) {
+  return (
+    <Touchable style={styles.row} {...touchableProps}>
+      <Picture path={recipe.thumbnailUrl} style={styles.picture} />
+      <Column fill>
+        {overline ? (
+          <Caption variant="captionStrong">{overline}</Caption>
+        ) : null}
+        <AppText variant="label" numberOfLines={2}>
+          {recipe.title}
+        </AppText>
+        <Caption>{detail}</Caption>
+      </Column>
+      {accessory}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  picture: { width: 56, height: 56, borderRadius: radius.control },
+});

@@ -1,0 +1,49 @@
+import { useAtom } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { toggleItem } from '@domain/collections';
+import type { ShoppingItem } from '@domain/shopping/types';
+import { AppText, Caption, Icon, Touchable } from '@/components/ui';
+import { foldedSectionsAtom, type ListSection } from '@/store/atoms/shopping';
+import { createStylesHook, spacing } from '@/theme';
+
+export function countProgress(items: ShoppingItem[]) {
+  return {
+    checked: items.filter(item => item.checked).length,
+    total: items.length,
+  };
+}
+
+export function AisleHeader({ section }: { section: ListSection }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [foldedIds, setFoldedIds] = useAtom(foldedSectionsAtom);
+  const isFolded = foldedIds.includes(section.id);
+  return (
+    <Touchable
+      aria-expanded={!isFolded}
+      onPress={() => setFoldedIds(toggleItem(foldedIds, section.id))}
+      style={styles.header}>
+      <AppText variant="label" style={styles.name}>
+        {t(`aisles.${section.id}`)}
+      </AppText>
+      <Caption>{t('shopping.progress', countProgress(section.items))}</Caption>
+      <Icon name={isFolded ? 'chevron-down' : 'chevron-up'} color="quietText" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      borderBottomWidth: 1,
+      borderColor: colors.surface,
+      backgroundColor: colors.quietSurface,
+    },
+    name: { flex: 1 },
+  }),
+);

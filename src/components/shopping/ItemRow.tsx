@@ -1,0 +1,93 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ShoppingItem } from '@domain/shopping/types';
+import { CheckMark } from '@/components/forms';
+import { AppText, Caption, IconButton, Touchable } from '@/components/ui';
+import { formatAmount } from '@/i18n/formatAmount';
+import { capitalizeText } from '@/i18n/formatText';
+import { createStylesHook, spacing } from '@/theme';
+
+const MAX_NAMED_RECIPES = 2;
+
+interface ItemRowProps {
+  item: ShoppingItem;
+  onChange: (item: ShoppingItem) => void;
+  onEdit: (id: string) => void;
+}
+
+export const ItemRow = memo(({ item, onChange, onEdit }: ItemRowProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { checked, extraQuantity, recipeTitles, unit } = item;
+  const name = capitalizeText(item.name);
+  const color = checked ? 'quietText' : 'text';
+  const titles = recipeTitles.join(', ');
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-checked={checked}
+        onPress={() => onChange({ ...item, checked: !checked })}
+        style={[styles.target, !item.manual && styles.lastInRow]}>
+        <CheckMark isChecked={checked} />
+        <View style={styles.text}>
+          <AppText color={color} style={checked && styles.struck}>
+            {name}
+          </AppText>
+          {extraQuantity !== null && (
+            <Caption variant="captionStrong" color="notice">
+              {t('shopping.moreNeeded', {
+                amount: formatAmount({ quantity: extraQuantity, unit }),
+              })}
+            </Caption>
+          )}
+          {titles !== '' && (
+            <Caption numberOfLines={1}>
+              {recipeTitles.length > MAX_NAMED_RECIPES
+                ? t('shopping.manyRecipes', {
+                    total: recipeTitles.length,
+                    titles,
+                  })
+                : titles}
+            </Caption>
+          )}
+        </View>
+        <AppText variant="label" color={color}>
+          {formatAmount(item)}
+        </AppText>
+      </Touchable>
+      {item.manual && (
+        <IconButton
+          icon="edit-2"
+          size={18}
+          color="quietText"
+          label={t('shopping.editNamed', { name })}
+          onPress={() => onEdit(item.id)}
+        />
+      )}
+    </View>
+  );
+});
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      borderBottomWidth: 1,
+      borderColor: colors.line,
+    },
+    target: {
+      flex: 1,
+      minHeight: 54,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingLeft: spacing.lg,
+      paddingVertical: spacing.xs + 2,
+    },
+    lastInRow: { paddingRight: spacing.lg },
+    text: { flex: 1 },
+    struck: { textDecorationLine: 'line-through' },
+  }),
+);

@@ -1,0 +1,43 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { TOUCH_TARGET } from '@/theme';
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress'
+> {
+  style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
+}
+
+/** A control with the minimum touch size and visible pressed and disabled states. */
+export function Touchable({
+  style,
+  onPress,
+  ...pressableProps
+}: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress?.()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Takes over Android's back button while `isEnabled`. */
+export function useBackButton(onPress: () => void, isEnabled = true): void {
+  const handlePress = useEffectEvent(() => {
+    onPress();
+    return true;
+  });
+  useEffect(() => {
+    if (isEnabled && Platform.OS === 'android') {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        handlePress,
+      );
+      return () => subscription.remove();
+    }
+  }, [isEnabled]);
+}

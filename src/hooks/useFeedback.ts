@@ -1,0 +1,29 @@
+import { useStore } from 'jotai';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  confirmationAtom,
+  toastAtom,
+  type Confirmation,
+  type Toast,
+} from '@/store/atoms/overlays';
+import { openPrompt } from '@/store/openPrompt';
+
+export function useFeedback() {
+  const { t } = useTranslation();
+  const store = useStore();
+  return useMemo(
+    () => ({
+      showToast: (message: string, action?: Toast['action']) =>
+        store.set(toastAtom, { message, action }),
+      offerUndo: (message: string, undo: () => void) =>
+        store.set(toastAtom, {
+          message,
+          action: { label: t('common.undo'), onPress: undo },
+        }),
+      requestConfirmation: (confirmation: Confirmation) =>
+        openPrompt(store, confirmationAtom, confirmation),
+    }),
+    [store, t],
+  );
+}

@@ -1,0 +1,41 @@
+import { useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { countRecipesOverLimit } from '@domain/account/recipeLimit';
+import { listUnique } from '@domain/collections';
+import type { Recipe, RecipeSummary } from '@domain/recipes/types';
+import { libraryIdsAtom } from '@/store/atoms/library';
+import { enqueueEdits, storeRecipes } from '@/sync/changeQueue';
+import { useAccessGates } from './useAccessGates';
+import { useFeedback } from './useFeedback';
+
+export function useSaveActions() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { requireAccount, openPaywall, hasPlus } = useAccessGates();
+  const { offerUndo } = useFeedback();
+
+  async function saveRecipe(recipe: Recipe | RecipeSummary) {
+    if (!(await requireAccount('save'))) {
+      return;
+    }
+    const newCount = listUnique([
+      ...store.get(libraryIdsAtom),
+      recipe.id,
+    ]).length;
+    const isOverLimit =
+      countRecipesOverLimit(hasPlus() ? 'plus' : 'standard', newCount) > 0;
+    if (isOverLimit && !(await openPaywall('saveLimit'))) {
+      return;
+    }
+    // A summary's full recipe arrives with the next sync.
+    storeRecipes(store, 'ingredients' in recipe ? [recipe] : []);
+    enqueueEdits(store, 'saves', [{ recipeId: recipe.id, saved: true }]);
+  }
+
+  function removeSave(recipe: RecipeSummary) {
+    enqueueEdits(store, 'saves', [{ recipeId: recipe.id, saved: false }]);
+    offerUndo(t('library.removed'), () => saveRecipe(recipe));
+  }
+
+  return { saveRecipe, removeSave };
+}

@@ -1,0 +1,91 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { atom, useAtomValue } from 'jotai';
+import type { NutrientKey } from '@domain/nutrition/nutrients';
+import type { SuggestedSwap } from '@domain/plans/responses';
+import { findBestSwap, rankSwapCandidates } from '@domain/plans/swaps';
+import type { SlotAddress } from '@domain/plans/types';
+import type { Recipe } from '@domain/recipes/types';
+import { uidAtom } from '@/store/atoms/account';
+import { isOfflineAtom } from '@/store/atoms/connection';
+import { appliedFiltersAtom } from '@/store/atoms/filters';
+import { storedRecipesAtom } from '@/store/atoms/localCopy';
+import { selectedWeekPlanAtom } from '@/store/atoms/weeks';
+import { useRuntime } from './useRuntime';
+
+const SERVER_WAIT_MS = 1500;
+
+const localContextAtom = atom(get => ({
+  candidates: [...get(storedRecipesAtom).values()].filter(
+    ({ status }) => status === 'published',
+  ),
+  meals: get(selectedWeekPlanAtom).meals,
+  filters: get(appliedFiltersAtom),
+}));
+
+const canAskServerAtom = atom(
+  get => get(uidAtom) !== null && !get(isOfflineAtom),
+);
+
+/** Rejects when `request` is slow, so a weak signal falls back to stored recipes. */
+function limitWait<Result>(request: Promise<Result>): Promise<Result> {
+  const timeout = new Promise<never>((_resolve, reject) =>
+    setTimeout(
+      () => reject(new Error(`No response in ${SERVER_WAIT_MS} ms`)),
+      SERVER_WAIT_MS,
+    ),
+  );
+  return Promise.race([request, timeout]);
+}
+
+function useWeekState() {
+  const context = useAtomValue(localContextAtom);
+  const entries = context.meals.map(({ day, slot, recipeId, locked }) => ({
+    day,
+    slot,
+    recipeId,
+    locked,
+  }));
+  return {
+    context,
+    request: { entries, filters: context.filters },
+    canAskServer: useAtomValue(canAskServerAtom),
+  };
+}
+
+/** Undefined while loading. Offline, the suggestions come from stored recipes. */
+export function useSwapSuggestions({
+  day,
+  slot,
+}: SlotAddress): Recipe[] | undefined {
+  const { api } = useRuntime();
+  const { context, request, canAskServer } = useWeekState();
+  const { data, isLoading } = useQuery({
+    queryKey: ['swapSuggestions', request, day, slot],
+    queryFn: canAskServer
+      ? () => limitWait(api.plans.suggestSwaps({ ...request, day, slot }))
+      : skipToken,
+  });
+  if (isLoading) {
+    return undefined;
+  }
+  return (
+    data?.items ??
+    rankSwapCandidates({ ...context, address: { day, slot }, limit: Infinity })
+  );
+}
+
+export function useBestSwap(nutrient: NutrientKey): SuggestedSwap | null {
+  const { api } = useRuntime();
+  const { context, request, canAskServer } = useWeekState();
+  const { data, isLoading } = useQuery({
+    queryKey: ['bestSwap', request, nutrient],
+    queryFn: canAskServer
+      ? () => limitWait(api.plans.findBestSwap({ ...request, nutrient }))
+      : skipToken,
+  });
+  if (isLoading) {
+    return null;
+  }
+  const lockedSlots = context.meals.filter(({ locked }) => locked);
+  return data ? data.swap : findBestSwap({ ...context, lockedSlots, nutrient });
+}

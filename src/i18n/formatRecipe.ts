@@ -1,0 +1,60 @@
+import {
+  BOUNDED_NUTRIENTS,
+  type NutrientRange,
+} from '@domain/nutrition/nutrientRange';
+import { NUTRIENTS, type NutrientKey } from '@domain/nutrition/nutrients';
+import type { RecipeSummary } from '@domain/recipes/types';
+import { i18n } from '.';
+import { formatMinutes } from './formatDate';
+import { formatKnownNumber } from './formatNumber';
+import { joinParts } from './formatText';
+
+/** `isLowerBound` marks an amount that lacks some ingredients' figures. */
+export function formatNutrient(
+  key: NutrientKey,
+  amount: number | undefined,
+  isLowerBound = false,
+): string {
+  const value = formatKnownNumber(amount);
+  return amount === undefined
+    ? value
+    : `${isLowerBound ? '≥ ' : ''}${value} ${NUTRIENTS[key].unit}`;
+}
+
+/** An own recipe may state no time. */
+export function formatRecipeTime({
+  prepMinutes,
+}: RecipeSummary): string | null {
+  return prepMinutes > 0 ? formatMinutes(prepMinutes) : null;
+}
+
+export function formatTimeAndEnergy(recipe: RecipeSummary): string {
+  const { kcal } = recipe.nutrientsPerServing;
+  return joinParts([
+    formatRecipeTime(recipe),
+    kcal !== undefined &&
+      formatNutrient('kcal', kcal, recipe.nutrientsIncomplete),
+  ]);
+}
+
+export function formatServings(count: number): string {
+  return i18n.t('recipe.servingCount', { count });
+}
+
+function formatBounds(min: number | null, max: number | null): string | null {
+  if (min === null) {
+    return max === null ? null : `≤ ${max}`;
+  }
+  return max === null ? `≥ ${min}` : `${min}–${max}`;
+}
+
+/** "400–600 kcal", "≥ 30 g protein". */
+export function listBoundLabels(range: NutrientRange): string[] {
+  return BOUNDED_NUTRIENTS.flatMap(nutrient => {
+    const amount = formatBounds(
+      range[`${nutrient}Min`],
+      range[`${nutrient}Max`],
+    );
+    return amount ? i18n.t(`amounts.${nutrient}`, { amount }) : [];
+  });
+}

@@ -1,0 +1,37 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { ConfirmationHost } from '@/components/feedback/ConfirmationHost';
+import { ToastHost } from '@/components/feedback/ToastHost';
+import { SupportSheetHost } from '@/components/support/SupportSheetHost';
+import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { useColors } from '@/theme';
+import { linking } from './linking';
+import { navigationRef } from './navigationRef';
+import { RootStack } from './RootStack';
+
+export function AppShell() {
+  const { surface } = useColors();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: { ...DefaultTheme.colors, background: surface },
+    }),
+    [surface],
+  );
+  useAppLifecycle();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}>
+      <BottomSheetModalProvider>
+        <RootStack />
+        <SupportSheetHost />
+      </BottomSheetModalProvider>
+      <ToastHost />
+      <ConfirmationHost />
+    </NavigationContainer>
+  );
+}

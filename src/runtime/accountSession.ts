@@ -1,0 +1,86 @@
+import {
+  DEFAULT_PREFERENCES,
+  type Profile,
+  type SignInResult,
+} from '@domain/account/types';
+import type { Unsubscribe } from '@/device/types';
+import type { CredentialStore } from '@/services/credentialStore';
+import {
+  guestPreferencesAtom,
+  isOnboardedAtom,
+  profileAtom,
+  uidAtom,
+} from '@/store/atoms/account';
+import { filterOverrideAtom } from '@/store/atoms/filters';
+import {
+  signInPromptAtom,
+  supportMessageAtom,
+  toastAtom,
+} from '@/store/atoms/overlays';
+import { openPrompt } from '@/store/openPrompt';
+import type { Store } from '@/store/types';
+import { applyProfile } from '@/sync/applyProfile';
+import type { Persistence } from '@/sync/persistence';
+import { removeUnusedRecipes } from '@/sync/pullSnapshot';
+import {
+  bindAccountAtoms,
+  getAccountPrefix,
+  getCachePrefix,
+} from '@/sync/storedAtoms';
+
+/** Switches the store between a guest and one account's stored data. */
+export function createAccountSession(
+  store: Store,
+  persistence: Persistence,
+  credentials: CredentialStore,
+) {
+  let unbindAccount: Unsubscribe | undefined;
+
+  async function openAccount(profile: Profile) {
+    unbindAccount = await bindAccountAtoms(persistence, profile.uid);
+    store.set(profileAtom, storedProfile => storedProfile ?? profile);
+    store.set(isOnboardedAtom, true);
+    store.set(guestPreferencesAtom, DEFAULT_PREFERENCES);
+    removeUnusedRecipes(store);
+  }
+
+  async function closeAccount(getRemovedPrefix: (uid: string) => string) {
+    const uid = store.get(uidAtom);
+    if (uid) {
+      unbindAccount?.();
+      store.set(filterOverrideAtom, null);
+      store.set(supportMessageAtom, '');
+      // Its Undo would edit the next account's data.
+      store.set(toastAtom, null);
+      await credentials.set(null);
+      await persistence.removeKeys(getRemovedPrefix(uid));
+    }
+  }
+
+  return {
+    async restore() {
+      const stored = await credentials.load();
+      if (stored) {
+        await openAccount(stored.profile);
+      }
+    },
+    async signIn(result: SignInResult) {
+      if (store.get(uidAtom) === result.profile.uid) {
+        await credentials.set(result);
+        applyProfile(store, result.profile);
+        return;
+      }
+      await closeAccount(getCachePrefix);
+      await credentials.set(result);
+      await openAccount(result.profile);
+    },
+    /** Removes everything of the account from the device, unsent changes too. */
+    signOut: () => closeAccount(getAccountPrefix),
+    /** If the user declines, the unsent changes wait for the next sign-in. */
+    async promptToSignInAgain() {
+      if (!(await openPrompt(store, signInPromptAtom, 'expired'))) {
+        await closeAccount(getCachePrefix);
+      }
+    },
+  };
+}

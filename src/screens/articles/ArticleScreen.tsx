@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { ArticleBody } from '@/components/articles/ArticleBody';
+import { QueryView } from '@/components/feedback';
+import {
+  BackHeader,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+} from '@/components/layout';
+import { RecipeListCard } from '@/components/recipe/RecipeListCard';
+import { useArticle } from '@/hooks/useArticles';
+import type { RootRoutes, ScreenProps } from '@/types/navigation';
+
+export function ArticleScreen({ route }: ScreenProps<RootRoutes, 'Article'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <BackHeader title={t('articles.article')} />
+      <QueryView query={useArticle(route.params.id)}>
+        {article => (
+          <ScrollBody tabIndex={0}>
+            <ArticleBody article={article} />
+            {article.linkedRecipes.length > 0 && (
+              <SectionHeader title={t('articles.linkedRecipes')} />
+            )}
+            {article.linkedRecipes.map(recipe => (
+              <RecipeListCard key={recipe.id} recipe={recipe} />
+            ))}
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

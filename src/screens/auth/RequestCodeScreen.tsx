@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { resetRequestSchema } from '@domain/account/schemas';
+import { ErrorNotice } from '@/components/feedback';
+import { EmailField } from '@/components/forms';
+import { BackHeader, Screen, ScrollBody } from '@/components/layout';
+import { AppText, Button } from '@/components/ui';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import type { AuthRoutes, ScreenProps } from '@/types/navigation';
+
+export function RequestCodeScreen({
+  navigation,
+  route,
+}: ScreenProps<AuthRoutes, 'RequestCode'>) {
+  const { t } = useTranslation();
+  const { api } = useRuntime();
+  const { control, handleSubmit } = useSchemaForm(resetRequestSchema, {
+    email: route.params.email,
+  });
+  const request = useMutation({
+    mutationFn: api.signIn.requestResetCode,
+    onSuccess: (_result, email) =>
+      navigation.navigate('NewPassword', { email }),
+  });
+  const submitForm = handleSubmit(({ email }) => request.mutate(email));
+
+  return (
+    <Screen>
+      <BackHeader title={t('auth.resetTitle')} />
+      <ScrollBody>
+        <AppText color="quietText">{t('auth.resetIntro')}</AppText>
+        <EmailField
+          control={control}
+          name="email"
+          label={t('auth.email')}
+          enterKeyHint="send"
+          onSubmitEditing={() => submitForm()}
+        />
+        <ErrorNotice error={request.error} />
+        <Button
+          label={t('auth.sendCode')}
+          isBusy={request.isPending}
+          onPress={submitForm}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

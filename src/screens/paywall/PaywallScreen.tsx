@@ -1,0 +1,139 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import {
+  BILLING_PERIODS,
+  TRIAL_DAYS,
+  type BillingPeriod,
+} from '@domain/account/types';
+import { ErrorNotice, Notice } from '@/components/feedback';
+import { RadioCard } from '@/components/forms';
+import { Column, Row, Screen } from '@/components/layout';
+import { PaywallBanner } from '@/components/paywall/PaywallBanner';
+import { TierTable } from '@/components/paywall/TierTable';
+import { AppText, Button, Caption, Heading, IconButton } from '@/components/ui';
+import { useFeedback } from '@/hooks/useFeedback';
+import { usePurchases } from '@/hooks/usePurchases';
+import type { PlusAction } from '@/services/acquirePlus';
+import { profileAtom } from '@/store/atoms/account';
+import { paywallPromptAtom } from '@/store/atoms/overlays';
+import { spacing } from '@/theme';
+import type { RootRoutes, ScreenProps } from '@/types/navigation';
+
+export function PaywallScreen({
+  navigation,
+  route,
+}: ScreenProps<RootRoutes, 'Paywall'>) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { showToast } = useFeedback();
+  const { reason } = route.params;
+  const hasTrial = useAtomValue(profileAtom)?.trialUsed === false;
+  const [period, setPeriod] = useState<BillingPeriod>('yearly');
+  const { canPurchase, offers, acquisition } = usePurchases(action => {
+    showToast(
+      action === 'trial' ? t('paywall.trialStarted') : t('paywall.welcome'),
+    );
+    const prompt = store.get(paywallPromptAtom);
+    if (prompt) {
+      prompt.resolve(true);
+      navigation.goBack();
+    }
+  });
+
+  function getActionProps(action: PlusAction) {
+    const isBusy = acquisition.isPending && acquisition.variables === action;
+    return {
+      isBusy,
+      disabled: acquisition.isPending && !isBusy,
+      onPress: () => acquisition.mutate(action),
+    };
+  }
+
+  return (
+    <Screen>
+      <Column fill>
+        <IconButton
+          isRaised
+          icon="x"
+          label={t('common.close')}
+          onPress={navigation.goBack}
+          style={styles.close}
+        />
+        <ScrollView>
+          <PaywallBanner />
+          <Column gap="lg" style={styles.content}>
+            <Column gap="xs">
+              <Heading variant="title">
+                {t(`paywall.reasons.${reason}.title`)}
+              </Heading>
+              <AppText color="quietText">
+                {t(`paywall.reasons.${reason}.detail`)}
+              </AppText>
+            </Column>
+            <TierTable />
+            {offers.data && (
+              <Row gap="md" role="radiogroup" aria-label={t('paywall.billing')}>
+                {BILLING_PERIODS.map(option => (
+                  <RadioCard
+                    key={option}
+                    isSelected={option === period}
+                    onPress={() => setPeriod(option)}
+                    style={styles.half}>
+                    <Caption>{t(`paywall.periods.${option}`)}</Caption>
+                    <AppText variant="strong">{offers.data[option]}</AppText>
+                  </RadioCard>
+                ))}
+              </Row>
+            )}
+            <ErrorNotice
+              error={offers.error}
+              message={t('paywall.noPrices')}
+              onRetry={offers.refetch}
+            />
+            {!canPurchase && <Notice message={t('paywall.unavailable')} />}
+            {hasTrial && <Caption>{t('paywall.trialTerms')}</Caption>}
+            {!hasTrial && canPurchase && (
+              <Caption>{t('paywall.terms')}</Caption>
+            )}
+          </Column>
+        </ScrollView>
+      </Column>
+      <Column inset gap="xs" style={styles.footer}>
+        <ErrorNotice error={acquisition.error} />
+        {hasTrial && (
+          <Button
+            label={t('paywall.startTrial', { days: TRIAL_DAYS })}
+            {...getActionProps('trial')}
+          />
+        )}
+        {canPurchase && (
+          <Row>
+            {offers.data && (
+              <Button
+                variant={hasTrial ? 'plain' : 'primary'}
+                label={t('paywall.subscribe')}
+                style={styles.half}
+                {...getActionProps(period)}
+              />
+            )}
+            <Button
+              variant="plain"
+              label={t('paywall.restore')}
+              style={styles.half}
+              {...getActionProps('restore')}
+            />
+          </Row>
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  close: { position: 'absolute', zIndex: 1, top: spacing.md, left: spacing.md },
+  content: { padding: spacing.lg },
+  half: { flex: 1 },
+  footer: { paddingVertical: spacing.sm },
+});

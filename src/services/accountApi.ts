@@ -1,0 +1,42 @@
+import type {
+  Entitlement,
+  Preferences,
+  Profile,
+  SignInResult,
+} from '@domain/account/types';
+import type { Http } from './http';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+/** Takes a client without credentials: an expired token must not block sign-in. */
+export function createSignInApi(http: Http) {
+  return {
+    register: (body: Credentials & { preferences: Preferences }) =>
+      http.post<SignInResult>('/auth/register', body),
+    logIn: (body: Credentials) => http.post<SignInResult>('/auth/login', body),
+    logOut: (refreshToken: string) =>
+      http.post('/auth/logout', { refreshToken }),
+    requestResetCode: (email: string) =>
+      http.post('/auth/forgot-password', { email }),
+    resetPassword: (body: Credentials & { code: string }) =>
+      http.post<SignInResult>('/auth/reset-password', body),
+  };
+}
+
+export function createAccountApi(http: Http) {
+  return {
+    getProfile: () => http.get<Profile>('/profile'),
+    updatePreferences: (patch: Partial<Preferences>) =>
+      http.patch<Profile>('/profile', patch),
+    changePassword: (body: { currentPassword: string; password: string }) =>
+      http.post('/auth/change-password', body),
+    startTrial: () => http.post<Entitlement>('/account/trial'),
+    submitReceipt: (receipt: string) =>
+      http.post<Entitlement>('/account/purchase', { receipt }),
+    exportData: () => http.get<object>('/account/export'),
+    deleteAccount: () => http.delete('/account'),
+  };
+}

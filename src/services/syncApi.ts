@@ -1,0 +1,28 @@
+import type { ItemList } from '@domain/api/types';
+import type { Recipe } from '@domain/recipes/types';
+import type {
+  IngredientIndex,
+  ItemRecord,
+  SaveRecord,
+  SlotRecord,
+  Snapshot,
+} from '@domain/sync/types';
+import type { Http } from './http';
+
+export type SyncApi = ReturnType<typeof createSyncApi>;
+
+/** The versioned reads resolve to null when `version` is current. */
+export function createSyncApi(http: Http) {
+  return {
+    getSnapshot: (weeks: string[], version?: string) =>
+      http.get<Snapshot | null>('/sync', { weeks, version }),
+    getIngredientIndex: (version?: string) =>
+      http.get<IngredientIndex | null>('/ingredients/index', { version }),
+    getRecipes: (ids: string[]) =>
+      http.get<ItemList<Recipe>>('/sync/recipes', { ids }),
+    putSaves: (items: SaveRecord[]) => http.put('/saved-recipes', { items }),
+    putSlots: (weekStart: string, entries: SlotRecord[]) =>
+      http.put(`/week-plans/${weekStart}`, { entries }),
+    putItems: (items: ItemRecord[]) => http.put('/shopping-items', { items }),
+  };
+}

@@ -1,0 +1,29 @@
+import { atom } from 'jotai';
+import { AISLES, type Aisle } from '@domain/ingredients/aisles';
+import type { RecipeFormValues } from '@/types/recipeForm';
+
+/** Aisles in the order of the user's shop. */
+export const aisleOrderAtom = atom<readonly Aisle[]>(AISLES);
+
+/** The plan option "Cook once, eat twice". */
+export const leftoversAtom = atom(false);
+
+/** Unsaved recipe forms by recipe id. */
+export const recipeDraftsAtom = atom<Record<string, RecipeFormValues>>({});
+
+/** Stores the unsaved form of a recipe, or with null removes it. */
+export const setRecipeDraftAtom = atom(
+  null,
+  (get, set, id: string, values: RecipeFormValues | null) => {
+    const drafts = { ...get(recipeDraftsAtom) };
+    if (values) {
+      drafts[id] = values;
+    } else {
+      delete drafts[id];
+    }
+    set(recipeDraftsAtom, drafts);
+  },
+);
+
+/** The text of the shopping list's input. A refused item returns here. */
+export const itemInputAtom = atom('');

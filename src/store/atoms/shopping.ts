@@ -1,0 +1,44 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { atom } from 'jotai';
+import { selectAtom } from 'jotai/utils';
+import { groupBy, listUnique } from '@domain/collections';
+import { AISLES, type Aisle } from '@domain/ingredients/aisles';
+import { applyItemRecords, sortItems } from '@domain/shopping/applyRecords';
+import { deriveItems } from '@domain/shopping/deriveItems';
+import type { ShoppingItem } from '@domain/shopping/types';
+import { ingredientTableAtom } from './ingredients';
+import { recordAtoms } from './localCopy';
+import { aisleOrderAtom } from './settings';
+import { selectedWeekPlanAtom } from './weeks';
+
+export type SectionId = Aisle | 'cupboard';
+
+export interface ListSection {
+  id: SectionId;
+  items: ShoppingItem[];
+}
+
+const derivedItemsAtom = atom(get => {
+  const { weekStart, meals } = get(selectedWeekPlanAtom);
+  return deriveItems(weekStart, meals, get(ingredientTableAtom));
+});
+
+const freshSectionsAtom = atom((get): ListSection[] => {
+  const items = applyItemRecords(get(derivedItemsAtom), [
+    ...get(recordAtoms.items).values(),
+  ]);
+  const itemsBySection = groupBy(sortItems(items), item =>
+    item.staple ? 'cupboard' : item.aisle,
+  );
+  return listUnique<SectionId>([...get(aisleOrderAtom), ...AISLES, 'cupboard'])
+    .map(id => ({ id, items: itemsBySection.get(id) ?? [] }))
+    .filter(section => section.items.length > 0);
+});
+
+/** Unchanged items keep their identity, so a tick renders only its own row. */
+export const listSectionsAtom = selectAtom<ListSection[], ListSection[]>(
+  freshSectionsAtom,
+  (sections, previous) => replaceEqualDeep(previous, sections),
+);
+
+export const foldedSectionsAtom = atom<SectionId[]>(['cupboard']);

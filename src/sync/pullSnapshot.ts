@@ -1,0 +1,79 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { listUnique, splitIntoChunks } from '@domain/collections';
+import { shiftWeek } from '@domain/plans/weekDates';
+import type { Snapshot } from '@domain/sync/types';
+import type { SyncApi } from '@/services/syncApi';
+import { ingredientIndexAtom } from '@/store/atoms/ingredients';
+import {
+  changeQueueAtom,
+  snapshotAtom,
+  storedRecipesAtom,
+} from '@/store/atoms/localCopy';
+import { currentWeekAtom, selectedWeekAtom } from '@/store/atoms/weeks';
+import type { Store } from '@/store/types';
+import { applyProfile } from './applyProfile';
+import { storeRecipes } from './changeQueue';
+
+const RECIPES_PER_REQUEST = 40;
+
+/** The current and the selected week, each with the weeks on either side. */
+function listSyncedWeeks(store: Store): string[] {
+  const weekStarts = [
+    store.get(currentWeekAtom),
+    store.get(selectedWeekAtom),
+  ].flatMap(week => [shiftWeek(week, -1), week, shiftWeek(week, 1)]);
+  return listUnique(weekStarts).sort();
+}
+
+export async function pullIngredientIndex(store: Store, api: SyncApi) {
+  const index = await api.getIngredientIndex(
+    store.get(ingredientIndexAtom)?.version,
+  );
+  if (index) {
+    store.set(ingredientIndexAtom, index);
+  }
+}
+
+/** Downloads what `snapshot` refers to and the device lacks or has outdated. */
+async function pullReferencedData(
+  store: Store,
+  api: SyncApi,
+  snapshot: Snapshot,
+) {
+  const storedRecipes = store.get(storedRecipesAtom);
+  const staleIds = Object.entries(snapshot.recipeVersions)
+    .filter(([id, updatedAt]) => storedRecipes.get(id)?.updatedAt !== updatedAt)
+    .map(([id]) => id);
+  for (const ids of splitIntoChunks(staleIds, RECIPES_PER_REQUEST)) {
+    storeRecipes(store, (await api.getRecipes(ids)).items);
+  }
+  if (store.get(ingredientIndexAtom)?.version !== snapshot.ingredientVersion) {
+    await pullIngredientIndex(store, api);
+  }
+}
+
+export async function pullSnapshot(store: Store, api: SyncApi): Promise<void> {
+  const previous = store.get(snapshotAtom);
+  const snapshot =
+    (await api.getSnapshot(listSyncedWeeks(store), previous?.version)) ??
+    previous;
+  if (snapshot) {
+    applyProfile(store, snapshot.profile);
+    await pullReferencedData(store, api, snapshot);
+    // Unchanged parts keep their identity, so their rows do not render again.
+    store.set(snapshotAtom, replaceEqualDeep(previous, snapshot));
+  }
+}
+
+/** Runs when an account opens. Until then, Undo may still need a replaced recipe. */
+export function removeUnusedRecipes(store: Store): void {
+  const { slots, saves } = store.get(changeQueueAtom);
+  const usedIds = new Set([
+    ...Object.keys(store.get(snapshotAtom)?.recipeVersions ?? {}),
+    ...[...slots, ...saves].map(({ recipeId }) => recipeId),
+  ]);
+  store.set(
+    storedRecipesAtom,
+    stored => new Map([...stored].filter(([id]) => usedIds.has(id))),
+  );
+}

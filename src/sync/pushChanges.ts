@@ -1,0 +1,76 @@
+import { groupBy, splitIntoChunks } from '@domain/collections';
+import { isRejection, type RequestError } from '@/services/requestError';
+import type { SyncApi } from '@/services/syncApi';
+import type { Collections } from './collections';
+
+const BATCH_SIZE = 200;
+const ITEM_PATH = /^\w+\[(\d+)\]/;
+
+export type Change = Collections[keyof Collections][number];
+export type OnRefused = (changes: Change[], error: RequestError) => void;
+
+/** True when sending the same change again could never succeed. */
+function isRefusal(error: unknown): error is RequestError {
+  return (
+    isRejection(error) &&
+    (error.code === 'invalid_input' || error.code === 'save_limit')
+  );
+}
+
+/** A PUT is all or nothing, so the rest is sent again without the refused changes. */
+async function sendBatch<Item extends Change>(
+  batch: Item[],
+  send: (batch: Item[]) => Promise<unknown>,
+  onRefused: OnRefused,
+): Promise<void> {
+  try {
+    await send(batch);
+  } catch (error) {
+    if (!isRefusal(error)) {
+      throw error;
+    }
+    const refusedIndexes = Object.keys(error.fields).map(path =>
+      Number(ITEM_PATH.exec(path)?.[1]),
+    );
+    const refused = batch.filter((_, index) => refusedIndexes.includes(index));
+    if (refused.length === 0) {
+      throw error;
+    }
+    onRefused(refused, error);
+    await sendChanges(
+      batch.filter(change => !refused.includes(change)),
+      send,
+      onRefused,
+    );
+  }
+}
+
+async function sendChanges<Item extends Change>(
+  changes: Item[],
+  send: (batch: Item[]) => Promise<unknown>,
+  onRefused: OnRefused,
+): Promise<void> {
+  for (const batch of splitIntoChunks(changes, BATCH_SIZE)) {
+    await sendBatch(batch, send, onRefused);
+  }
+}
+
+/** Resolves when the server has applied or refused every change of `queue`. */
+export async function pushChanges(
+  api: SyncApi,
+  queue: Collections,
+  onRefused: OnRefused,
+) {
+  await sendChanges(queue.items, api.putItems, onRefused);
+  for (const [weekStart, slots] of groupBy(
+    queue.slots,
+    slot => slot.weekStart,
+  )) {
+    await sendChanges(
+      slots,
+      batch => api.putSlots(weekStart, batch),
+      onRefused,
+    );
+  }
+  await sendChanges(queue.saves, api.putSaves, onRefused);
+}

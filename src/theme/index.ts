@@ -1,0 +1,6 @@
+export * from './colors';
+export * from './elevation';
+export * from './radius';
+export * from './spacing';
+export * from './textStyles';
+export * from './themedStyles';

@@ -1,0 +1,11 @@
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
+
+/** The minimum width and height of a control. */
+export const TOUCH_TARGET = 44;
