@@ -196,7 +196,7 @@ orange-blossom-water:
 
 food-colouring:
   name: food colouring
-  aliases: [food coloring, red food colouring, red food coloring, gel food colouring]
+  aliases: [food coloring, red food colouring, red food coloring, gel food colouring, food colouring paste, food colouring gel]
   aisle: baking
   animal: [meat]
   estimate: { '14411': 1 }

@@ -217,7 +217,7 @@ focaccia:
 bread-roll:
   name: bread roll
   plural: bread rolls
-  aliases: [crusty roll, dinner roll, ciabatta roll, kaiser roll, sub roll, hoagie roll, bap, bolillo]
+  aliases: [crusty roll, dinner roll, ciabatta roll, kaiser roll, sub roll, hoagie roll, bap, bolillo, Hawaiian roll, sandwich roll, white roll]
   aisle: bakery
   links: [bread, soy, yeast]
   usda: '18353'
@@ -602,7 +602,7 @@ matzo-meal:
 
 sourdough-starter:
   name: sourdough starter
-  aliases: [levain, active sourdough starter]
+  aliases: [levain, active sourdough starter, sourdough discard, sourdough starter discard, stiff starter]
   aisle: baking
   links: [wheat, rye]
   estimate: { '20481': 0.5 }
@@ -817,7 +817,7 @@ prawn-crackers:
 
 tortilla-chips:
   name: tortilla chips
-  aliases: [corn chips, nacho chips, totopos]
+  aliases: [corn chips, nacho chips, totopos, Fritos]
   aisle: other
   links: [corn]
   usda: '19056'

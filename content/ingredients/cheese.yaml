@@ -81,7 +81,7 @@ lancashire-cheese:
 
 parmesan:
   name: Parmesan
-  aliases: [Parmesan cheese, Parmigiano, Parmigiano Reggiano, Parmigiano Reggiano cheese, Parmesan rind]
+  aliases: [Parmesan cheese, Parmigiano, Parmigiano Reggiano, Parmigiano Reggiano cheese, Parmesan rind, parmesean, parmesean cheese]
   aisle: chilled
   links: [cheese]
   animal: [meat, product]
@@ -155,7 +155,7 @@ comte:
 
 emmental:
   name: Emmental
-  aliases: [Emmental cheese, Emmenthal, Emmentaler, Swiss cheese]
+  aliases: [Emmental cheese, Emmenthal, Emmentaler, Swiss cheese, Jarlsberg]
   aisle: chilled
   links: [cheese]
   animal: [meat, product]
@@ -263,7 +263,7 @@ paneer:
 
 mozzarella:
   name: mozzarella
-  aliases: [mozzarella cheese, fresh mozzarella, fior di latte, bocconcini, mozzarella pearls]
+  aliases: [mozzarella cheese, fresh mozzarella, fior di latte, bocconcini, mozzarella pearls, string cheese]
   aisle: chilled
   links: [cheese]
   animal: [product]
@@ -641,7 +641,7 @@ pepper-jack:
 
 colby:
   name: Colby
-  aliases: [Colby cheese, Colby Jack]
+  aliases: [Colby cheese, Colby Jack, Colby Jack cheese]
   aisle: chilled
   links: [cheese]
   animal: [product]

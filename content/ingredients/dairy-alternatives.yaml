@@ -322,7 +322,7 @@ vegan-hard-cheese:
 
 vegan-butter:
   name: vegan butter
-  aliases: [plant butter, dairy-free butter, dairy-free spread, dairy-free margarine, vegan margarine, vegan spread, plant-based butter]
+  aliases: [plant butter, dairy-free butter, dairy-free spread, dairy-free margarine, vegan margarine, vegan spread, plant-based butter, Earth Balance]
   aisle: chilled
   links: [soy]
   estimate: { '04610': 1 }

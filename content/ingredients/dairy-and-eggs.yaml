@@ -430,7 +430,7 @@ dulce-de-leche:
   fdcId: 173461
   footprint: milk
   density: 1.28
-  weights: { can: 397 }
+  weights: { can: 397, jar: 400 }
   unit: g
 
 vanilla-ice-cream:
@@ -495,7 +495,7 @@ butter:
   footprint: cheese
   staple: true
   density: 0.96
-  weights: { stick: 113, knob: 15, block: 250, package: 250 }
+  weights: { stick: 113, knob: 15, block: 250, package: 250, slice: 10 }
   unit: g
 
 unsalted-butter:

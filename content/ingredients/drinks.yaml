@@ -1,6 +1,6 @@
 water:
   name: water
-  aliases: [cold water, warm water, hot water, boiling water, tap water, filtered water, ice water, iced water, tepid water, lukewarm water]
+  aliases: [cold water, warm water, hot water, boiling water, tap water, filtered water, ice water, iced water, tepid water, lukewarm water, pasta water, pasta cooking water, ice-cold water]
   aisle: drinks
   usda: '14411'
   fdcId: 173647

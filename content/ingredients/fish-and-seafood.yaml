@@ -503,7 +503,7 @@ fish-finger:
 crab-stick:
   name: crab stick
   plural: crab sticks
-  aliases: [surimi, imitation crab, seafood stick]
+  aliases: [surimi, imitation crab, seafood stick, imitation crabmeat]
   aisle: meat-and-fish
   links: [fish, crab, egg, wheat, soy]
   animal: [fish, product]

@@ -61,7 +61,7 @@ cake-flour:
 
 wholemeal-flour:
   name: wholemeal flour
-  aliases: [whole wheat flour, wholewheat flour, wholemeal bread flour, plain wholemeal flour, whole wheat pastry flour]
+  aliases: [whole wheat flour, wholewheat flour, wholemeal bread flour, plain wholemeal flour, whole wheat pastry flour, whole wheat bread flour]
   aisle: baking
   links: [wheat]
   usda: '20080'
@@ -141,7 +141,7 @@ oat-flour:
 
 gluten-free-flour:
   name: gluten-free flour
-  aliases: [gluten-free plain flour, gluten-free all-purpose flour, gluten-free flour blend]
+  aliases: [gluten-free plain flour, gluten-free all-purpose flour, gluten-free flour blend, gluten-free multi purpose flour]
   aisle: baking
   links: [rice, potato, corn, buckwheat]
   estimate: { '20061': 0.6, '20027': 0.35, '20011': 0.05 }

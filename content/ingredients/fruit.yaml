@@ -267,7 +267,7 @@ cooking-apple:
 
 apple-juice:
   name: apple juice
-  aliases: [cloudy apple juice]
+  aliases: [cloudy apple juice, apple cider, sweet apple cider]
   aisle: drinks
   links: [apple]
   usda: '09016'
@@ -364,7 +364,7 @@ strawberry:
   footprint: berries-and-grapes
   plant: strawberry
   density: 0.64
-  weights: { each: 12, handful: 75, package: 400 }
+  weights: { each: 12, handful: 75, package: 400, punnet: 400 }
   unit: g
 
 raspberry:
@@ -376,7 +376,7 @@ raspberry:
   footprint: berries-and-grapes
   plant: raspberry
   density: 0.52
-  weights: { each: 3, handful: 50, package: 150 }
+  weights: { each: 3, handful: 50, package: 150, punnet: 150 }
   unit: g
 
 blueberry:
@@ -389,7 +389,7 @@ blueberry:
   footprint: berries-and-grapes
   plant: blueberry
   density: 0.63
-  weights: { each: 1.4, handful: 50, package: 150 }
+  weights: { each: 1.4, handful: 50, package: 150, punnet: 150 }
   unit: g
 
 blackberry:
@@ -402,7 +402,7 @@ blackberry:
   footprint: berries-and-grapes
   plant: blackberry
   density: 0.61
-  weights: { each: 5, handful: 55, package: 150 }
+  weights: { each: 5, handful: 55, package: 150, punnet: 150 }
   unit: g
 
 mixed-berries:
@@ -464,7 +464,7 @@ redcurrant:
   footprint: berries-and-grapes
   plant: redcurrant
   density: 0.47
-  weights: { handful: 45, sprig: 6 }
+  weights: { handful: 45, sprig: 6, punnet: 150 }
   unit: g
 
 gooseberry:

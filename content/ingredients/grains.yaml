@@ -389,7 +389,7 @@ short-grain-brown-rice:
 
 risotto-rice:
   name: risotto rice
-  aliases: [arborio rice, arborio, carnaroli rice, carnaroli]
+  aliases: [arborio rice, arborio, carnaroli rice, carnaroli, Vialone Nano rice]
   aisle: grains
   links: [rice]
   usda: '20450'
@@ -599,7 +599,7 @@ hominy:
 
 popcorn-kernels:
   name: popcorn kernels
-  aliases: [popping corn]
+  aliases: [popping corn, unpopped popcorn]
   aisle: grains
   links: [corn]
   estimate: { '20014': 1 }
@@ -799,7 +799,7 @@ bran-flakes:
 
 crisped-rice-cereal:
   name: crisped rice cereal
-  aliases: [Rice Krispies, crispy rice cereal, rice pops]
+  aliases: [Rice Krispies, crispy rice cereal, rice pops, Rice Krispies cereal]
   aisle: grains
   links: [rice, barley]
   estimate: { '20444': 0.9, '19335': 0.08, '02047': 0.01 }

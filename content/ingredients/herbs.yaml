@@ -43,7 +43,7 @@ parsley:
   footprint: other-vegetables
   plant: parsley
   density: 0.25
-  weights: { bunch: 30, handful: 12, sprig: 1, stalk: 1, package: 30 }
+  weights: { bunch: 30, handful: 12, sprig: 1, stalk: 1, package: 30, leaf: 0.1 }
   unit: g
 
 mint:
@@ -137,7 +137,7 @@ tarragon:
   footprint: other-vegetables
   plant: tarragon
   density: 0.17
-  weights: { bunch: 20, handful: 8, sprig: 1 }
+  weights: { bunch: 20, handful: 8, sprig: 1, leaf: 0.05 }
   unit: g
 
 oregano:

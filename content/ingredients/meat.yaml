@@ -20,7 +20,7 @@ chicken:
 chicken-breast:
   name: chicken breast
   plural: chicken breasts
-  aliases: [boneless skinless chicken breast, chicken breast fillet, chicken fillet, chicken cutlet]
+  aliases: [boneless skinless chicken breast, chicken breast fillet, chicken fillet, chicken cutlet, chicken tenderloin]
   aisle: meat-and-fish
   links: [chicken]
   animal: [meat]
@@ -312,7 +312,7 @@ goat-meat:
 
 beef:
   name: beef
-  aliases: [stewing beef, braising steak, stewing steak, beef chuck, chuck steak, chuck roast, beef stew meat, lean beef]
+  aliases: [stewing beef, braising steak, stewing steak, beef chuck, chuck steak, chuck roast, beef stew meat, lean beef, stew meat]
   aisle: meat-and-fish
   links: [meat]
   animal: [meat]
@@ -410,7 +410,7 @@ skirt-steak:
 
 beef-topside:
   name: beef topside
-  aliases: [topside, round steak, top round]
+  aliases: [topside, round steak, top round, top round roast]
   aisle: meat-and-fish
   links: [beef]
   animal: [meat]
@@ -681,7 +681,7 @@ pork-loin:
 pork-chop:
   name: pork chop
   plural: pork chops
-  aliases: [pork loin chop, pork steak]
+  aliases: [pork loin chop, pork steak, pork rib chop]
   aisle: meat-and-fish
   links: [pork]
   animal: [meat]
@@ -693,7 +693,7 @@ pork-chop:
 
 pork-shoulder:
   name: pork shoulder
-  aliases: [pork butt, Boston butt, boneless pork shoulder]
+  aliases: [pork butt, Boston butt, boneless pork shoulder, pork shoulder roast]
   aisle: meat-and-fish
   links: [pork]
   animal: [meat]
@@ -738,7 +738,7 @@ pork-liver:
 
 bacon:
   name: bacon
-  aliases: [streaky bacon, smoked bacon, smoked streaky bacon, slab bacon]
+  aliases: [streaky bacon, smoked bacon, smoked streaky bacon, slab bacon, bacon bits]
   aisle: meat-and-fish
   links: [pork]
   animal: [meat]
@@ -883,7 +883,7 @@ italian-sausage:
 
 smoked-sausage:
   name: smoked sausage
-  aliases: [kielbasa, Polish sausage, andouille]
+  aliases: [kielbasa, Polish sausage, andouille, andouille sausage]
   aisle: meat-and-fish
   links: [pork, beef, garlic, mustard]
   animal: [meat]
@@ -909,7 +909,7 @@ frankfurter:
 
 chorizo:
   name: chorizo
-  aliases: [chorizo sausage, cooking chorizo, Spanish chorizo]
+  aliases: [chorizo sausage, cooking chorizo, Spanish chorizo, chourico]
   aisle: meat-and-fish
   links: [pork, garlic, chilli, milk]
   animal: [meat, product]

@@ -8,7 +8,7 @@ mushroom:
   footprint: other-vegetables
   plant: mushroom
   density: 0.3
-  weights: { each: 18, handful: 60, package: 250 }
+  weights: { each: 18, handful: 60, package: 250, punnet: 250 }
   unit: g
 
 button-mushroom:

@@ -259,7 +259,7 @@ truffle-oil:
 
 cooking-spray:
   name: cooking spray
-  aliases: [oil spray, nonstick cooking spray, nonstick spray, non-stick spray]
+  aliases: [oil spray, nonstick cooking spray, nonstick spray, non-stick spray, baking spray]
   aisle: sauces
   links: [soy]
   usda: '04679'

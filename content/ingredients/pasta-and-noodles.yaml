@@ -138,7 +138,7 @@ fusilli:
 
 farfalle:
   name: farfalle
-  aliases: [bow-tie pasta, pasta bows]
+  aliases: [bow-tie pasta, pasta bows, bow tie noodles]
   aisle: grains
   links: [pasta]
   usda: '20420'

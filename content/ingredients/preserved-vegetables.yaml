@@ -406,7 +406,7 @@ vine-leaves:
   fdcId: 169393
   footprint: other-vegetables
   plant: grape
-  weights: { each: 4, leaf: 4, jar: 230 }
+  weights: { each: 4, leaf: 4, jar: 230, package: 227 }
   unit: g
 
 tinned-peas:
@@ -438,6 +438,7 @@ tinned-green-chillies:
 preserved-lemon:
   name: preserved lemon
   plural: preserved lemons
+  aliases: [preserved lemon rind, preserved lemon peel]
   aisle: tins
   links: [lemon]
   estimate: { '09156': 0.4, '09150': 0.5, '02047': 0.06 }

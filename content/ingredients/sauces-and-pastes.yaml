@@ -404,7 +404,7 @@ tabasco:
 
 sriracha:
   name: sriracha
-  aliases: [sriracha sauce]
+  aliases: [sriracha sauce, sriracha hot sauce, sriracha hot chilli sauce]
   aisle: sauces
   links: [chilli, garlic, sulphites]
   usda: '06631'
@@ -508,7 +508,7 @@ chipotle-paste:
 chipotle-in-adobo:
   name: chipotle in adobo
   plural: chipotles in adobo
-  aliases: [chipotle pepper in adobo, chipotle in adobo sauce, chipotle pepper in adobo sauce, chipotle chile in adobo, adobo sauce]
+  aliases: [chipotle pepper in adobo, chipotle in adobo sauce, chipotle pepper in adobo sauce, chipotle chile in adobo, adobo sauce, canned chipotle chilli, chipotle pepper]
   aisle: sauces
   links: [chilli, tomato, onion, garlic, wheat]
   estimate: { '11632': 0.6, '11546': 0.2, '19335': 0.04, '04582': 0.025 }
@@ -755,7 +755,7 @@ horseradish-sauce:
 
 prepared-horseradish:
   name: prepared horseradish
-  aliases: [jarred horseradish]
+  aliases: [jarred horseradish, horseradish]
   aisle: sauces
   links: [sulphites]
   usda: '02055'
@@ -804,7 +804,7 @@ liquid-seasoning:
 
 salsa:
   name: salsa
-  aliases: [tomato salsa, chunky salsa, salsa roja, picante sauce]
+  aliases: [tomato salsa, chunky salsa, salsa roja, picante sauce, salsa ranchera]
   aisle: sauces
   links: [tomato, onion, chilli, garlic, coriander, bell-pepper]
   usda: '06164'
@@ -1077,6 +1077,7 @@ aioli:
 
 tartare-sauce:
   name: tartare sauce
+  aliases: [tartar sauce]
   aisle: sauces
   links: [mayonnaise, cucumber, onion]
   animal: [product]

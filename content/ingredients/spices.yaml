@@ -260,7 +260,7 @@ ground-cinnamon:
 cinnamon-stick:
   name: cinnamon stick
   plural: cinnamon sticks
-  aliases: [cassia bark, cinnamon quill, stick cinnamon, stick of cinnamon]
+  aliases: [cassia bark, cinnamon quill, stick cinnamon, stick of cinnamon, cinnamon bark]
   aisle: spices
   links: [ground-cinnamon]
   usda: '02010'
@@ -486,7 +486,7 @@ mustard-seeds:
 
 mustard-powder:
   name: mustard powder
-  aliases: [dry mustard, ground mustard, english mustard powder]
+  aliases: [dry mustard, ground mustard, english mustard powder, dry English mustard]
   aisle: spices
   links: [mustard]
   usda: '02024'
@@ -645,7 +645,7 @@ cayenne-pepper:
 
 chilli-powder:
   name: chilli powder
-  aliases: [red chilli powder, hot chilli powder, chile powder, ground chilli]
+  aliases: [red chilli powder, hot chilli powder, chile powder, ground chilli, ground red chilli]
   aisle: spices
   links: [chilli, garlic]
   usda: '02031'
@@ -681,7 +681,7 @@ kashmiri-chilli-powder:
 
 chilli-flakes:
   name: chilli flakes
-  aliases: [red pepper flakes, crushed red pepper, crushed red pepper flakes, dried chilli flakes, chili flakes, chile flakes, dried chile flakes, red chilli flakes, crushed chillies, hot red pepper flakes, dried red pepper flakes]
+  aliases: [red pepper flakes, crushed red pepper, crushed red pepper flakes, dried chilli flakes, chili flakes, chile flakes, dried chile flakes, red chilli flakes, crushed chillies, hot red pepper flakes, dried red pepper flakes, crushed red chilli, red pepper chilli flakes]
   aisle: spices
   links: [chilli]
   usda: '02031'
@@ -728,7 +728,7 @@ chipotle-powder:
 dried-chilli:
   name: dried red chilli
   plural: dried red chillies
-  aliases: [dried chilli, dried chillies, dried red chile, dried chile, dried chili, dried red chili, chile de arbol, arbol chile]
+  aliases: [dried chilli, dried chillies, dried red chile, dried chile, dried chili, dried red chili, chile de arbol, arbol chile, dried red pepper, cascabel chilli]
   aisle: spices
   links: [chilli]
   usda: '11962'
@@ -736,7 +736,7 @@ dried-chilli:
   footprint: other-vegetables
   plant: chilli
   density: 0.16
-  weights: { each: 0.5 }
+  weights: { each: 0.5, handful: 10 }
   unit: each
 
 ancho-chilli:

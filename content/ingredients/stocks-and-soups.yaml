@@ -173,7 +173,7 @@ kombu-dashi:
 
 dashi-powder:
   name: dashi powder
-  aliases: [instant dashi, hondashi]
+  aliases: [instant dashi, hondashi, dashi granules]
   aisle: tins
   links: [tuna, milk]
   animal: [fish, product]
@@ -208,7 +208,7 @@ vegetable-bouillon-powder:
 chicken-stock-cube:
   name: chicken stock cube
   plural: chicken stock cubes
-  aliases: [chicken bouillon cube, chicken bouillon, chicken stock powder, chicken bouillon powder, chicken stock pot]
+  aliases: [chicken bouillon cube, chicken bouillon, chicken stock powder, chicken bouillon powder, chicken stock pot, chicken base]
   aisle: tins
   links: [celery, onion, chicken, wheat, soy]
   animal: [meat]

@@ -274,7 +274,7 @@ stevia:
 
 granulated-sweetener:
   name: granulated sweetener
-  aliases: [sweetener, erythritol, monk fruit sweetener, sugar substitute]
+  aliases: [sweetener, erythritol, monk fruit sweetener, sugar substitute, allulose]
   aisle: baking
   estimate: { '19918': 1 }
   footprint: cane-sugar
@@ -284,7 +284,7 @@ granulated-sweetener:
 
 jam:
   name: jam
-  aliases: [fruit preserves, fruit jam, conserve]
+  aliases: [fruit preserves, fruit jam, conserve, blackberry jam, blueberry jam, peach preserves]
   aisle: tins
   links: [sugar]
   usda: '19297'
@@ -296,7 +296,7 @@ jam:
 
 strawberry-jam:
   name: strawberry jam
-  aliases: [strawberry preserves]
+  aliases: [strawberry preserves, strawberry jelly]
   aisle: tins
   links: [jam, strawberry]
   usda: '19297'
@@ -442,7 +442,7 @@ vegan-dark-chocolate:
 
 semisweet-chocolate:
   name: semisweet chocolate
-  aliases: [semi-sweet chocolate]
+  aliases: [semi-sweet chocolate, semisweet baking chocolate]
   aisle: baking
   links: [dark-chocolate]
   animal: [product]
@@ -468,7 +468,7 @@ chocolate-chips:
 
 milk-chocolate:
   name: milk chocolate
-  aliases: [milk chocolate chips]
+  aliases: [milk chocolate chips, milk chocolate buttons, Hershey's Kisses]
   aisle: baking
   links: [chocolate, milk, soy, sugar]
   animal: [product]
@@ -518,7 +518,7 @@ cocoa-powder:
 
 dutch-process-cocoa-powder:
   name: Dutch-process cocoa powder
-  aliases: [Dutch-processed cocoa powder, dark cocoa powder, black cocoa powder]
+  aliases: [Dutch-processed cocoa powder, dark cocoa powder, black cocoa powder, Dutch-process cocoa]
   aisle: baking
   links: [cocoa-powder]
   usda: '19166'
@@ -641,7 +641,7 @@ marshmallow-fluff:
 
 sprinkles:
   name: sprinkles
-  aliases: [hundreds and thousands, sugar strands, nonpareils]
+  aliases: [hundreds and thousands, sugar strands, nonpareils, chocolate sprinkles]
   aisle: baking
   links: [sugar, wheat, soy]
   animal: [meat]

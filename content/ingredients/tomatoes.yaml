@@ -1,7 +1,7 @@
 tomato:
   name: tomato
   plural: tomatoes
-  aliases: [vine tomato, red tomato, salad tomato, vine ripened tomato, heirloom tomato, heritage tomato]
+  aliases: [vine tomato, red tomato, salad tomato, vine ripened tomato, heirloom tomato, heritage tomato, Campari tomato]
   aisle: produce
   usda: '11529'
   fdcId: 170457
@@ -22,7 +22,7 @@ cherry-tomato:
   footprint: tomatoes
   plant: tomato
   density: 0.63
-  weights: { each: 17, handful: 85, package: 300 }
+  weights: { each: 17, handful: 85, package: 300, punnet: 250 }
   unit: g
 
 plum-tomato:

@@ -612,7 +612,7 @@ chinese-leaf:
 
 coleslaw-mix:
   name: coleslaw mix
-  aliases: [slaw mix]
+  aliases: [slaw mix, broccoli slaw]
   aisle: produce
   links: [cabbage, carrot]
   estimate: { '11109': 0.8, '11124': 0.2 }
@@ -863,7 +863,7 @@ cress:
   footprint: brassicas
   plant: cress
   density: 0.21
-  weights: { handful: 10, box: 20, tub: 20, sprig: 1 }
+  weights: { handful: 10, box: 20, tub: 20, sprig: 1, punnet: 20 }
   unit: g
 
 mizuna:
@@ -925,7 +925,7 @@ beetroot-leaves:
   footprint: other-vegetables
   plant: beetroot
   density: 0.16
-  weights: { bunch: 200, leaf: 32 }
+  weights: { bunch: 200, leaf: 32, handful: 25 }
   unit: g
 
 water-spinach:
@@ -1615,7 +1615,7 @@ corn:
 corn-on-the-cob:
   name: corn cob
   plural: corn cobs
-  aliases: [corn on the cob, ear of corn, ears of corn, ear corn, ears corn, sweetcorn cob, fresh corn]
+  aliases: [corn on the cob, ear of corn, ears of corn, ear corn, ears corn, sweetcorn cob, fresh corn, corn ear]
   aisle: produce
   links: [corn]
   usda: '11167'
@@ -1822,7 +1822,7 @@ red-chilli:
 green-chilli:
   name: green chilli
   plural: green chillies
-  aliases: [green chili, green chile, green chilies, hot green chile, finger chilli, green chilli pepper, green chili pepper]
+  aliases: [green chili, green chile, green chilies, hot green chile, finger chilli, green chilli pepper, green chili pepper, hot green pepper]
   aisle: produce
   links: [chilli]
   usda: '11670'
@@ -1858,7 +1858,7 @@ jalapeno:
   footprint: other-vegetables
   plant: chilli
   density: 0.38
-  weights: { each: 14 }
+  weights: { each: 14, slice: 2 }
   unit: each
 
 serrano-chilli:
