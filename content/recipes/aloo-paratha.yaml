@@ -1,7 +1,7 @@
 title: Aloo paratha with yoghurt
 description: Wholemeal flatbreads stuffed with gently spiced potato and crisped in ghee, for a slow weekend morning.
 tags: [breakfast, indian, family, autumn, winter, budget]
-minutes: 60
+minutes: 70
 servings: 4
 published: 2026-09-23
 ingredients:

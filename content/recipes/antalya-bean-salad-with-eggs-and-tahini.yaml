@@ -1,7 +1,7 @@
 title: Antalya bean salad with eggs and tahini
-description: 'Piyaz the southern way: white beans and sumac onions in a sharp tahini dressing.'
+description: "Piyaz the southern way: white beans and sumac onions in a sharp tahini dressing."
 tags: [lunch, dinner, turkish, spring, summer, autumn, winter, salad, lunchbox]
-minutes: 15
+minutes: 20
 servings: 2
 published: 2026-02-23
 ingredients:

@@ -1,7 +1,7 @@
 title: Ash reshteh
 description: A thick Persian soup of noodles, beans and greens, with fried mint and yoghurt on top.
 tags: [lunch, dinner, persian, spring, winter, soup, batch]
-minutes: 45
+minutes: 50
 servings: 4
 published: 2026-11-11
 ingredients:

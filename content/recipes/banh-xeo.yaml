@@ -23,7 +23,7 @@ steps:
   - text: Whisk the rice flour, turmeric, coconut milk, water and spring onions to a very thin batter. Rest for 20 minutes.
     uses: [rice-flour, ground-turmeric, coconut-milk, water, spring-onion]
     timer: { minutes: 20, label: Batter }
-  - text: Stir the tamari, sugar, lime juice and chilli for dipping. Fry the mushrooms in a quarter of the oil over a high heat for 4 minutes, add the beansprouts for 2 minutes and tip out.
+  - text: Meanwhile, stir the tamari, sugar, lime juice and chilli for dipping. Fry the mushrooms in a quarter of the oil over a high heat for 4 minutes, add the beansprouts for 2 minutes and tip out.
     uses: [tamari, sugar, lime, red-chilli, mushroom, vegetable-oil, beansprouts]
     timer: { minutes: 4, label: Mushrooms }
   - text: Heat a little more oil in a non-stick pan over a medium-high heat. Stir the batter, swirl in a thin layer and cook for 4 minutes, until the edges lift and the base is crisp.

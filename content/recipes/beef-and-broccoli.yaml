@@ -19,7 +19,7 @@ steps:
   - text: Toss the steak with the soy sauce and cornflour and set aside. Boil the rice in plenty of water for 10 minutes, until tender, then drain.
     uses: [flank-steak, soy-sauce, cornflour, jasmine-rice]
     timer: { minutes: 10, label: Rice }
-  - text: Heat the oil in a wok over a high heat. Sear the beef in one layer for 2 minutes, turning once, until browned. Lift out.
+  - text: Meanwhile, heat the oil in a wok over a high heat. Sear the beef in one layer for 2 minutes, turning once, until browned. Lift out.
     uses: [vegetable-oil]
     timer: { minutes: 2, label: Beef }
   - text: Add the garlic, ginger and broccoli and stir for 30 seconds. Add the water, cover and steam for 3 minutes, until just tender.

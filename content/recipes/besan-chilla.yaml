@@ -1,7 +1,7 @@
 title: Besan chilla with tomato and coriander
 description: Savoury gram flour pancakes, crisp at the edges and freckled with onion, tomato and green chilli.
 tags: [breakfast, indian, budget, spring, summer, autumn, winter]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-10-10
 ingredients:

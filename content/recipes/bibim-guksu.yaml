@@ -1,7 +1,7 @@
 title: Bibim guksu
 description: Ice-cold thin noodles in a spicy, sweet and vinegary sauce with kimchi, cucumber and egg.
 tags: [lunch, dinner, korean, salad, summer]
-minutes: 15
+minutes: 20
 servings: 2
 published: 2026-05-22
 ingredients:

@@ -1,7 +1,7 @@
 title: Bibimbap
 description: Rice under a wheel of sesame-dressed vegetables and a fried egg, all stirred together with gochujang.
 tags: [lunch, dinner, korean, bowl, spring, summer, autumn, winter]
-minutes: 30
+minutes: 35
 servings: 2
 published: 2026-06-30
 ingredients:
@@ -22,7 +22,7 @@ steps:
   - text: Boil the rice in plenty of water for 13 minutes, until tender. Drain and cover.
     uses: [sushi-rice]
     timer: { minutes: 13, label: Rice }
-  - text: Boil the beansprouts for 2 minutes and scoop out, then wilt the spinach in the same water and squeeze dry. Dress both with the garlic and half the sesame oil.
+  - text: Meanwhile, boil the beansprouts for 2 minutes and scoop out, then wilt the spinach in the same water and squeeze dry. Dress both with the garlic and half the sesame oil.
     uses: [beansprouts, spinach, garlic, sesame-oil]
   - text: Heat half the vegetable oil over a high heat. Fry the carrot for 2 minutes and lift out, then the mushrooms for 4 minutes, until browned, adding the soy sauce at the end.
     uses: [vegetable-oil, carrot, shiitake-mushroom, soy-sauce]

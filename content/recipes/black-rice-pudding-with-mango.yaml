@@ -1,7 +1,7 @@
 title: Black rice pudding with mango
-description: 'Balinese bubur injin: nutty purple rice sweetened with palm sugar, under salted coconut milk and mango.'
+description: "Balinese bubur injin: nutty purple rice sweetened with palm sugar, under salted coconut milk and mango."
 tags: [breakfast, indonesian, spring, summer, batch]
-minutes: 60
+minutes: 65
 servings: 4
 published: 2026-04-09
 ingredients:

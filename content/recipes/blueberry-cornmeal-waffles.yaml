@@ -1,7 +1,7 @@
 title: Blueberry cornmeal waffles
 description: Crisp, sunny waffles with a little crunch, under warm burst blueberries.
 tags: [breakfast, american, summer, family]
-minutes: 30
+minutes: 35
 servings: 4
 published: 2026-03-01
 ingredients:

@@ -1,7 +1,7 @@
 title: Breakfast miso soup with rice
-description: 'A quiet Japanese start to the day: miso broth with silken tofu and wakame, and hot sesame rice.'
+description: "A quiet Japanese start to the day: miso broth with silken tofu and wakame, and hot sesame rice."
 tags: [breakfast, japanese, soup, spring, summer, autumn, winter]
-minutes: 10
+minutes: 15
 servings: 2
 published: 2026-08-15
 ingredients:

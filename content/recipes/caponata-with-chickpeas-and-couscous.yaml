@@ -1,7 +1,7 @@
 title: Caponata with chickpeas and couscous
 description: Sicily's sweet and sour aubergine stew, as good at room temperature as it is warm.
 tags: [lunch, dinner, italian, summer, autumn, batch, lunchbox]
-minutes: 40
+minutes: 45
 servings: 4
 published: 2026-02-15
 ingredients:

@@ -1,7 +1,7 @@
 title: Chana pulao with mint raita
 description: Basmati and chickpeas steamed with browned onions and whole spices, mild enough for everyone.
 tags: [lunch, dinner, pakistani, family, one-pot, budget, spring, summer, autumn, winter]
-minutes: 40
+minutes: 45
 servings: 4
 published: 2026-06-14
 ingredients:
@@ -32,4 +32,3 @@ steps:
     uses: [yoghurt, cucumber, mint]
     timer: { minutes: 5, label: Resting }
   - text: Fluff the rice, pick out the cinnamon, cloves and cardamom and serve with the raita.
-    uses: []

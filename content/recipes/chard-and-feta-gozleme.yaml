@@ -1,7 +1,7 @@
 title: Chard and feta gözleme
 description: Thin yoghurt dough folded around greens and cheese and blistered in a pan.
 tags: [lunch, dinner, turkish, spring, autumn]
-minutes: 35
+minutes: 45
 servings: 2
 published: 2026-11-28
 ingredients:
@@ -18,7 +18,7 @@ steps:
   - text: Keep back a little flour for rolling. Knead the rest with the yoghurt and baking powder for 3 minutes, until smooth. Cover and rest for 10 minutes.
     uses: [plain-flour, yoghurt, baking-powder]
     timer: { minutes: 10, label: Dough }
-  - text: Scrunch the chard in a bowl until it wilts. Mix in the feta, spring onions and Aleppo pepper.
+  - text: Meanwhile, scrunch the chard in a bowl until it wilts. Mix in the feta, spring onions and Aleppo pepper.
     uses: [chard, feta, spring-onion, aleppo-pepper]
   - text: Divide the dough into two pieces per person and roll each very thin on the floured worktop. Cover half of each with filling, fold and press to seal.
     uses: [plain-flour]

@@ -21,10 +21,9 @@ steps:
   - text: Mix the yoghurt, ginger and garlic paste, chilli powder, garam masala, oil, most of the salt and half the lemon juice. Stir in the chicken and chill for 25 minutes.
     uses: [greek-yoghurt, ginger-garlic-paste, kashmiri-chilli-powder, garam-masala, vegetable-oil, salt, lemon, chicken-breast]
     timer: { minutes: 25, label: Marinade }
-  - text: Finely chop a quarter of the onion and toss with the cucumber, tomatoes and remaining lemon juice and salt. Cut the rest of the onion into wedges.
+  - text: Meanwhile, finely chop a quarter of the onion and toss with the cucumber, tomatoes and remaining lemon juice and salt. Cut the rest of the onion into wedges.
     uses: [red-onion, cucumber, tomato, lemon, salt]
   - text: Heat the grill to high. Thread the chicken and onion wedges on to metal skewers and grill for 14 minutes, turning twice, until charred and no longer pink inside.
-    uses: []
     timer: { minutes: 14, label: Skewers }
   - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender. Drain and serve with the skewers and salad.
     uses: [basmati-rice]

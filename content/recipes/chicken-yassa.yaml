@@ -1,7 +1,7 @@
 title: Chicken yassa
 description: Senegal's tangy braise of chicken and a mountain of onions with lemon and mustard.
 tags: [dinner, senegalese, spring, summer, autumn, winter, batch]
-minutes: 60
+minutes: 65
 servings: 4
 published: 2026-08-15
 ingredients:

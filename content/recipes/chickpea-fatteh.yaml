@@ -24,7 +24,7 @@ steps:
   - text: Simmer the chickpeas with the water and cumin for 5 minutes, until hot and soft.
     uses: [chickpea, water, ground-cumin]
     timer: { minutes: 5, label: Chickpeas }
-  - text: Whisk the yoghurt with the tahini, garlic, salt and the juice of the lemon.
+  - text: Meanwhile, whisk the yoghurt with the tahini, garlic, salt and the juice of the lemon.
     uses: [low-fat-greek-yoghurt, tahini, garlic, salt, lemon]
   - text: Fry the almonds in the oil over a medium heat for 1 minute, until golden.
     uses: [flaked-almonds, olive-oil]

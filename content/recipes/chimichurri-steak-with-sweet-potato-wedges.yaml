@@ -1,7 +1,7 @@
 title: Chimichurri steak with sweet potato wedges
 description: One steak, sliced to share, under a sharp parsley and oregano sauce.
 tags: [dinner, argentinian, spring, summer, autumn, winter]
-minutes: 40
+minutes: 45
 servings: 2
 published: 2026-08-30
 ingredients:
@@ -19,9 +19,9 @@ steps:
   - text: Heat the oven to 220°C (200°C fan). Toss the sweet potato with a third of the oil and roast for 28 minutes, until browned and soft.
     uses: [sweet-potato, olive-oil]
     timer: { minutes: 28, label: Wedges }
-  - text: Mix the parsley, garlic, oregano, chilli flakes and vinegar with the remaining oil and half the salt.
+  - text: Meanwhile, mix the parsley, garlic, oregano, chilli flakes and vinegar with the remaining oil and half the salt.
     uses: [parsley, garlic, dried-oregano, chilli-flakes, red-wine-vinegar, olive-oil, salt]
-  - text: Season the steak with the remaining salt. Sear in a very hot heavy pan for 3 minutes a side, until well crusted and pink inside, or longer if you prefer.
+  - text: When the wedges are nearly done, season the steak with the remaining salt. Sear in a very hot heavy pan for 3 minutes a side, until well crusted and pink inside, or longer if you prefer.
     uses: [sirloin-steak, salt]
     timer: { minutes: 3, label: Each side }
   - text: Rest the steak for 5 minutes, then slice. Serve with the wedges, rocket and sauce.

@@ -1,7 +1,7 @@
 title: Cottage cheese pancakes with strawberries
 description: Tender blender pancakes with a gentle tang and plenty of protein.
 tags: [breakfast, american, spring, summer, family]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-06-09
 ingredients:

@@ -1,7 +1,7 @@
 title: Courgette chana dal
 description: Nutty split chickpeas that keep their shape, stewed with melting courgette and topped with fried garlic.
 tags: [lunch, dinner, pakistani, curry, batch, budget, summer]
-minutes: 70
+minutes: 75
 servings: 4
 published: 2026-10-31
 ingredients:

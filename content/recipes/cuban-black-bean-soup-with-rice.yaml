@@ -1,7 +1,7 @@
 title: Cuban black bean soup with rice
 description: Inky, cumin-rich soup sharpened with vinegar and ladled around a scoop of rice.
 tags: [lunch, dinner, cuban, spring, summer, autumn, winter, soup, budget]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-11-16
 ingredients:

@@ -20,7 +20,7 @@ steps:
   - text: Boil the rice in plenty of water for 10 minutes, until tender, then drain. Toss the prawns with the chilli flakes and turmeric.
     uses: [basmati-rice, prawn, chilli-flakes, ground-turmeric]
     timer: { minutes: 10, label: Rice }
-  - text: Heat half the oil in a wok over a high heat. Fry the prawns for 2 minutes, until turning pink, and lift out.
+  - text: Meanwhile, heat half the oil in a wok over a high heat. Fry the prawns for 2 minutes, until turning pink, and lift out.
     uses: [vegetable-oil]
     timer: { minutes: 2, label: Prawns }
   - text: Add the remaining oil, the onion, green pepper and garlic and stir-fry for 3 minutes, until charred but crisp.

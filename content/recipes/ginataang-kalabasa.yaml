@@ -1,7 +1,7 @@
 title: Ginataang kalabasa
 description: Pumpkin and green beans stewed in gingery coconut milk until the pumpkin begins to melt into the sauce.
 tags: [lunch, dinner, filipino, curry, autumn]
-minutes: 30
+minutes: 35
 servings: 4
 published: 2026-04-13
 ingredients:

@@ -22,7 +22,7 @@ steps:
   - text: Meanwhile, heat the oil over a medium heat and fry the garlic for 1 minute. Add the onion and tomatoes and cook for 8 minutes, until pulpy.
     uses: [vegetable-oil, garlic, onion, tomato]
     timer: { minutes: 8, label: Tomatoes }
-  - text: Boil the rice in plenty of water for 10 minutes, until tender, then drain.
+  - text: Near the end, boil the rice in plenty of water for 10 minutes, until tender, then drain.
     uses: [jasmine-rice]
     timer: { minutes: 10, label: Rice }
   - text: Stir the tomato mixture, salt and black pepper into the beans and simmer for 5 minutes. Wilt in the spinach and serve over the rice.

@@ -19,13 +19,12 @@ steps:
   - text: Boil the rice in plenty of water for 13 minutes, until tender, then drain. Heat the grill to high.
     uses: [sushi-rice]
     timer: { minutes: 13, label: Rice }
-  - text: Toss the cucumber with the vinegar. Mix the gochujang, soy sauce, mirin and ginger.
+  - text: Meanwhile, toss the cucumber with the vinegar. Mix the gochujang, soy sauce, mirin and ginger.
     uses: [cucumber, rice-vinegar, gochujang, soy-sauce, mirin, ginger]
   - text: Grill the mackerel skin side up on a foil-lined tray for 3 minutes, until blistered.
     uses: [mackerel]
     timer: { minutes: 3, label: Skin side }
   - text: Turn, spread with the glaze and grill for 3 minutes more, until bubbling and the flesh flakes.
-    uses: []
     timer: { minutes: 3, label: Glaze }
   - text: Sprinkle with the sesame seeds and spring onion and serve with the rice and cucumber.
     uses: [sesame-seeds, spring-onion]

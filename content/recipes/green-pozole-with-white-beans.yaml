@@ -1,7 +1,7 @@
 title: Green pozole with white beans
 description: Chewy hominy in a tangy green broth thickened with toasted pumpkin seeds.
 tags: [lunch, dinner, mexican, spring, summer, autumn, winter, soup, batch]
-minutes: 35
+minutes: 45
 servings: 4
 published: 2026-11-05
 ingredients:

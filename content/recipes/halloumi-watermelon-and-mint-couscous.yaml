@@ -17,7 +17,7 @@ steps:
   - text: Put the couscous in a bowl, pour over the water, cover and leave for 5 minutes, until absorbed.
     uses: [couscous, water]
     timer: { minutes: 5, label: Couscous }
-  - text: Fry the halloumi in a dry non-stick pan over a medium-high heat for 2 minutes a side, until golden.
+  - text: Meanwhile, fry the halloumi in a dry non-stick pan over a medium-high heat for 2 minutes a side, until golden.
     uses: [halloumi]
     timer: { minutes: 2, label: Each side }
   - text: Fluff the couscous with the oil and the juice of the lime. Fold in the watermelon, rocket and mint and top with the halloumi.

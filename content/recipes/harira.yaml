@@ -1,7 +1,7 @@
 title: Harira
 description: Morocco's silky tomato, lentil and chickpea soup, served with dates and lemon.
 tags: [lunch, dinner, moroccan, autumn, winter, soup, batch, budget]
-minutes: 55
+minutes: 60
 servings: 4
 published: 2026-07-06
 ingredients:

@@ -1,7 +1,7 @@
 title: Hot and sour noodle soup
 description: White pepper gives the heat and black vinegar the tang in this thick soup laced with ribbons of egg.
 tags: [lunch, dinner, chinese, soup, one-pot, winter]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-12-14
 ingredients:

@@ -1,7 +1,7 @@
 title: Jacket potatoes with cottage cheese and sweetcorn
 description: A crackling skin and a fluffy middle, loaded with a cool, chive-flecked filling.
 tags: [lunch, dinner, british, spring, summer, autumn, winter, budget]
-minutes: 70
+minutes: 75
 servings: 2
 published: 2026-03-25
 ingredients:
@@ -17,7 +17,6 @@ steps:
   - text: Heat the oven to 220°C (200°C fan). Prick the potatoes and rub with the oil.
     uses: [baking-potato, rapeseed-oil]
   - text: Bake directly on the shelf for 60 minutes, until the skin is crisp and a skewer meets no resistance.
-    uses: []
     timer: { minutes: 60, label: Potatoes }
   - text: Mix the cottage cheese, sweetcorn, chives and pepper.
     uses: [cottage-cheese, tinned-sweetcorn, chives, black-pepper]

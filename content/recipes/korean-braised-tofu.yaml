@@ -1,7 +1,7 @@
 title: Korean braised tofu with sesame kale
-description: 'Dubu jorim: golden slabs of tofu braised in soy, garlic and chilli flakes, with rice and greens.'
+description: "Dubu jorim: golden slabs of tofu braised in soy, garlic and chilli flakes, with rice and greens."
 tags: [lunch, dinner, korean, autumn, winter]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2027-01-05
 ingredients:

@@ -23,7 +23,7 @@ steps:
   - text: Boil the rice in plenty of water for 10 minutes, until tender, then drain.
     uses: [jasmine-rice]
     timer: { minutes: 10, label: Rice }
-  - text: Toss the tofu in two thirds of the cornflour. Mix the rest with the soy sauce, vinegar, sugar and water.
+  - text: Meanwhile, toss the tofu in two thirds of the cornflour. Mix the rest with the soy sauce, vinegar, sugar and water.
     uses: [firm-tofu, cornflour, soy-sauce, black-vinegar, sugar, water]
   - text: Heat the oil in a non-stick wok over a medium-high heat and fry the tofu for 7 minutes, until crisp. Push it aside.
     uses: [vegetable-oil]

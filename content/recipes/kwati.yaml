@@ -1,7 +1,7 @@
 title: Kwati (Nepali mixed bean soup)
 description: A thick festival soup of many beans, fragrant with ajwain, made quick with tins.
 tags: [lunch, dinner, nepali, soup, one-pot, budget, autumn, winter]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-01-26
 ingredients:

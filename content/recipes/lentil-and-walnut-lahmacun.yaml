@@ -1,7 +1,7 @@
 title: Lentil and walnut lahmacun
 description: Crisp flatbreads with a spicy red topping, to roll around parsley, onion and lemon.
 tags: [lunch, dinner, turkish, spring, summer, autumn, winter]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-04-14
 ingredients:

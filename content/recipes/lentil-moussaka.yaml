@@ -1,7 +1,7 @@
 title: Lentil moussaka
 description: Roast aubergine, potato and cinnamon-scented lentils under a golden yoghurt custard.
 tags: [dinner, greek, summer, autumn, batch]
-minutes: 85
+minutes: 90
 servings: 4
 published: 2026-07-01
 ingredients:
@@ -34,5 +34,4 @@ steps:
   - text: Layer the potatoes, lentil sauce and aubergines in a baking dish. Spread the custard on top and add the remaining cheese.
     uses: [potato, aubergine, vegetarian-hard-cheese]
   - text: Bake for 30 minutes, until set and golden. Rest for 10 minutes before cutting.
-    uses: []
     timer: { minutes: 30, label: Bake }

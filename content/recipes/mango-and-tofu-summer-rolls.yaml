@@ -1,7 +1,7 @@
 title: Mango and tofu summer rolls
 description: Soft rice paper rolls of noodles, mint, mango and smoked tofu, fun to roll at the table and dip.
 tags: [lunch, dinner, vietnamese, family, spring, summer]
-minutes: 30
+minutes: 35
 servings: 2
 published: 2026-10-03
 ingredients:
@@ -27,4 +27,3 @@ steps:
   - text: Lay a little lettuce, noodles, tofu, mango, carrot and mint across the lower third. Fold up the bottom, tuck in the sides and roll tightly.
     uses: [little-gem-lettuce, smoked-tofu, mango, carrot, mint]
   - text: Repeat with the rest, keeping the rolls apart so that they do not stick. Serve with the dip.
-    uses: []

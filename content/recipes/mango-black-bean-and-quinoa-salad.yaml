@@ -1,7 +1,7 @@
 title: Mango, black bean and quinoa salad
 description: Sweet mango, crunchy pepper and beans in a ginger and lime dressing.
 tags: [lunch, dinner, caribbean, spring, summer, salad, no-cook, lunchbox]
-minutes: 10
+minutes: 15
 servings: 2
 published: 2027-01-05
 ingredients:

@@ -1,5 +1,5 @@
 title: Mantı-style pasta with garlic yoghurt
-description: 'The flavours of Turkish dumplings without the folding: spiced mince, cool yoghurt and red butter.'
+description: "The flavours of Turkish dumplings without the folding: spiced mince, cool yoghurt and red butter."
 tags: [lunch, dinner, turkish, spring, summer, autumn, winter, pasta]
 minutes: 20
 servings: 2
@@ -19,7 +19,7 @@ steps:
   - text: Boil the conchiglie for 11 minutes, until just tender, then drain. Meanwhile, beat the yoghurt with the garlic.
     uses: [conchiglie, low-fat-greek-yoghurt, garlic]
     timer: { minutes: 11, label: Pasta }
-  - text: Melt half the butter in a frying pan over a medium-high heat. Fry the onion, mince, baharat and salt for 8 minutes, until browned. Tip into a bowl.
+  - text: While the pasta cooks, melt half the butter in a frying pan over a medium-high heat. Fry the onion, mince, baharat and salt for 8 minutes, until browned. Tip into a bowl.
     uses: [butter, onion, soya-mince, baharat, salt]
     timer: { minutes: 8, label: Mince }
   - text: Melt the remaining butter in the same pan and sizzle the Aleppo pepper and mint for 30 seconds.

@@ -1,7 +1,7 @@
 title: Maple mustard salmon with asparagus
 description: Sweet, sharp glazed salmon on one tray with crushed new potatoes.
 tags: [dinner, american, spring, traybake]
-minutes: 35
+minutes: 40
 servings: 2
 published: 2026-10-30
 ingredients:

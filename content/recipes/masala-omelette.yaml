@@ -16,12 +16,10 @@ ingredients:
   - 50 g cheddar, grated
   - 2 slice wholemeal-bread
 steps:
-  - text: Beat the eggs with the turmeric and salt, then stir in the onion, tomato, chilli and coriander.
-    uses: [egg, ground-turmeric, salt, red-onion, tomato, green-chilli, coriander]
+  - text: Beat the eggs with the turmeric and salt, then stir in the onion, tomato, chilli and coriander. Put the bread on to toast.
+    uses: [egg, ground-turmeric, salt, red-onion, tomato, green-chilli, coriander, wholemeal-bread]
   - text: For each omelette, melt a little of the butter in a non-stick frying pan over a medium heat. Pour in one portion of egg and cook for 3 minutes, until golden underneath and almost set.
     uses: [butter]
     timer: { minutes: 3, label: Omelette }
-  - text: Scatter with a share of the cheddar, fold in half and cook for 1 minute more, until the egg is set and the cheese melts.
+  - text: Scatter with a share of the cheddar, fold in half and cook for 1 minute more, until the egg is set and the cheese melts. Serve at once with the toast.
     uses: [cheddar]
-  - text: Toast the bread and serve it alongside.
-    uses: [wholemeal-bread]

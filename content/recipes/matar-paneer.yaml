@@ -1,7 +1,7 @@
 title: Matar paneer
 description: Sweet peas and soft paneer in a mild, buttery tomato sauce.
 tags: [lunch, dinner, indian, curry, family, spring, summer]
-minutes: 30
+minutes: 35
 servings: 4
 published: 2026-03-23
 ingredients:

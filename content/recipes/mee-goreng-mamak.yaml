@@ -1,7 +1,7 @@
 title: Mee goreng mamak
 description: Malaysian hawker noodles, red with tomato and chilli, fried with tofu, greens and beansprouts.
 tags: [lunch, dinner, malaysian, spring, summer, autumn, winter]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-07-17
 ingredients:

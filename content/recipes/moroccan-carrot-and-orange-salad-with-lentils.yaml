@@ -22,7 +22,7 @@ steps:
   - text: Put the couscous and raisins in a large bowl. Add the water, cover and leave for 6 minutes, until absorbed.
     uses: [wholewheat-couscous, raisins, water]
     timer: { minutes: 6, label: Couscous }
-  - text: Whisk the oil with the cumin, cinnamon, salt and the juice of the lemon.
+  - text: Meanwhile, whisk the oil with the cumin, cinnamon, salt and the juice of the lemon.
     uses: [extra-virgin-olive-oil, ground-cumin, ground-cinnamon, salt, lemon]
   - text: Fluff the couscous and toss with the dressing, carrots and lentils. Top with the orange, mint and pumpkin seeds.
     uses: [wholewheat-couscous, carrot, tinned-lentils, orange, mint, pumpkin-seeds]

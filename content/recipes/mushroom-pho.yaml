@@ -1,7 +1,7 @@
 title: Mushroom phở
 description: Charred onion, ginger and star anise make a clear, deep broth for rice noodles, mushrooms and herbs.
 tags: [lunch, dinner, vietnamese, soup, autumn, winter]
-minutes: 50
+minutes: 55
 servings: 2
 published: 2026-12-31
 ingredients:

@@ -1,7 +1,7 @@
 title: Mustard-roasted roots with tempeh and sprouts
 description: The best of a roast dinner on one tray, glazed with maple syrup and wholegrain mustard.
 tags: [dinner, british, winter, traybake]
-minutes: 45
+minutes: 50
 servings: 2
 published: 2026-02-03
 ingredients:

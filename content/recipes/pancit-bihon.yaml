@@ -1,7 +1,7 @@
 title: Pancit bihon
-description: 'Filipino birthday noodles: fine rice vermicelli that soak up a savoury broth among crisp vegetables.'
+description: "Filipino birthday noodles: fine rice vermicelli that soak up a savoury broth among crisp vegetables."
 tags: [lunch, dinner, filipino, family, one-pot, budget, spring, summer, autumn, winter]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-07-11
 ingredients:

@@ -1,7 +1,7 @@
 title: Pasta e ceci
 description: Rome's thick, rosemary-scented bowl of pasta and chickpeas, halfway between a soup and a stew.
 tags: [lunch, dinner, italian, spring, summer, autumn, winter, pasta, one-pot, budget]
-minutes: 25
+minutes: 30
 servings: 2
 published: 2026-06-07
 ingredients:

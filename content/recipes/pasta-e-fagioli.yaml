@@ -1,7 +1,7 @@
 title: Pasta e fagioli
 description: A Venetian bean soup so thick and creamy that it is hard to believe it holds only vegetables.
 tags: [lunch, dinner, italian, autumn, winter, soup, pasta, one-pot, budget]
-minutes: 35
+minutes: 40
 servings: 4
 published: 2026-12-18
 ingredients:

@@ -1,7 +1,7 @@
 title: Patatas bravas traybake
 description: Crunchy potatoes, peppers and chickpeas under a hot, smoky tomato sauce and garlic mayonnaise.
 tags: [lunch, dinner, spanish, spring, summer, autumn, winter, traybake, budget]
-minutes: 45
+minutes: 50
 servings: 2
 published: 2026-02-20
 ingredients:

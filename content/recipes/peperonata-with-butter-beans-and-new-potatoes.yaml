@@ -1,7 +1,7 @@
 title: Peperonata with butter beans and new potatoes
 description: Peppers stewed until sweet and slippery, with potatoes and beans to soak up the juices.
 tags: [lunch, dinner, italian, summer, autumn, one-pot]
-minutes: 40
+minutes: 45
 servings: 2
 published: 2026-10-12
 ingredients:

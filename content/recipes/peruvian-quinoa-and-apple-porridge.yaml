@@ -1,7 +1,7 @@
 title: Peruvian quinoa and apple porridge
 description: Quinoa simmered with apple, cinnamon and clove, after the warm cups sold on Lima's streets.
 tags: [breakfast, peruvian, autumn, winter]
-minutes: 25
+minutes: 30
 servings: 2
 published: 2026-07-07
 ingredients:
@@ -17,7 +17,6 @@ steps:
   - text: Grate half the apple into a saucepan. Add the quinoa, water, cinnamon and cloves and bring to the boil.
     uses: [apple, quinoa, water, cinnamon-stick, cloves]
   - text: Cover and simmer over a low heat for 14 minutes, until the grains uncurl.
-    uses: []
     timer: { minutes: 14, label: Quinoa }
   - text: Add the rice drink and raisins. Simmer uncovered for 5 minutes, stirring, until creamy. Fish out the spices.
     uses: [fortified-rice-drink, raisins]

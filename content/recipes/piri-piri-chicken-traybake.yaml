@@ -1,7 +1,7 @@
 title: Piri-piri chicken traybake
 description: Chicken thighs in a quick chilli, garlic and lemon paste, roasted over potatoes and peppers.
 tags: [dinner, portuguese, spring, summer, autumn, winter, traybake]
-minutes: 50
+minutes: 55
 servings: 4
 published: 2026-01-23
 ingredients:
@@ -24,5 +24,4 @@ steps:
   - text: Turn the potatoes, add the peppers and lay the chicken on top.
     uses: [red-pepper]
   - text: Roast for 25 minutes, until the chicken is charred at the edges and its juices run clear, with no pink inside.
-    uses: []
     timer: { minutes: 25, label: Chicken }

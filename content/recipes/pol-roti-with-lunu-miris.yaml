@@ -20,10 +20,9 @@ steps:
   - text: Add the flour, half the salt and a quarter of the onion and knead to a soft dough. Cover and rest for 10 minutes.
     uses: [plain-flour, salt, red-onion]
     timer: { minutes: 10, label: Dough }
-  - text: Pound the remaining onion and salt with the chilli flakes to a rough relish, then squeeze in the lime.
+  - text: Meanwhile, pound the remaining onion and salt with the chilli flakes to a rough relish, then squeeze in the lime.
     uses: [red-onion, salt, chilli-flakes, lime]
   - text: Rub your hands and the worktop with the oil. Divide the dough into two balls per person and pat each out to 5 mm thick.
     uses: [coconut-oil]
   - text: Cook in batches in a large dry pan over a medium heat for 3 minutes a side, until firm and spotted with brown. Serve with the relish.
-    uses: []
     timer: { minutes: 3, label: Each side }

@@ -1,7 +1,7 @@
 title: Potato and cheese pierogi
 description: Tender half-moons with a peppery potato and curd cheese filling, under buttery fried onion.
 tags: [dinner, polish, spring, summer, autumn, winter, batch]
-minutes: 80
+minutes: 90
 servings: 4
 published: 2026-07-14
 ingredients:
@@ -26,9 +26,7 @@ steps:
     uses: [quark, black-pepper, salt]
     timer: { minutes: 10, label: Cool }
   - text: Roll the dough 2 mm thick and cut 8 cm rounds. Put a small spoonful of filling on each, fold over and pinch firmly shut.
-    uses: []
   - text: Simmer in batches in a large pan of water for 2 minutes after they float, until the edges are tender.
-    uses: []
     timer: { minutes: 2, label: Pierogi }
   - text: Serve with the remaining onions, the soured cream and the chives.
     uses: [soured-cream, chives]

@@ -1,7 +1,7 @@
 title: Rajma chawal
-description: 'Punjabi Sunday lunch: kidney beans simmered in a smooth, smoky tomato gravy until creamy, over rice.'
+description: "Punjabi Sunday lunch: kidney beans simmered in a smooth, smoky tomato gravy until creamy, over rice."
 tags: [lunch, dinner, indian, curry, batch, budget, autumn, winter]
-minutes: 40
+minutes: 45
 servings: 4
 published: 2026-12-15
 ingredients:

@@ -26,7 +26,7 @@ steps:
   - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender. Drain and keep it covered.
     uses: [basmati-rice]
     timer: { minutes: 10, label: Rice }
-  - text: Heat the oil in a frying pan over a medium heat and fry the onion for 8 minutes, until golden. Add the garlic, cumin seeds and chilli flakes and stir for 1 minute more.
+  - text: While both cook, heat the oil in a frying pan over a medium heat and fry the onion for 8 minutes, until golden. Add the garlic, cumin seeds and chilli flakes and stir for 1 minute more.
     uses: [vegetable-oil, onion, garlic, cumin-seeds, chilli-flakes]
     timer: { minutes: 8, label: Onion }
   - text: Stir the spinach and salt into the dal until the leaves wilt, then squeeze in half the lime.

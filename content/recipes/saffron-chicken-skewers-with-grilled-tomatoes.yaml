@@ -1,7 +1,7 @@
 title: Saffron chicken skewers with grilled tomatoes
-description: 'Joojeh kabab: tender chicken in a yoghurt and saffron marinade, with buttered rice.'
+description: "Joojeh kabab: tender chicken in a yoghurt and saffron marinade, with buttered rice."
 tags: [dinner, persian, summer, family]
-minutes: 55
+minutes: 60
 servings: 4
 published: 2026-02-17
 ingredients:

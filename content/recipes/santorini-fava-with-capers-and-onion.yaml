@@ -1,7 +1,7 @@
 title: Santorini fava with capers and onion
 description: Yellow split peas whipped to a warm purée, with sharp toppings and pitta for dipping.
 tags: [lunch, dinner, greek, spring, summer, autumn, winter, budget]
-minutes: 55
+minutes: 60
 servings: 4
 published: 2026-05-23
 ingredients:
@@ -21,7 +21,6 @@ steps:
   - text: Bring the split peas and water to the boil and skim. Add the bay leaf, garlic and half the onion.
     uses: [yellow-split-peas, water, bay-leaf, garlic, red-onion]
   - text: Simmer, half covered, over a low heat for 45 minutes, stirring now and then, until the peas collapse and most of the liquid has gone.
-    uses: []
     timer: { minutes: 45, label: Split peas }
   - text: Meanwhile, soak the remaining onion in the juice of the lemon.
     uses: [red-onion, lemon]

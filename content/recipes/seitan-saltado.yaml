@@ -1,7 +1,7 @@
 title: Seitan saltado
 description: Lima's stir-fry of onion, tomato and soy sauce, tossed with chips at the last second.
 tags: [lunch, dinner, peruvian, spring, summer, autumn, winter]
-minutes: 40
+minutes: 45
 servings: 2
 published: 2026-02-22
 ingredients:

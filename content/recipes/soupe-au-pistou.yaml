@@ -1,7 +1,7 @@
 title: Soupe au pistou
 description: A Provençal garden in a bowl, with raw basil and garlic paste stirred in at the last moment.
 tags: [lunch, dinner, french, summer, soup, one-pot]
-minutes: 35
+minutes: 40
 servings: 4
 published: 2026-01-29
 ingredients:

@@ -1,7 +1,7 @@
 title: Swedish rice porridge with cherries
 description: Risgrynsgröt is the slow, cinnamon-scented porridge of Swedish December mornings.
 tags: [breakfast, swedish, winter]
-minutes: 45
+minutes: 50
 servings: 4
 published: 2026-08-18
 ingredients:

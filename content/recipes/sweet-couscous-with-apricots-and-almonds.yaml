@@ -1,5 +1,5 @@
 title: Sweet couscous with apricots and almonds
-description: 'A quick version of seffa: fluffy cinnamon couscous with fresh fruit and toasted nuts.'
+description: "A quick version of seffa: fluffy cinnamon couscous with fresh fruit and toasted nuts."
 tags: [breakfast, moroccan, summer]
 minutes: 15
 servings: 2
@@ -18,7 +18,7 @@ steps:
   - text: Bring the almond drink to a simmer with the raisins, sugar and half the cinnamon. Stir in the couscous, cover and leave off the heat for 6 minutes, until swollen.
     uses: [fortified-almond-drink, raisins, sugar, ground-cinnamon, couscous]
     timer: { minutes: 6, label: Couscous }
-  - text: Toast the almonds in a dry pan over a medium heat for 2 minutes, until golden.
+  - text: Meanwhile, toast the almonds in a dry pan over a medium heat for 2 minutes, until golden.
     uses: [flaked-almonds]
     timer: { minutes: 2, label: Almonds }
   - text: Fluff the couscous with the orange blossom water and mound it in bowls. Top with the apricots, almonds, mint and remaining cinnamon.

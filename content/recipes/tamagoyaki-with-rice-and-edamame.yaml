@@ -1,7 +1,7 @@
 title: Tamagoyaki with rice and edamame
 description: A slightly sweet omelette rolled in thin layers, sliced and served with rice, beans and crisp radishes.
 tags: [breakfast, japanese, family, lunchbox, spring, summer, autumn, winter]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2027-01-01
 ingredients:

@@ -1,7 +1,7 @@
 title: Tempeh satay with sunflower seed sauce
 description: Lemongrass and turmeric tempeh skewers with a creamy, roasty satay sauce made from sunflower seeds.
 tags: [lunch, dinner, malaysian, spring, summer, autumn, winter]
-minutes: 35
+minutes: 40
 servings: 2
 published: 2026-03-07
 ingredients:

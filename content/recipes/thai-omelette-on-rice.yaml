@@ -1,7 +1,7 @@
 title: Thai omelette on rice
 description: Khai jiao puffs up in a very hot wok, crisp outside and fluffy within, and needs only rice and chilli sauce.
 tags: [breakfast, thai, budget, spring, summer, autumn, winter]
-minutes: 10
+minutes: 15
 servings: 2
 published: 2026-01-10
 ingredients:

@@ -1,7 +1,7 @@
 title: Three-colour soboro bowl
 description: Sweet gingery tofu crumbs, fine scrambled egg and green peas in neat stripes over rice.
 tags: [lunch, dinner, japanese, bowl, family, spring]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-02-11
 ingredients:
@@ -24,4 +24,3 @@ steps:
     uses: [firm-tofu, vegetable-oil, ginger, soy-sauce, mirin, sugar]
     timer: { minutes: 5, label: Tofu }
   - text: Divide the rice between bowls and cover with stripes of tofu, peas and egg.
-    uses: []

@@ -1,7 +1,7 @@
 title: Tofu à Brás
 description: Lisbon's tangle of matchstick potatoes, sweet onion and olives, with tofu in place of cod and egg.
 tags: [lunch, dinner, portuguese, spring, summer, autumn, winter]
-minutes: 35
+minutes: 40
 servings: 2
 published: 2026-04-22
 ingredients:
@@ -18,7 +18,6 @@ steps:
   - text: Heat the oven to 230°C (210°C fan). Rinse and dry the potatoes, toss with half the oil and spread on a large lined tray.
     uses: [floury-potato, olive-oil]
   - text: Roast for 20 minutes, turning once, until golden and crisp.
-    uses: []
     timer: { minutes: 20, label: Potatoes }
   - text: Meanwhile, soften the onions in the remaining oil over a medium heat for about 10 minutes. Add the garlic and smoked tofu and fry for 4 minutes, until lightly browned.
     uses: [onion, olive-oil, garlic, smoked-tofu]

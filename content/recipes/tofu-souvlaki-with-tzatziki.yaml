@@ -20,9 +20,8 @@ steps:
   - text: Heat the grill to high. Toss the tofu, red pepper and onion with the oil, oregano, the juice of the lemon, half the garlic and most of the salt.
     uses: [firm-tofu, red-pepper, red-onion, olive-oil, dried-oregano, lemon, garlic, salt]
   - text: Thread onto metal skewers. Grill for 14 minutes, turning twice, until charred at the edges.
-    uses: []
     timer: { minutes: 14, label: Skewers }
-  - text: Squeeze the cucumber dry and stir it into the yoghurt with the remaining garlic and salt.
+  - text: Meanwhile, squeeze the cucumber dry and stir it into the yoghurt with the remaining garlic and salt.
     uses: [cucumber, greek-style-soy-yoghurt, garlic, salt]
   - text: Warm the pittas under the grill and serve with the skewers and tzatziki.
     uses: [pitta]

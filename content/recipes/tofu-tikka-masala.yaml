@@ -1,7 +1,7 @@
 title: Tofu tikka masala
 description: Yoghurt-marinated tofu, charred under the grill and folded into a silky tomato and cashew sauce.
 tags: [lunch, dinner, indian, curry, spring, summer, autumn, winter]
-minutes: 35
+minutes: 40
 servings: 4
 published: 2026-08-09
 ingredients:

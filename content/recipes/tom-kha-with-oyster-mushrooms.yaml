@@ -1,7 +1,7 @@
 title: Tom kha with oyster mushrooms
 description: A soothing, sour coconut soup perfumed with galangal and lemongrass, poured over rice noodles.
 tags: [lunch, dinner, thai, soup, spring, summer, autumn, winter]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-05-06
 ingredients:

@@ -1,7 +1,7 @@
 title: Tom yum noodles with prawns
 description: A clear, hot and sour lemongrass broth with plump prawns, mushrooms and rice noodles.
 tags: [lunch, dinner, thai, soup, spring, summer, autumn, winter]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-03-28
 ingredients:

@@ -1,7 +1,7 @@
 title: Tortilla soup with black beans
 description: A smoky tomato and ancho broth, piled with crisp tortilla strips and avocado.
 tags: [lunch, dinner, mexican, spring, summer, autumn, winter, soup]
-minutes: 25
+minutes: 30
 servings: 2
 published: 2026-04-30
 ingredients:

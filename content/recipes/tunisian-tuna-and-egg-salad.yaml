@@ -20,7 +20,7 @@ steps:
   - text: Boil the potatoes for 12 minutes, until tender, lowering in the eggs for the last 8 minutes. Drain, then cool and peel the eggs.
     uses: [new-potato, egg]
     timer: { minutes: 12, label: Potatoes }
-  - text: Whisk the oil, harissa, caraway and mint with the juice of the lemon. Toss with the potatoes, tomatoes and cucumber.
+  - text: Meanwhile, whisk the oil, harissa, caraway and mint with the juice of the lemon. Toss with the potatoes, tomatoes and cucumber.
     uses: [extra-virgin-olive-oil, harissa, caraway-seeds, dried-mint, lemon, new-potato, tomato, cucumber]
   - text: Top with the tuna, olives and the eggs, cut in half.
     uses: [tuna, black-olive, egg]

@@ -1,5 +1,5 @@
 title: Hanoi turmeric fish with dill
-description: 'Chả cá: golden chunks of fish on a heap of wilted dill and spring onions, with noodles and peanuts.'
+description: "Chả cá: golden chunks of fish on a heap of wilted dill and spring onions, with noodles and peanuts."
 tags: [dinner, vietnamese, spring, summer]
 minutes: 30
 servings: 2
@@ -21,7 +21,7 @@ steps:
   - text: Toss the haddock with the turmeric, galangal, half the fish sauce and a quarter of the oil. Leave for 10 minutes.
     uses: [haddock, ground-turmeric, galangal, fish-sauce, vegetable-oil]
     timer: { minutes: 10, label: Marinade }
-  - text: Cover the vermicelli with boiling water for 4 minutes, until tender, then drain. Mix the lime juice, sugar, chilli and remaining fish sauce.
+  - text: Meanwhile, cover the vermicelli with boiling water for 4 minutes, until tender, then drain. Mix the lime juice, sugar, chilli and remaining fish sauce.
     uses: [rice-vermicelli, lime, sugar, red-chilli, fish-sauce]
     timer: { minutes: 4, label: Noodles }
   - text: Heat the remaining oil in a non-stick pan over a medium-high heat. Fry the fish for 5 minutes, turning once, until golden and opaque inside.

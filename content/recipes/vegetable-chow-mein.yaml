@@ -1,7 +1,7 @@
 title: Vegetable chow mein
 description: Egg noodles fried with crunchy shredded vegetables, soy and sesame, faster than a delivery.
 tags: [lunch, dinner, chinese, family, budget, spring, summer, autumn, winter]
-minutes: 15
+minutes: 20
 servings: 2
 published: 2026-09-16
 ingredients:

@@ -1,7 +1,7 @@
 title: Vegetable sambar with rice
 description: A thin, sour and spicy South Indian lentil stew, full of vegetables and made for flooding a plate of rice.
 tags: [lunch, dinner, indian, batch, budget, spring, summer, autumn, winter]
-minutes: 55
+minutes: 60
 servings: 4
 published: 2026-11-06
 ingredients:

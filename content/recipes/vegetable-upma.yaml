@@ -1,7 +1,7 @@
 title: Vegetable upma with cashews
 description: Toasted semolina steamed until soft with ginger, curry leaves and little pieces of vegetable.
 tags: [breakfast, indian, one-pot, spring, summer, autumn, winter]
-minutes: 20
+minutes: 25
 servings: 2
 published: 2026-07-13
 ingredients:
@@ -27,7 +27,6 @@ steps:
     uses: [carrot, green-beans, water, salt]
     timer: { minutes: 4, label: Vegetables }
   - text: Turn the heat to low and pour in the semolina in a thin stream, stirring all the time. Cover and cook for 3 minutes, until the water is absorbed.
-    uses: []
     timer: { minutes: 3, label: Upma }
   - text: Fluff with a fork, squeeze over the lime and serve hot.
     uses: [lime]

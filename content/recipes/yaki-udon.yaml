@@ -1,7 +1,7 @@
 title: Yaki udon with mushrooms and cabbage
 description: Fat, chewy noodles fried with mushrooms and sweet cabbage in soy and mirin.
 tags: [lunch, dinner, japanese, one-pot, autumn, winter]
-minutes: 15
+minutes: 20
 servings: 2
 published: 2026-11-05
 ingredients:
