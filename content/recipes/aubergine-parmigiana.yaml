@@ -19,10 +19,10 @@ steps:
     timer: { minutes: 25, label: Aubergines }
   - text: Meanwhile, fry the garlic in the remaining oil over a medium heat for 1 minute. Add the passata and half the basil and simmer for about 15 minutes, until thick.
     uses: [garlic, olive-oil, passata, basil]
+    timer: { minutes: 15, label: Sauce }
   - text: Turn the oven down to 200°C (180°C fan). Layer the sauce, aubergines, mozzarella and hard cheese in a baking dish, ending with cheese.
     uses: [mozzarella, vegetarian-hard-cheese]
   - text: Bake for 28 minutes, until browned and bubbling.
-    uses: []
     timer: { minutes: 28, label: Bake }
   - text: Rest for 10 minutes so that it slices. Scatter with the remaining basil and serve with the bread.
     uses: [basil, crusty-bread]

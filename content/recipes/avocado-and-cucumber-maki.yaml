@@ -17,9 +17,11 @@ ingredients:
   - 1 tbsp sesame-seeds
   - 1 tbsp tamari
 steps:
-  - text: Bring the rice and water to the boil. Cover and cook over the lowest heat for 12 minutes, until absorbed, then rest off the heat for 10 minutes.
+  - text: Bring the rice and water to the boil. Cover and cook over the lowest heat for 12 minutes, until absorbed.
     uses: [sushi-rice, water]
     timer: { minutes: 12, label: Rice }
+  - text: Rest off the heat for 10 minutes without lifting the lid.
+    timer: { minutes: 10, label: Rest }
   - text: Dissolve the sugar and salt in the vinegar and fold through the rice. Spread on a tray for 10 minutes, until barely warm.
     uses: [sugar, salt, rice-vinegar]
     timer: { minutes: 10, label: Cooling }

@@ -21,6 +21,6 @@ steps:
     uses: [butter-beans, spring-onion, chickpea-flour, salt]
   - text: Heat the oil in a large frying pan over a medium-high heat. Fry the cakes for 4 minutes a side, until deeply golden.
     uses: [rapeseed-oil]
-    timer: { minutes: 8, label: Cakes }
+    timer: { minutes: 4, label: Each side }
   - text: Add the tomatoes when you turn the cakes, and serve them alongside once their skins split.
     uses: [cherry-tomato]

@@ -19,5 +19,5 @@ steps:
     uses: [walnut]
   - text: Add the pears and maple syrup and turn for 3 minutes, until glossy and just tender.
     uses: [pear, maple-syrup]
+    timer: { minutes: 3, label: Pears }
   - text: Beat the porridge to make it creamy, divide between bowls and top with the pears and walnuts.
-    uses: []

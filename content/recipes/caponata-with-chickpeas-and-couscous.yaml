@@ -24,8 +24,10 @@ steps:
     timer: { minutes: 22, label: Aubergines }
   - text: Meanwhile, soften the onion and celery in the remaining oil over a medium heat for about 8 minutes.
     uses: [red-onion, celery, olive-oil]
+    timer: { minutes: 8, label: Onion }
   - text: Add the tomatoes, chickpeas, olives, raisins and vinegar and simmer for about 10 minutes, until thick. Fold in the aubergines.
     uses: [tinned-tomatoes, chickpea, green-olive, raisins, red-wine-vinegar]
+    timer: { minutes: 10, label: Sauce }
   - text: Pour the hot water over the couscous, cover for 5 minutes, then fluff with a fork.
     uses: [water, couscous]
     timer: { minutes: 5, label: Couscous }

@@ -22,6 +22,6 @@ steps:
     uses: [roasted-red-peppers, garlic, smoked-paprika, sherry-vinegar, olive-oil]
   - text: Fry the leeks in the remaining oil over a high heat for 3 minutes a side, until charred. Add the beans and toss for 2 minutes, until hot.
     uses: [olive-oil, butter-beans]
-    timer: { minutes: 6, label: Char }
+    timer: { minutes: 3, label: Each side }
   - text: Spread the romesco on plates, pile the leeks and beans on top and serve with the bread.
     uses: [crusty-bread]

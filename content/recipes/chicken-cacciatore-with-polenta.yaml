@@ -20,7 +20,7 @@ ingredients:
 steps:
   - text: Season the chicken with half the salt. Brown in the oil in a casserole over a medium-high heat for 4 minutes a side, then lift out.
     uses: [chicken-thigh, salt, olive-oil]
-    timer: { minutes: 8, label: Chicken }
+    timer: { minutes: 4, label: Each side }
   - text: Soften the onion and peppers in the same pan for 5 minutes. Add the garlic, rosemary and wine and boil for 1 minute.
     uses: [onion, red-pepper, garlic, rosemary, red-wine]
     timer: { minutes: 5, label: Vegetables }
@@ -29,5 +29,5 @@ steps:
     timer: { minutes: 25, label: Braise }
   - text: Near the end, boil the water with the remaining salt. Whisk in the polenta and stir over a low heat for about 5 minutes, until thick and smooth.
     uses: [water, salt, polenta]
+    timer: { minutes: 5, label: Polenta }
   - text: Spoon the polenta into bowls and ladle the chicken and sauce on top.
-    uses: []

@@ -20,8 +20,8 @@ steps:
     timer: { minutes: 15, label: Potatoes }
   - text: Meanwhile, soften the leeks in the remaining butter over a medium heat for about 6 minutes. Stir in the flour, then gradually the remaining milk, and simmer until thick.
     uses: [leek, butter, plain-flour, milk]
+    timer: { minutes: 6, label: Leeks }
   - text: Off the heat, fold in the haddock, salmon, peas and parsley. Spread in a baking dish and cover with the mash.
     uses: [smoked-haddock, salmon, frozen-peas, parsley]
   - text: Bake for 32 minutes, until golden, bubbling and piping hot in the middle.
-    uses: []
     timer: { minutes: 32, label: Pie }

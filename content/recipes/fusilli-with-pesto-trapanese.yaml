@@ -18,6 +18,7 @@ steps:
     timer: { minutes: 10, label: Fusilli }
   - text: Meanwhile, toast the almonds in a dry pan over a medium heat for 3 minutes, until golden. Pulse in a food processor with the garlic, salt and most of the basil.
     uses: [blanched-almonds, garlic, salt, basil]
+    timer: { minutes: 3, label: Almonds }
   - text: Add the oil and two thirds of the tomatoes and pulse to a coarse sauce. Halve the other tomatoes.
     uses: [extra-virgin-olive-oil, cherry-tomato]
   - text: Drain the pasta and toss with the pesto off the heat. Top with the halved tomatoes and the remaining basil.

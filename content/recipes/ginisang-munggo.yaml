@@ -16,9 +16,11 @@ ingredients:
   - 180 g jasmine-rice, rinsed
   - 200 g spinach
 steps:
-  - text: Boil the mung beans in the water for 10 minutes, then simmer half covered over a low heat for 30 minutes, until soft and bursting.
+  - text: Boil the mung beans in the water over a high heat for 10 minutes, skimming off the froth.
     uses: [mung-beans, water]
-    timer: { minutes: 30, label: Beans }
+    timer: { minutes: 10, label: Boil }
+  - text: Simmer half covered over a low heat for 30 minutes, until soft and bursting.
+    timer: { minutes: 30, label: Mung beans }
   - text: Meanwhile, heat the oil over a medium heat and fry the garlic for 1 minute. Add the onion and tomatoes and cook for 8 minutes, until pulpy.
     uses: [vegetable-oil, garlic, onion, tomato]
     timer: { minutes: 8, label: Tomatoes }

@@ -19,9 +19,9 @@ steps:
     uses: [butter, white-cabbage, onion, salt, caraway-seeds]
     timer: { minutes: 5, label: Wilt }
   - text: Uncover and fry over a medium-high heat for 18 minutes, stirring often, until deep golden.
-    uses: []
     timer: { minutes: 18, label: Cabbage }
   - text: Meanwhile, boil the tagliatelle for about 7 minutes, until tender, and drain.
     uses: [tagliatelle]
+    timer: { minutes: 7, label: Noodles }
   - text: Toss the noodles with the cabbage and pepper. Top with the cottage cheese and paprika.
     uses: [black-pepper, cottage-cheese, paprika]

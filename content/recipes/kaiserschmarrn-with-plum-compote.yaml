@@ -14,15 +14,15 @@ ingredients:
   - 4 plum, stoned and quartered
   - 40 ml water
 steps:
-  - text: Simmer the plums, water and a third of the sugar in a covered pan over a low heat while you make the pancake, until soft.
+  - text: Simmer the plums, water and a third of the sugar in a covered pan over a low heat for 10 minutes, until soft. Make the pancake while they cook.
     uses: [plum, water, sugar]
+    timer: { minutes: 10, label: Plums }
   - text: Whisk the egg yolks, flour and milk until smooth. With a clean whisk, beat the whites with half the remaining sugar to soft peaks, then fold them in.
     uses: [egg, plain-flour, milk, sugar]
   - text: Melt half the butter in a large frying pan over a medium-low heat. Pour in the batter, scatter with the raisins, cover and cook for 6 minutes, until golden below.
     uses: [butter, raisins]
     timer: { minutes: 6, label: Pancake }
   - text: Cut into quarters, turn and cook for 2 minutes, until set. Tear into pieces with two forks.
-    uses: []
     timer: { minutes: 2, label: Second side }
   - text: Add the remaining butter and sugar and toss over a medium-high heat for 2 minutes, until caramelised. Serve with the plums.
     uses: [butter, sugar]

@@ -21,6 +21,7 @@ steps:
     timer: { minutes: 13, label: Buckwheat }
   - text: Meanwhile, fry the onion and mushrooms in the oil over a medium-high heat for about 9 minutes, until deep brown.
     uses: [onion, chestnut-mushroom, rapeseed-oil]
+    timer: { minutes: 9, label: Mushrooms }
   - text: Add the garlic, marjoram and sunflower seeds and stir for 1 minute.
     uses: [garlic, dried-marjoram, sunflower-seeds]
   - text: Fold in the buckwheat and dill and top with the gherkins.

@@ -24,6 +24,7 @@ steps:
     timer: { minutes: 12, label: Rice }
   - text: Meanwhile, boil the eggs for 8 minutes. Cool under the tap, peel and quarter.
     uses: [egg]
+    timer: { minutes: 8, label: Eggs }
   - text: Rest the rice, covered, for 4 minutes. Fork through the fish and parsley and serve with the eggs and lemon.
     uses: [parsley, lemon]
     timer: { minutes: 4, label: Rest }

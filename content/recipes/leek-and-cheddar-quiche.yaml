@@ -18,10 +18,10 @@ steps:
   - text: Heat the oven to 200°C (180°C fan). Line a tart tin with the pastry, prick it and cover with baking paper and baking beans.
     uses: [shortcrust-pastry]
   - text: Bake for 20 minutes, lifting out the paper and beans for the last 5 minutes, until sandy and dry.
-    uses: []
     timer: { minutes: 20, label: Pastry }
   - text: Meanwhile, cook the leeks in the butter over a medium-low heat for about 12 minutes, until soft. Beat the eggs with the milk, mustard and chives.
     uses: [leek, butter, egg, milk, dijon-mustard, chives]
+    timer: { minutes: 12, label: Leeks }
   - text: Turn the oven to 180°C (160°C fan). Spread the leeks and cheddar in the case and pour in the custard.
     uses: [cheddar]
   - text: Bake for 30 minutes, until just set in the middle. Cool for a few minutes and serve with the salad leaves.

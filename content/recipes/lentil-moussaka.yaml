@@ -33,5 +33,7 @@ steps:
     uses: [greek-yoghurt, egg, nutmeg, vegetarian-hard-cheese]
   - text: Layer the potatoes, lentil sauce and aubergines in a baking dish. Spread the custard on top and add the remaining cheese.
     uses: [potato, aubergine, vegetarian-hard-cheese]
-  - text: Bake for 30 minutes, until set and golden. Rest for 10 minutes before cutting.
+  - text: Bake for 30 minutes, until set and golden.
     timer: { minutes: 30, label: Bake }
+  - text: Rest for 10 minutes, so that it cuts cleanly.
+    timer: { minutes: 10, label: Rest }

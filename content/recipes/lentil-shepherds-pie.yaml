@@ -25,8 +25,8 @@ steps:
     timer: { minutes: 28, label: Lentils }
   - text: Meanwhile, heat the oven to 220°C (200°C fan). Boil the potatoes for about 15 minutes, until soft. Mash with the remaining oil, half the salt and a splash of their cooking water.
     uses: [floury-potato, olive-oil, salt]
+    timer: { minutes: 15, label: Potatoes }
   - text: Stir the peas, vinegar and remaining salt into the lentils. Spread in a baking dish, cover with the mash and rough it up with a fork.
     uses: [frozen-peas, balsamic-vinegar, salt]
   - text: Bake for 22 minutes, until the ridges are golden and the edges bubble.
-    uses: []
     timer: { minutes: 22, label: Pie }

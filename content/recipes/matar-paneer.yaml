@@ -24,9 +24,12 @@ steps:
   - text: Add the remaining butter and the onion and cook for 6 minutes, until golden. Stir in the ginger and garlic paste, ground coriander and paprika for 1 minute.
     uses: [butter, onion, ginger-garlic-paste, ground-coriander, paprika]
     timer: { minutes: 6, label: Onion }
-  - text: Add the passata, water and salt and simmer for 8 minutes, until thickened. Meanwhile, boil the rice in plenty of water for 10 minutes, until tender, then drain.
-    uses: [passata, water, salt, basmati-rice]
+  - text: Add the passata, water and salt and simmer for 8 minutes, until thickened.
+    uses: [passata, water, salt]
     timer: { minutes: 8, label: Sauce }
+  - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender, then drain.
+    uses: [basmati-rice]
+    timer: { minutes: 10, label: Rice }
   - text: Add the peas, paneer and garam masala to the sauce and simmer for 4 minutes, until the peas are tender. Serve with the rice.
     uses: [peas, garam-masala]
     timer: { minutes: 4, label: Peas }

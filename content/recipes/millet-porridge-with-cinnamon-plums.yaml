@@ -20,5 +20,6 @@ steps:
     timer: { minutes: 18, label: Millet }
   - text: Meanwhile, simmer the plums, maple syrup, cinnamon and remaining water over a medium heat for about 6 minutes, until the fruit slumps.
     uses: [plum, maple-syrup, ground-cinnamon, water]
+    timer: { minutes: 6, label: Plums }
   - text: Spoon the porridge into bowls and top with the plums, their juice and the poppy seeds.
     uses: [poppy-seeds]

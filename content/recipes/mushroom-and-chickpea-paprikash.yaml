@@ -19,6 +19,7 @@ ingredients:
 steps:
   - text: Boil the rice for about 12 minutes, until tender, then drain.
     uses: [long-grain-rice]
+    timer: { minutes: 12, label: Rice }
   - text: Meanwhile, fry the onion and mushrooms in the oil over a high heat for 7 minutes, until browned.
     uses: [onion, mushroom, sunflower-oil]
     timer: { minutes: 7, label: Mushrooms }

@@ -30,5 +30,6 @@ steps:
     timer: { minutes: 22, label: Stew }
   - text: Meanwhile, boil the potatoes for about 15 minutes, until soft. Mash with the salt, the remaining oil and a splash of cooking water.
     uses: [floury-potato, salt, olive-oil]
+    timer: { minutes: 15, label: Potatoes }
   - text: Mix the cornflour to a paste with a little cold water and stir into the stew for 1 minute, until glossy. Remove the thyme stalks and serve on the mash.
     uses: [cornflour]

@@ -25,10 +25,10 @@ steps:
     uses: [plain-flour, stout, vegetable-stock, yeast-extract, thyme, chestnut]
     timer: { minutes: 12, label: Filling }
   - text: Spoon into a pie dish and cool for 10 minutes while the oven heats to 210°C (190°C fan).
-    uses: []
     timer: { minutes: 10, label: Cool }
   - text: Cover with the pastry, press the edges down and cut a slit. Bake for 27 minutes, until risen and golden.
     uses: [vegan-puff-pastry]
     timer: { minutes: 27, label: Pie }
   - text: Boil the peas for 3 minutes and serve with the pie.
     uses: [frozen-peas]
+    timer: { minutes: 3, label: Peas }

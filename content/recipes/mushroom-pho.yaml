@@ -28,9 +28,12 @@ steps:
   - text: Add the dried shiitake and water. Simmer half covered over a low heat for 30 minutes, until amber and fragrant.
     uses: [dried-shiitake, water]
     timer: { minutes: 30, label: Broth }
-  - text: Meanwhile, fry the king oyster mushrooms in the oil over a high heat for 6 minutes, until golden. Boil the noodles for 5 minutes, until tender, and drain.
-    uses: [king-oyster-mushroom, vegetable-oil, rice-noodles]
+  - text: Meanwhile, fry the king oyster mushrooms in the oil over a high heat for 6 minutes, until golden.
+    uses: [king-oyster-mushroom, vegetable-oil]
     timer: { minutes: 6, label: Mushrooms }
+  - text: Boil the noodles for 5 minutes, until tender, and drain.
+    uses: [rice-noodles]
+    timer: { minutes: 5, label: Noodles }
   - text: Strain the broth, keeping the shiitake to slice. Return it to the boil with the tamari and sugar, add the beansprouts and cook for 2 minutes.
     uses: [tamari, sugar, beansprouts]
   - text: Divide the noodles and all the mushrooms between bowls. Ladle over the broth and sprouts and add the Thai basil, chilli and lime.

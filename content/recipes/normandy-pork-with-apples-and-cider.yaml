@@ -18,9 +18,10 @@ ingredients:
 steps:
   - text: Boil the potatoes for about 15 minutes, until tender, adding the cabbage for the last 3 minutes. Drain.
     uses: [new-potato, savoy-cabbage]
+    timer: { minutes: 15, label: Potatoes }
   - text: Meanwhile, season the pork with the salt. Brown in half the butter over a medium-high heat for 2 minutes a side, then lift out.
     uses: [pork-fillet, salt, butter]
-    timer: { minutes: 4, label: Pork }
+    timer: { minutes: 2, label: Each side }
   - text: Fry the shallots and apple in the remaining butter for 4 minutes, until golden. Add the cider and boil until reduced by half.
     uses: [shallot, apple, butter, cider]
     timer: { minutes: 4, label: Apple }

@@ -20,7 +20,7 @@ steps:
     timer: { minutes: 11, label: Pasta }
   - text: Meanwhile, fry the tempeh in the oil over a medium-high heat for about 6 minutes, until crisp. Add the fennel seeds, chilli flakes, garlic and salt for 1 minute more.
     uses: [tempeh, olive-oil, fennel-seeds, chilli-flakes, garlic, salt]
+    timer: { minutes: 6, label: Tempeh }
   - text: Save a cup of cooking water, drain the pasta and broccoli and add to the tempeh.
-    uses: []
   - text: Toss hard with a good splash of the water, so that some broccoli breaks into a sauce. Squeeze in the lemon.
     uses: [lemon]

@@ -20,6 +20,7 @@ steps:
     timer: { minutes: 13, label: Rice }
   - text: Meanwhile, simmer the dashi, soy sauce, mirin, sugar and onion in a frying pan over a medium heat for 3 minutes.
     uses: [kombu-dashi, soy-sauce, mirin, sugar, onion]
+    timer: { minutes: 3, label: Onion }
   - text: Add the chicken and simmer for 7 minutes, turning once, until no pink remains inside.
     uses: [chicken-thigh]
     timer: { minutes: 7, label: Chicken }

@@ -19,6 +19,6 @@ steps:
     uses: [cannellini-beans, sherry-vinegar, parsley, extra-virgin-olive-oil]
   - text: Toast the bread under a hot grill for about 2 minutes a side, until crisp, then rub with the cut garlic.
     uses: [sourdough-bread, garlic]
-    timer: { minutes: 4, label: Toast }
+    timer: { minutes: 2, label: Each side }
   - text: Spoon the tomato over the toast, top with the beans and finish with the remaining oil.
     uses: [extra-virgin-olive-oil]

@@ -25,5 +25,6 @@ steps:
     timer: { minutes: 20, label: Traybake }
   - text: Meanwhile, fry most of the garlic in the remaining oil over a medium heat for 30 seconds. Add the paprika, cayenne, passata and vinegar and simmer for about 8 minutes, until thick.
     uses: [garlic, olive-oil, smoked-paprika, cayenne-pepper, passata, sherry-vinegar]
+    timer: { minutes: 8, label: Sauce }
   - text: Stir the remaining garlic into the mayonnaise. Spoon both sauces over the tray.
     uses: [garlic, vegan-mayonnaise]

@@ -16,7 +16,7 @@ ingredients:
 steps:
   - text: Toast the ciabatta under a hot grill for about 2 minutes a side, until golden, then tear into pieces.
     uses: [ciabatta]
-    timer: { minutes: 4, label: Toast }
+    timer: { minutes: 2, label: Each side }
   - text: Toss the peaches and tomatoes gently with the oil and vinegar.
     uses: [peach, tomato, extra-virgin-olive-oil, balsamic-vinegar]
   - text: Arrange on the rocket with the toast and mozzarella. Spoon over the juices and scatter with the basil.

@@ -19,6 +19,7 @@ steps:
     timer: { minutes: 10, label: Penne }
   - text: Meanwhile, toast the walnuts in a dry frying pan over a medium heat for 2 minutes and tip out. Add the oil, shallot and radicchio and fry for 4 minutes, until wilted.
     uses: [walnut, olive-oil, shallot, radicchio]
+    timer: { minutes: 4, label: Radicchio }
   - text: Turn the heat to low, add the milk and cheese and stir until melted.
     uses: [milk, blue-cheese]
   - text: Drain the pasta and toss in the sauce. Top with the walnuts and pepper.

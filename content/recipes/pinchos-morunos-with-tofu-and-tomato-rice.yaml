@@ -21,11 +21,10 @@ steps:
   - text: Mix the oil, paprika, cumin, oregano, garlic, most of the salt and half the lemon's juice. Turn the tofu, pepper and onion in it.
     uses: [olive-oil, smoked-paprika, ground-cumin, dried-oregano, garlic, salt, lemon, firm-tofu, green-pepper, red-onion]
   - text: Heat the grill to high and thread everything on to metal skewers.
-    uses: []
   - text: Grill for 14 minutes, turning twice, until charred at the edges.
-    uses: []
     timer: { minutes: 14, label: Skewers }
   - text: Meanwhile, boil the rice for about 12 minutes, until tender. Drain and stir in the tomatoes and remaining salt.
     uses: [long-grain-rice, tomato, salt]
+    timer: { minutes: 12, label: Rice }
   - text: Serve the skewers on the rice, with the rest of the lemon squeezed over.
     uses: [lemon]

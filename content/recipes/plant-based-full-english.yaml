@@ -18,9 +18,9 @@ steps:
   - text: Heat the grill to medium-high. Put the sausages, mushrooms and tomatoes on a tray and brush with half the oil.
     uses: [vegan-sausage, mushroom, tomato, rapeseed-oil]
   - text: Grill for 12 minutes, turning once, until the sausages are browned and hot right through.
-    uses: []
     timer: { minutes: 12, label: Grill }
   - text: Meanwhile, crumble the tofu into a frying pan with the remaining oil, the turmeric and pepper. Stir over a medium heat for 4 minutes, until hot and evenly yellow.
     uses: [firm-tofu, rapeseed-oil, ground-turmeric, black-pepper]
+    timer: { minutes: 4, label: Tofu }
   - text: Warm the beans in a small pan until bubbling and toast the bread. Share everything between warm plates.
     uses: [baked-beans, wholemeal-bread]

@@ -19,6 +19,7 @@ steps:
     timer: { minutes: 10, label: Linguine }
   - text: Meanwhile, fry the garlic and chilli in the oil over a medium heat for 1 minute. Add the tomatoes and cook for 4 minutes, until they collapse.
     uses: [garlic, red-chilli, olive-oil, cherry-tomato]
+    timer: { minutes: 4, label: Tomatoes }
   - text: Add the prawns and cook for 3 minutes, turning once, until pink and opaque right through.
     uses: [prawn]
     timer: { minutes: 3, label: Prawns }

@@ -29,5 +29,6 @@ steps:
     timer: { minutes: 25, label: Stew }
   - text: Meanwhile, boil the rice for about 25 minutes, until tender, and drain.
     uses: [brown-rice]
+    timer: { minutes: 25, label: Rice }
   - text: Stir the beans into the stew to heat through. Tear in the basil and serve with the rice.
     uses: [haricot-beans, basil]

@@ -18,5 +18,6 @@ steps:
     timer: { minutes: 7, label: Rhubarb }
   - text: Meanwhile, bring the oats and soya drink to a simmer. Stir over a low heat for about 5 minutes, until creamy.
     uses: [gluten-free-oats, fortified-soy-drink]
+    timer: { minutes: 5, label: Porridge }
   - text: Spoon into bowls and top with the rhubarb, its juice and the sunflower seeds.
     uses: [sunflower-seeds]

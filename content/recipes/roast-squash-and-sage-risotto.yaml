@@ -17,6 +17,7 @@ ingredients:
 steps:
   - text: Heat the oven to 220°C (200°C fan). Toss the squash with the oil and salt and roast for about 25 minutes, until browned, while you make the risotto.
     uses: [butternut-squash, olive-oil, salt]
+    timer: { minutes: 25, label: Squash }
   - text: Fry the sage in half the butter in a wide pan over a medium heat for 1 minute, until crisp, and lift out. Soften the onion in the same pan for 5 minutes.
     uses: [sage, butter, onion]
     timer: { minutes: 5, label: Onion }

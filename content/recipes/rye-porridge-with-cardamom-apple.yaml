@@ -18,5 +18,6 @@ steps:
     timer: { minutes: 10, label: Porridge }
   - text: Meanwhile, cook the apple, cardamom and remaining water in a small covered pan over a medium heat for about 5 minutes, until soft.
     uses: [apple, ground-cardamom, water]
+    timer: { minutes: 5, label: Apple }
   - text: Spoon the porridge into bowls and top with the apple, jam and sunflower seeds.
     uses: [lingonberry-jam, sunflower-seeds]

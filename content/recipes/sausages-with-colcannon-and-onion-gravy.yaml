@@ -21,6 +21,7 @@ steps:
     timer: { minutes: 14, label: Sausages }
   - text: Meanwhile, boil the potatoes for about 12 minutes, until soft, adding the kale for the last 4 minutes.
     uses: [floury-potato, kale]
+    timer: { minutes: 12, label: Potatoes }
   - text: Lift out the sausages. Stir the flour and tomato purée into the onion, then the vinegar and water. Simmer for 4 minutes, until thick.
     uses: [plain-flour, tomato-puree, balsamic-vinegar, water]
     timer: { minutes: 4, label: Gravy }

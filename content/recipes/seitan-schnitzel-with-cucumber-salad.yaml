@@ -26,6 +26,6 @@ steps:
     uses: [plain-flour, water, dijon-mustard, seitan, breadcrumbs]
   - text: Fry in the oil over a medium-high heat for 3 minutes a side, until deep gold.
     uses: [rapeseed-oil]
-    timer: { minutes: 6, label: Schnitzel }
+    timer: { minutes: 3, label: Each side }
   - text: Drain the potatoes and toss with the parsley. Serve with the schnitzels, cucumber and lemon.
     uses: [parsley, lemon]

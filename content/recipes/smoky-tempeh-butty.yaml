@@ -19,8 +19,7 @@ steps:
     uses: [soy-sauce, maple-syrup, smoked-paprika, water]
   - text: Fry the tempeh in the oil over a medium-high heat for 3 minutes a side, until crisp at the edges.
     uses: [tempeh, rapeseed-oil]
-    timer: { minutes: 6, label: Tempeh }
+    timer: { minutes: 3, label: Each side }
   - text: Pour in the glaze and turn the slices for 1 minute, until sticky.
-    uses: []
   - text: Sandwich between the slices of bread with the tomato and watercress.
     uses: [wholemeal-bread, tomato, watercress]

@@ -19,6 +19,7 @@ steps:
     timer: { minutes: 10, label: Batter }
   - text: Meanwhile, fry the tomatoes in a little of the oil in a non-stick pan over a high heat for 4 minutes, until they split. Tip out and wipe the pan.
     uses: [cherry-tomato, olive-oil]
+    timer: { minutes: 4, label: Tomatoes }
   - text: Make one pancake per person, using the remaining oil. Cook over a medium-high heat for 3 minutes, until set and crisp at the edge, then flip and cook for 2 minutes more.
     uses: [olive-oil]
     timer: { minutes: 3, label: First side }

@@ -20,8 +20,9 @@ steps:
   - text: Fry the onion and chard stalks in half the oil over a medium heat for 5 minutes, until softened.
     uses: [red-onion, chard, olive-oil]
     timer: { minutes: 5, label: Onion }
-  - text: Add the garlic, chard leaves, lentils, passata, vinegar and half the salt. Cover and leave to simmer gently until the leaves are tender.
+  - text: Add the garlic, chard leaves, lentils, passata, vinegar and half the salt. Cover and simmer over a low heat for 7 minutes, until the leaves are tender.
     uses: [garlic, chard, cooked-lentils, passata, balsamic-vinegar, salt]
+    timer: { minutes: 7, label: Lentils }
   - text: Meanwhile, boil the water with the remaining salt. Whisk in the polenta and stir over a low heat for 5 minutes, until thick.
     uses: [water, salt, polenta]
     timer: { minutes: 5, label: Polenta }

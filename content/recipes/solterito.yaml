@@ -17,9 +17,12 @@ ingredients:
   - 25 g black-olive, sliced
   - 10 g parsley, chopped
 steps:
-  - text: Boil the potatoes for 6 minutes. Add the broad beans and sweetcorn and boil for 4 minutes more, until all are tender. Cool under the tap and drain.
-    uses: [waxy-potato, broad-beans, sweetcorn]
+  - text: Boil the potatoes for 6 minutes.
+    uses: [waxy-potato]
     timer: { minutes: 6, label: Potatoes }
+  - text: Add the broad beans and sweetcorn and boil for 4 minutes more, until all are tender. Cool under the tap and drain.
+    uses: [broad-beans, sweetcorn]
+    timer: { minutes: 4, label: Beans }
   - text: Meanwhile, mix the onion and chilli with the oil and the juice of the lime in a large bowl.
     uses: [red-onion, red-chilli, extra-virgin-olive-oil, lime]
   - text: Add the cooked vegetables, tomatoes, feta, olives and parsley and toss gently.

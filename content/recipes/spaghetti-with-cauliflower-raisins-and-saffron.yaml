@@ -20,7 +20,7 @@ steps:
   - text: Boil the spaghetti and cauliflower together for 9 minutes, until the pasta is just tender and the cauliflower is soft.
     uses: [spaghetti, cauliflower]
     timer: { minutes: 9, label: Spaghetti }
-  - text: Meanwhile, soften the onion in the remaining oil. Add the raisins, saffron, salt and a ladle of the cooking water and let it simmer.
+  - text: Meanwhile, soften the onion in the remaining oil over a medium heat for 5 minutes. Add the raisins, saffron, salt and a ladle of the cooking water and let it simmer.
     uses: [onion, olive-oil, raisins, saffron, salt]
+    timer: { minutes: 5, label: Onion }
   - text: Drain the pasta and cauliflower and toss in the sauce, crushing some of the florets. Top with the crumbs.
-    uses: []

@@ -1,5 +1,5 @@
 title: Swabian potato salad with seared smoked tofu
-description: 'No mayonnaise here: warm potatoes soak in hot stock, mustard and vinegar until they turn glossy.'
+description: "No mayonnaise here: warm potatoes soak in hot stock, mustard and vinegar until they turn glossy."
 tags: [lunch, dinner, german, spring, summer, salad]
 minutes: 30
 servings: 2
@@ -24,5 +24,6 @@ steps:
     timer: { minutes: 10, label: Soak }
   - text: Meanwhile, fry the tofu in a little of the oil over a medium-high heat for 3 minutes a side, until browned.
     uses: [smoked-tofu, rapeseed-oil]
+    timer: { minutes: 3, label: Each side }
   - text: Fold the cucumber, radishes, chives and remaining oil into the potatoes and top with the tofu.
     uses: [cucumber, radish, chives, rapeseed-oil]

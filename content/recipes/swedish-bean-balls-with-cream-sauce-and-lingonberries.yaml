@@ -25,10 +25,14 @@ steps:
     timer: { minutes: 8, label: Mushrooms }
   - text: Pulse in a food processor with the beans, oats, allspice and salt until the mixture holds together. Roll into walnut-sized balls.
     uses: [kidney-beans, gluten-free-oats, ground-allspice, salt]
-  - text: Turn them in the remaining oil on a lined tray and bake for 20 minutes, until browned and firm. Meanwhile, boil the potatoes for about 18 minutes, until tender.
-    uses: [rapeseed-oil, new-potato]
+  - text: Turn them in the remaining oil on a lined tray and bake for 20 minutes, until browned and firm.
+    uses: [rapeseed-oil]
     timer: { minutes: 20, label: Bean balls }
+  - text: Meanwhile, boil the potatoes for about 18 minutes, until tender, then drain.
+    uses: [new-potato]
+    timer: { minutes: 18, label: Potatoes }
   - text: Whisk the cornflour into the soya cream in a pan. Add the stock and mustard and simmer for 3 minutes, until the sauce coats a spoon.
     uses: [cornflour, soy-cream, vegetable-stock, dijon-mustard]
+    timer: { minutes: 3, label: Sauce }
   - text: Serve the balls with the sauce, potatoes, jam and dill.
     uses: [lingonberry-jam, dill]

@@ -22,5 +22,6 @@ steps:
     timer: { minutes: 28, label: Porridge }
   - text: Meanwhile, simmer the cherries and maple syrup over a medium heat for about 8 minutes, until syrupy.
     uses: [frozen-cherries, maple-syrup]
+    timer: { minutes: 8, label: Cherries }
   - text: Spoon the porridge into bowls, dust with the cinnamon and top with the cherries and almonds.
     uses: [ground-cinnamon, flaked-almonds]

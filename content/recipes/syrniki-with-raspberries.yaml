@@ -20,6 +20,6 @@ steps:
     uses: [plain-flour]
   - text: Heat the oil in a large non-stick pan over a medium-low heat. Cover and fry for 5 minutes a side, until golden, puffed and firm in the middle.
     uses: [sunflower-oil]
-    timer: { minutes: 10, label: Syrniki }
+    timer: { minutes: 5, label: Each side }
   - text: Crush half the raspberries. Serve the syrniki with the yoghurt and the crushed and whole berries.
     uses: [raspberry, greek-yoghurt]

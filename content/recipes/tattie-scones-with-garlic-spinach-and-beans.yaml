@@ -19,7 +19,6 @@ steps:
   - text: Work in most of the flour to make a soft dough. Using the rest for dusting, roll one round per person, 5 mm thick, and cut into quarters.
     uses: [plain-flour]
   - text: Cook in a large dry frying pan over a medium heat for 3 minutes a side, until freckled brown. Keep warm in a tea towel.
-    uses: []
-    timer: { minutes: 6, label: Scones }
+    timer: { minutes: 3, label: Each side }
   - text: Fry the garlic in the remaining oil for 30 seconds. Add the beans and spinach and stir for 2 minutes, until wilted. Serve with the scones.
     uses: [garlic, rapeseed-oil, cannellini-beans, spinach]

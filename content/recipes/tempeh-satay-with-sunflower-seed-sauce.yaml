@@ -23,9 +23,11 @@ steps:
     timer: { minutes: 5, label: Tempeh }
   - text: Mix the lemongrass, turmeric and cumin with half the tamari, half the sugar and a quarter of the coconut milk. Toss with the tempeh, then thread on to metal skewers with the red pepper.
     uses: [lemongrass, ground-turmeric, ground-cumin, tamari, brown-sugar, light-coconut-milk, red-pepper]
-  - text: Grill on a foil-lined tray for 12 minutes, turning twice, until browned. Meanwhile, boil the rice in plenty of water for 10 minutes, until tender, then drain.
-    uses: [jasmine-rice]
+  - text: Grill on a foil-lined tray for 12 minutes, turning twice, until browned.
     timer: { minutes: 12, label: Skewers }
+  - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender, then drain.
+    uses: [jasmine-rice]
+    timer: { minutes: 10, label: Rice }
   - text: Toast the sunflower seeds in a dry pan over a medium heat for 4 minutes, until golden. Grind finely in a small blender.
     uses: [sunflower-seeds]
     timer: { minutes: 4, label: Seeds }

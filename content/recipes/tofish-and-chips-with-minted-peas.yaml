@@ -25,6 +25,7 @@ steps:
     uses: [chickpea-flour, sparkling-water, salt]
   - text: Heat the remaining oil in a non-stick pan over a medium-high heat. Dip the tofu in the batter and fry for 3 minutes a side, until crisp.
     uses: [rapeseed-oil]
-    timer: { minutes: 6, label: Tofish }
+    timer: { minutes: 3, label: Each side }
   - text: Boil the peas for 3 minutes, drain and crush with the mint. Serve everything with the remaining lemon.
     uses: [frozen-peas, mint, lemon]
+    timer: { minutes: 3, label: Peas }

@@ -21,6 +21,7 @@ steps:
     timer: { minutes: 20, label: Potatoes }
   - text: Meanwhile, soften the onions in the remaining oil over a medium heat for about 10 minutes. Add the garlic and smoked tofu and fry for 4 minutes, until lightly browned.
     uses: [onion, olive-oil, garlic, smoked-tofu]
+    timer: { minutes: 10, label: Onions }
   - text: Whisk the silken tofu with the turmeric and stir into the pan for 2 minutes, until hot and creamy.
     uses: [silken-tofu, ground-turmeric]
   - text: Fold in the potatoes and serve at once, topped with the olives and parsley.

@@ -27,8 +27,10 @@ steps:
   - text: Add the tomatoes, cashews, water and remaining salt. Simmer for 12 minutes, until the nuts soften, then blend until very smooth.
     uses: [tinned-tomatoes, cashew, water, salt]
     timer: { minutes: 12, label: Sauce }
-  - text: While it simmers, grill the tofu for 12 minutes, turning once, until charred in places. Boil the rice in plenty of water for 10 minutes, until tender, then drain.
-    uses: [basmati-rice]
+  - text: While it simmers, grill the tofu for 12 minutes, turning once, until charred in places.
     timer: { minutes: 12, label: Tofu }
+  - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender, then drain.
+    uses: [basmati-rice]
+    timer: { minutes: 10, label: Rice }
   - text: Stir the tofu and pepper into the sauce, crumble in the fenugreek leaves and serve with the rice.
     uses: [dried-fenugreek-leaves]

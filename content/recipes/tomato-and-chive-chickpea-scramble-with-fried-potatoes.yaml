@@ -23,3 +23,4 @@ steps:
     uses: [rapeseed-oil]
   - text: Break it up and turn for 5 minutes, until dry, firm and no longer raw-tasting, adding the tomatoes halfway. Serve with the potatoes and chives.
     uses: [cherry-tomato, chives]
+    timer: { minutes: 5, label: Scramble }

@@ -33,8 +33,8 @@ steps:
     timer: { minutes: 6, label: Rice }
   - text: Spread the rice over the vegetables. Top with the reserved onions, half the mint and the saffron milk. Cover tightly with foil and a lid.
     uses: [mint]
-  - text: Set over a medium heat for 3 minutes, then the lowest heat for 20 minutes, until the rice is tender. Rest for 5 minutes, unopened.
-    uses: []
+  - text: Set over a medium heat for 3 minutes, then the lowest heat for 20 minutes, until the rice is tender.
     timer: { minutes: 20, label: Steaming }
-  - text: Fold gently and top with the cashews and remaining mint.
+  - text: Rest off the heat for 5 minutes, unopened. Fold gently and top with the cashews and remaining mint.
     uses: [roasted-cashews, mint]
+    timer: { minutes: 5, label: Rest }

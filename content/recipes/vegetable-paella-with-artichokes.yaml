@@ -25,6 +25,7 @@ steps:
     timer: { minutes: 7, label: Vegetables }
   - text: Add the garlic, tomatoes and paprika and cook for 3 minutes, until jammy. Stir in the rice.
     uses: [garlic, tomato, smoked-paprika, paella-rice]
+    timer: { minutes: 3, label: Tomatoes }
   - text: Add the stock, saffron, salt and butter beans and shake level. Boil for 8 minutes without stirring.
     uses: [low-salt-vegetable-stock, saffron, salt, butter-beans]
     timer: { minutes: 8, label: Rice }

@@ -26,6 +26,7 @@ steps:
     timer: { minutes: 4, label: Onion }
   - text: Add the cumin, Sichuan pepper and tomatoes and cook for 3 minutes, until pulpy.
     uses: [ground-cumin, sichuan-pepper, tomato]
+    timer: { minutes: 3, label: Tomatoes }
   - text: Add the carrot, stock and soy sauce and bring to the boil. Drop in the noodles, cabbage and edamame and simmer for 5 minutes, until the noodles are tender.
     uses: [carrot, low-salt-vegetable-stock, soy-sauce, wheat-noodles, savoy-cabbage, edamame]
     timer: { minutes: 5, label: Noodles }

@@ -1,5 +1,5 @@
 title: Vietnamese chicken and cabbage salad
-description: 'Gỏi gà: poached chicken, crunchy cabbage and mint in a lively lime dressing, over rice noodles.'
+description: "Gỏi gà: poached chicken, crunchy cabbage and mint in a lively lime dressing, over rice noodles."
 tags: [lunch, dinner, vietnamese, salad, lunchbox, spring]
 minutes: 30
 servings: 2
@@ -25,5 +25,6 @@ steps:
     timer: { minutes: 4, label: Noodles }
   - text: Stir the fish sauce, sugar, lime juice and chilli in a large bowl. Add the onion and leave for 5 minutes to soften.
     uses: [fish-sauce, sugar, lime, red-chilli, red-onion]
+    timer: { minutes: 5, label: Onion }
   - text: Toss in the cabbage, carrot, mint and chicken. Pile on the noodles and top with the peanuts.
     uses: [pointed-cabbage, carrot, mint, roasted-peanuts]

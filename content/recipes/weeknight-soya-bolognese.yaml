@@ -29,3 +29,4 @@ steps:
     timer: { minutes: 15, label: Sauce }
   - text: Meanwhile, boil the spaghetti for about 10 minutes, until just tender, and drain. Serve topped with the sauce and the basil.
     uses: [wholewheat-spaghetti, basil]
+    timer: { minutes: 10, label: Spaghetti }
