@@ -15,7 +15,7 @@ ingredients:
   - 1 can butter-beans, drained and rinsed
   - 2 slice crusty-bread
 steps:
-  - text: Boil the leeks for 3 minutes, then drain and pat dry. Meanwhile, toast the almonds in a large dry frying pan over a medium heat until golden.
+  - text: Boil the leeks for 3 minutes, then drain and pat dry. Meanwhile, toast the almonds in a large dry frying pan over a medium heat for the same time, until golden.
     uses: [leek, blanched-almonds]
     timer: { minutes: 3, label: Leeks }
   - text: Blend the almonds with the peppers, garlic, paprika, vinegar and half the oil to a coarse sauce.

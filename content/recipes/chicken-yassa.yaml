@@ -30,6 +30,6 @@ steps:
   - text: Return the chicken with the carrots, olives, whole Scotch bonnet, water and the remaining mustard and lemon juice. Cover and simmer for 20 minutes, until the chicken has no pink inside.
     uses: [chicken-thigh, carrot, green-olive, scotch-bonnet, water, dijon-mustard, lemon]
     timer: { minutes: 20, label: Braise }
-  - text: Meanwhile, boil the rice for 12 minutes, until tender, and drain. Discard the Scotch bonnet and serve the yassa over the rice.
+  - text: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender, and drain. Discard the Scotch bonnet and serve the yassa over the rice.
     uses: [long-grain-rice]
     timer: { minutes: 12, label: Rice }

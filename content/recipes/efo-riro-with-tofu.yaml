@@ -21,7 +21,7 @@ steps:
   - text: Pulse the red peppers, onion and Scotch bonnet to a coarse paste. Fry in the remaining oil for 12 minutes, until the water has cooked off.
     uses: [red-pepper, onion, scotch-bonnet, vegetable-oil]
     timer: { minutes: 12, label: Sauce }
-  - text: Meanwhile, boil the rice for 12 minutes, until tender, and drain.
+  - text: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender, and drain.
     uses: [long-grain-rice]
     timer: { minutes: 12, label: Rice }
   - text: Stir the miso, salt, tofu and spinach into the sauce. Cook for 3 minutes, until just wilted, and serve with the rice.

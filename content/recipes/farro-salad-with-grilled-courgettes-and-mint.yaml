@@ -15,7 +15,7 @@ ingredients:
   - 150 g cherry-tomato, halved
   - 10 g mint, leaves torn
 steps:
-  - text: Boil the farro for 22 minutes, until tender but chewy, then drain well.
+  - text: Boil the farro in plenty of water for 22 minutes, until tender but chewy, then drain well.
     uses: [farro]
     timer: { minutes: 22, label: Farro }
   - text: Meanwhile, toss the courgettes with a third of the oil. Cook in batches on a very hot griddle for 2 minutes a side, until striped and tender.

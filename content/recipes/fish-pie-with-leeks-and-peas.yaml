@@ -15,7 +15,7 @@ ingredients:
   - 150 g frozen-peas
   - 15 g parsley, chopped
 steps:
-  - text: Heat the oven to 200°C (180°C fan). Boil the potatoes for 15 minutes, until soft. Mash with a third of the butter and a splash of the milk.
+  - text: Heat the oven to 200°C (180°C fan). Boil the potatoes for 15 minutes, until soft. Drain and mash with a third of the butter and a splash of the milk.
     uses: [floury-potato, butter, milk]
     timer: { minutes: 15, label: Potatoes }
   - text: Meanwhile, soften the leeks in the remaining butter over a medium heat for about 6 minutes. Stir in the flour, then gradually the remaining milk, and simmer until thick.

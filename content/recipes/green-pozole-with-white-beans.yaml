@@ -23,7 +23,7 @@ steps:
   - text: Heat the grill to high. Grill the tomatillos, green peppers, jalapeños and onion for 10 minutes, turning once, until blistered.
     uses: [tomatillo, green-pepper, jalapeno, onion]
     timer: { minutes: 10, label: Grill }
-  - text: Toast the pumpkin seeds in a large dry pan over a medium heat until they pop. Blend with the grilled vegetables, garlic, coriander and a ladle of the stock.
+  - text: Toast the pumpkin seeds in a large dry pan over a medium heat for 2 minutes, until they pop. Blend with the grilled vegetables, garlic, coriander and a ladle of the stock.
     uses: [pumpkin-seeds, garlic, coriander, low-salt-vegetable-stock]
   - text: Heat the oil in the pan and fry the purée for 4 minutes, until darker.
     uses: [vegetable-oil]

@@ -24,9 +24,9 @@ steps:
   - text: Heat the oil in a large pan over a medium heat. Fry the onion and celery for 6 minutes, until soft. Stir in the ginger, turmeric and cinnamon.
     uses: [olive-oil, onion, celery, ground-ginger, ground-turmeric, ground-cinnamon]
     timer: { minutes: 6, label: Vegetables }
-  - text: Add the passata, stock, lentils, chickpeas, salt and half the coriander. Simmer, half covered, for 32 minutes, until the lentils are soft.
+  - text: Add the passata, stock, lentils, chickpeas, salt and half the coriander. Simmer, half covered, for 40 minutes, until the lentils are soft.
     uses: [passata, low-salt-vegetable-stock, brown-lentils, chickpea, salt, coriander]
-    timer: { minutes: 32, label: Soup }
+    timer: { minutes: 40, label: Soup }
   - text: Add the vermicelli and stir for 4 minutes, until tender and the soup has thickened.
     uses: [wheat-vermicelli]
     timer: { minutes: 4, label: Vermicelli }

@@ -27,6 +27,6 @@ steps:
   - text: Press a hollow in each aubergine half and pile in the filling. Scatter with the pine nuts and bake at 190°C (170°C fan) for 20 minutes, until slumped.
     uses: [aubergine, pine-nuts]
     timer: { minutes: 20, label: Bake }
-  - text: Meanwhile, boil the bulgur for 10 minutes, until tender, and drain. Serve the aubergines on top, scattered with the parsley.
+  - text: Meanwhile, boil the bulgur in plenty of water for 10 minutes, until tender, and drain. Serve the aubergines on top, scattered with the parsley.
     uses: [bulgur, parsley]
     timer: { minutes: 10, label: Bulgur }

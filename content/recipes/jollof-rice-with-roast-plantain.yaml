@@ -22,7 +22,7 @@ ingredients:
 steps:
   - text: Blend the red peppers, tomatoes, Scotch bonnet, ginger and half the onion until smooth. Heat the oven to 210°C (190°C fan).
     uses: [red-pepper, tinned-tomatoes, scotch-bonnet, ginger, onion]
-  - text: Fry the remaining onion in most of the oil over a medium heat until soft. Add the tomato purée, curry powder, thyme and blended sauce. Cook for 12 minutes, until thick and dark.
+  - text: Fry the remaining onion in most of the oil over a medium heat for 5 minutes, until soft. Add the tomato purée, curry powder, thyme and blended sauce. Cook for 12 minutes, until thick and dark.
     uses: [onion, vegetable-oil, tomato-puree, curry-powder, dried-thyme]
     timer: { minutes: 12, label: Sauce }
   - text: Stir in the rice, beans, stock and salt. Seal with foil and a lid and cook over a low heat for 28 minutes, until the rice is tender.

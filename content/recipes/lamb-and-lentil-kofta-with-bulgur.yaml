@@ -21,7 +21,7 @@ steps:
   - text: Shape into egg-sized ovals and put on a lined tray with the tomatoes. Grill for 12 minutes, turning once, until browned with no pink inside.
     uses: [tomato]
     timer: { minutes: 12, label: Kofta }
-  - text: Meanwhile, boil the bulgur for 10 minutes, until tender, and drain.
+  - text: Meanwhile, boil the bulgur in plenty of water for 10 minutes, until tender, and drain.
     uses: [bulgur]
     timer: { minutes: 10, label: Bulgur }
   - text: Mix the yoghurt and cucumber with the remaining mint and salt. Serve with the kofta, tomatoes and bulgur.

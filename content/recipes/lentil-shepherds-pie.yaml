@@ -23,7 +23,7 @@ steps:
   - text: Add the lentils and stock. Simmer, half covered, for 28 minutes, until tender and still saucy.
     uses: [green-lentils, low-salt-vegetable-stock]
     timer: { minutes: 28, label: Lentils }
-  - text: Meanwhile, heat the oven to 220°C (200°C fan). Boil the potatoes for about 15 minutes, until soft. Mash with the remaining oil, half the salt and a splash of their cooking water.
+  - text: Meanwhile, heat the oven to 220°C (200°C fan). Boil the potatoes for about 15 minutes, until soft. Drain, keeping a splash of the water, and mash with that, the remaining oil and half the salt.
     uses: [floury-potato, olive-oil, salt]
     timer: { minutes: 15, label: Potatoes }
   - text: Stir the peas, vinegar and remaining salt into the lentils. Spread in a baking dish, cover with the mash and rough it up with a fork.

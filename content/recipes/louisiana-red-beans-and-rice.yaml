@@ -23,7 +23,7 @@ steps:
   - text: Add the garlic, Cajun seasoning, bay leaf, beans and water. Simmer for 15 minutes, until the beans are very soft.
     uses: [garlic, cajun-seasoning, bay-leaf, kidney-beans, water]
     timer: { minutes: 15, label: Beans }
-  - text: Meanwhile, boil the rice for 12 minutes, until tender, and drain.
+  - text: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender, and drain.
     uses: [long-grain-rice]
     timer: { minutes: 12, label: Rice }
   - text: Remove the bay leaf and mash a third of the beans to make a gravy. Serve over the rice with the spring onions.

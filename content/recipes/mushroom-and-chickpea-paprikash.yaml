@@ -17,7 +17,7 @@ ingredients:
   - 0.25 tsp salt
   - 5 g dill
 steps:
-  - text: Boil the rice for about 12 minutes, until tender, then drain.
+  - text: Boil the rice in plenty of water for about 12 minutes, until tender, then drain.
     uses: [long-grain-rice]
     timer: { minutes: 12, label: Rice }
   - text: Meanwhile, fry the onion and mushrooms in the oil over a high heat for 7 minutes, until browned.

@@ -18,6 +18,7 @@ ingredients:
   - 900 g floury-potato, peeled and cut into chunks
   - 0.5 tsp salt
   - 1 tbsp cornflour
+  - 30 ml water, cold
 steps:
   - text: Brown the mushrooms in a quarter of the oil in a wide casserole over a high heat for 8 minutes, then lift out.
     uses: [chestnut-mushroom, olive-oil]
@@ -28,8 +29,8 @@ steps:
   - text: Add the wine and boil for 2 minutes. Add the stock, lentils and mushrooms and simmer for 22 minutes, until the carrots are tender.
     uses: [red-wine, vegetable-stock, tinned-lentils]
     timer: { minutes: 22, label: Stew }
-  - text: Meanwhile, boil the potatoes for about 15 minutes, until soft. Mash with the salt, the remaining oil and a splash of cooking water.
+  - text: Meanwhile, boil the potatoes for about 15 minutes, until soft. Drain, keeping a splash of the water, and mash with that, the salt and the remaining oil.
     uses: [floury-potato, salt, olive-oil]
     timer: { minutes: 15, label: Potatoes }
-  - text: Mix the cornflour to a paste with a little cold water and stir into the stew for 1 minute, until glossy. Remove the thyme stalks and serve on the mash.
-    uses: [cornflour]
+  - text: Mix the cornflour to a paste with the cold water and stir into the stew for 1 minute, until glossy. Remove the thyme stalks and serve on the mash.
+    uses: [cornflour, water]

@@ -26,9 +26,9 @@ steps:
   - text: Add the remaining oil with the parsley, coriander and leek. Fry over a medium heat for 12 minutes, stirring, until dark green and much reduced.
     uses: [vegetable-oil, parsley, coriander, leek]
     timer: { minutes: 12, label: Herbs }
-  - text: Return the mushrooms with the beans, fenugreek, dried limes, water and salt. Cover and simmer for 30 minutes, until thick.
+  - text: Return the mushrooms with the beans, fenugreek, dried limes, water and salt. Simmer, half covered, over a low heat for 30 minutes, until thick.
     uses: [chestnut-mushroom, kidney-beans, dried-fenugreek-leaves, dried-lime, water, salt]
     timer: { minutes: 30, label: Stew }
-  - text: Meanwhile, boil the rice for 10 minutes, until tender, and drain. Press the limes against the pan, discard them and serve the stew with the rice and radishes.
+  - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender, and drain. Press the limes against the pan, discard them and serve the stew with the rice and radishes.
     uses: [basmati-rice, radish]
     timer: { minutes: 10, label: Rice }

@@ -25,7 +25,7 @@ steps:
   - text: Add the tomatoes, plantain, coconut milk and salt. Cover and simmer for 12 minutes, until the plantain is tender.
     uses: [tomato, plantain, light-coconut-milk, salt]
     timer: { minutes: 12, label: Stew }
-  - text: Meanwhile, boil the rice for 12 minutes, until tender, and drain.
+  - text: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender, and drain.
     uses: [long-grain-rice]
     timer: { minutes: 12, label: Rice }
   - text: Add the hearts of palm and simmer for 3 minutes, until hot. Finish with the coriander and the juice of the lime and serve with the rice.

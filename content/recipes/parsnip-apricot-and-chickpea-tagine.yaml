@@ -24,8 +24,7 @@ steps:
     timer: { minutes: 7, label: Vegetables }
   - text: Stir in the ginger, ras el hanout and tomato purée for 1 minute. Add the chickpeas, apricots and stock.
     uses: [ginger, ras-el-hanout, tomato-puree, chickpea, dried-apricots, vegetable-stock]
-  - text: Cover and simmer over a low heat for 22 minutes, until the parsnips are tender and the sauce is syrupy.
-    uses: []
+  - text: Simmer, half covered, over a low heat for 22 minutes, until the parsnips are tender and the sauce is syrupy.
     timer: { minutes: 22, label: Tagine }
   - text: Meanwhile, simmer the millet in the water, covered, for 16 minutes, until absorbed. Leave covered off the heat, then fluff.
     uses: [millet, water]

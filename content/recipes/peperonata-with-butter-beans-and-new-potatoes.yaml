@@ -10,7 +10,7 @@ ingredients:
   - 2 red-pepper, cut into strips
   - 1 yellow-pepper, cut into strips
   - 2 clove garlic, sliced
-  - 300 g new-potato, quartered
+  - 300 g new-potato, cut into 2 cm pieces
   - 200 g passata
   - 150 ml water
   - 0.5 tsp salt

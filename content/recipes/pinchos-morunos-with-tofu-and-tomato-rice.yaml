@@ -23,7 +23,7 @@ steps:
   - text: Heat the grill to high and thread everything on to metal skewers.
   - text: Grill for 14 minutes, turning twice, until charred at the edges.
     timer: { minutes: 14, label: Skewers }
-  - text: Meanwhile, boil the rice for about 12 minutes, until tender. Drain and stir in the tomatoes and remaining salt.
+  - text: Meanwhile, boil the rice in plenty of water for about 12 minutes, until tender. Drain and stir in the tomatoes and remaining salt.
     uses: [long-grain-rice, tomato, salt]
     timer: { minutes: 12, label: Rice }
   - text: Serve the skewers on the rice, with the rest of the lemon squeezed over.

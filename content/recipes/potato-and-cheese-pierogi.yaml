@@ -19,7 +19,7 @@ ingredients:
 steps:
   - text: Keep back a little flour for rolling. Knead the rest with the water, oil and half the salt for 5 minutes, until smooth. Cover and rest while you make the filling.
     uses: [plain-flour, water, sunflower-oil, salt]
-  - text: Boil the potatoes for 15 minutes, until soft. Meanwhile, fry the onions in the butter over a medium heat until golden.
+  - text: Boil the potatoes for 15 minutes, until soft. Meanwhile, fry the onions in the butter over a medium heat for the same time, until golden.
     uses: [floury-potato, onion, butter]
     timer: { minutes: 15, label: Potatoes }
   - text: Drain and mash the potatoes. Cool for 10 minutes, then mix in the quark, pepper, remaining salt and half the onions.

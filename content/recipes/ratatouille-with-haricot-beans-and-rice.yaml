@@ -27,7 +27,7 @@ steps:
   - text: Add the garlic, tomatoes, herbes de Provence, salt and browned vegetables. Simmer, half covered, for 25 minutes, until tender.
     uses: [garlic, tomato, herbes-de-provence, salt]
     timer: { minutes: 25, label: Stew }
-  - text: Meanwhile, boil the rice for about 25 minutes, until tender, and drain.
+  - text: Meanwhile, boil the rice in plenty of water for about 25 minutes, until tender, and drain.
     uses: [brown-rice]
     timer: { minutes: 25, label: Rice }
   - text: Stir the beans into the stew to heat through. Tear in the basil and serve with the rice.

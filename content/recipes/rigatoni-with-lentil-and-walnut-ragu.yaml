@@ -29,5 +29,4 @@ steps:
   - text: Stir in the passata and salt and keep simmering while you boil the rigatoni for 12 minutes, until just tender.
     uses: [passata, salt, rigatoni]
     timer: { minutes: 12, label: Rigatoni }
-  - text: Drain the pasta and toss with the ragù, loosening it with a little cooking water.
-    uses: []
+  - text: Save a cup of the cooking water, then drain the pasta. Toss with the ragù and enough of the water to loosen it.

@@ -23,7 +23,7 @@ steps:
   - text: Heat the grill to high. Thread the chicken and tomatoes onto metal skewers. Grill for 13 minutes, turning twice, until charred in spots with no pink inside.
     uses: [chicken-breast, cherry-tomato]
     timer: { minutes: 13, label: Skewers }
-  - text: Meanwhile, boil the rice for 10 minutes, until tender. Drain and toss with the butter.
+  - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender. Drain and toss with the butter.
     uses: [basmati-rice, butter]
     timer: { minutes: 10, label: Rice }
   - text: Lay the skewers on the rice and dust with the sumac.

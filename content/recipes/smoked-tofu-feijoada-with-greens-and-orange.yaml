@@ -24,7 +24,7 @@ steps:
   - text: Add the paprika, bay leaf, beans, water and half the garlic. Simmer for 14 minutes, crushing some beans, until thick.
     uses: [smoked-paprika, bay-leaf, black-beans, water, garlic]
     timer: { minutes: 14, label: Beans }
-  - text: Meanwhile, boil the rice for 12 minutes, until tender, and drain.
+  - text: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender, and drain.
     uses: [long-grain-rice]
     timer: { minutes: 12, label: Rice }
   - text: Fry the greens and salt with the remaining oil and garlic over a high heat for 2 minutes, until bright. Remove the bay leaf and serve everything with the orange.

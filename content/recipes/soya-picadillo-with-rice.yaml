@@ -24,6 +24,6 @@ steps:
   - text: Add the soya mince, passata, stock, olives and raisins. Simmer for 13 minutes, until the mince is tender and the sauce is thick.
     uses: [dried-soya-mince, passata, vegetable-stock, green-olive, raisins]
     timer: { minutes: 13, label: Picadillo }
-  - text: Meanwhile, boil the rice for 12 minutes, until tender. Drain and serve with the picadillo.
+  - text: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender. Drain and serve with the picadillo.
     uses: [long-grain-rice]
     timer: { minutes: 12, label: Rice }

@@ -1,5 +1,5 @@
 title: Spiced fish with tahini and walnuts
-description: 'Samke harra from Tripoli: flaky cod in a hot, lemony tahini sauce.'
+description: "Samke harra from Tripoli: flaky cod in a hot, lemony tahini sauce."
 tags: [dinner, lebanese, spring, summer, autumn, winter]
 minutes: 25
 servings: 2
@@ -19,7 +19,7 @@ ingredients:
   - 280 g cod, skinless fillets
   - 20 g walnut, chopped
 steps:
-  - text: Boil the rice for 11 minutes, adding the green beans halfway, until both are tender. Drain.
+  - text: Boil the rice in plenty of water for 11 minutes, adding the green beans halfway, until both are tender. Drain.
     uses: [basmati-rice, green-beans]
     timer: { minutes: 11, label: Rice }
   - text: Meanwhile, whisk the tahini with the water, salt and the juice of the lemon.

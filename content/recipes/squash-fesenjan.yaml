@@ -27,7 +27,7 @@ steps:
   - text: Add the water, pomegranate molasses and salt. Simmer, half covered, over a low heat for 30 minutes, stirring often, until dark and glossy.
     uses: [water, pomegranate-molasses, salt]
     timer: { minutes: 30, label: Sauce }
-  - text: Fold the squash and lentils into the sauce and leave on a low heat. Boil the rice for 10 minutes, until tender, and drain.
+  - text: Fold the squash and lentils into the sauce and leave on a low heat. Boil the rice in plenty of water for 10 minutes, until tender, and drain.
     uses: [butternut-squash, tinned-lentils, basmati-rice]
     timer: { minutes: 10, label: Rice }
   - text: Serve together, scattered with the pomegranate seeds and parsley.

@@ -23,11 +23,10 @@ steps:
     uses: [roasted-peanuts, smoked-paprika, ground-ginger, garlic-powder, cayenne-pepper, salt]
   - text: Coat the tempeh in the oil, then press it into the spice mix. Thread onto metal skewers with the onion.
     uses: [tempeh, vegetable-oil, red-onion]
-  - text: Boil the rice for 12 minutes, until tender, and drain.
+  - text: Boil the rice in plenty of water for 12 minutes, until tender, and drain.
     uses: [long-grain-rice]
     timer: { minutes: 12, label: Rice }
   - text: Meanwhile, grill the skewers for 10 minutes, turning twice, until the crust is toasted.
-    uses: []
     timer: { minutes: 10, label: Skewers }
   - text: Toss the tomatoes and cabbage with the juice of the lime. Serve with the skewers and rice.
     uses: [tomato, white-cabbage, lime]

@@ -30,6 +30,6 @@ steps:
   - text: Add the tomatoes, all the beans, the water and salt. Simmer, half covered, for 30 minutes, stirring now and then, until thick.
     uses: [tinned-tomatoes, kidney-beans, black-beans, pinto-beans, water, salt]
     timer: { minutes: 30, label: Chilli }
-  - text: Meanwhile, boil the rice for 25 minutes, until tender, and drain. Serve with the chilli, avocado and coriander.
+  - text: Meanwhile, boil the rice in plenty of water for 25 minutes, until tender, and drain. Serve with the chilli, avocado and coriander.
     uses: [brown-rice, avocado, coriander]
     timer: { minutes: 25, label: Rice }

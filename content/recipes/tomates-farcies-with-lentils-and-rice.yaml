@@ -16,7 +16,7 @@ ingredients:
   - 0.25 tsp salt
   - 10 g parsley, chopped
 steps:
-  - text: Heat the oven to 200°C (180°C fan). Boil the rice for 9 minutes, until nearly tender, and drain.
+  - text: Heat the oven to 200°C (180°C fan). Boil the rice in plenty of water for 9 minutes, until nearly tender, and drain.
     uses: [long-grain-rice]
     timer: { minutes: 9, label: Rice }
   - text: Meanwhile, slice the tops off the tomatoes. Scoop out and chop the flesh, and stand the shells in a snug baking dish.
