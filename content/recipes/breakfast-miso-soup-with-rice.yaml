@@ -10,7 +10,7 @@ ingredients:
   - 100 g edamame
   - 250 g silken-tofu, cubed
   - 2 tbsp white-miso
-  - 250 g cooked-rice
+  - 250 g cooked-rice, from a pouch
   - 1 tbsp sesame-seeds
   - 1 spring-onion, thinly sliced
 steps:

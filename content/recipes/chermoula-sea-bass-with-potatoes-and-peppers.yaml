@@ -20,9 +20,9 @@ steps:
   - text: Heat the oven to 210°C (190°C fan). Toss the potatoes and red pepper with half the oil and half the salt. Roast for 28 minutes, until tender.
     uses: [waxy-potato, red-pepper, olive-oil, salt]
     timer: { minutes: 28, label: Vegetables }
-  - text: Meanwhile, blend the coriander, garlic, cumin, paprika and the juice of the lemon with the remaining oil and salt.
+  - text: Meanwhile, blend the coriander, garlic, cumin, paprika and the juice of the lemon with the remaining oil and salt. Set half aside for serving, away from the raw fish.
     uses: [coriander, garlic, ground-cumin, paprika, lemon, olive-oil, salt]
-  - text: Spread half the paste on the sea bass. Lay it on the vegetables with the tomatoes and bake for 9 minutes, until opaque and flaking.
+  - text: Spread the rest of the paste on the sea bass. Lay it on the vegetables with the tomatoes and bake for 9 minutes, until opaque and flaking.
     uses: [sea-bass, cherry-tomato]
     timer: { minutes: 9, label: Fish }
-  - text: Spoon over the rest of the paste and serve from the tray.
+  - text: Spoon over the reserved paste and serve from the tray.

@@ -21,7 +21,6 @@ steps:
     timer: { minutes: 9, label: Spaghetti }
   - text: Beat the eggs with the pepper and most of the cheese.
     uses: [egg, black-pepper, vegetarian-hard-cheese]
-  - text: Lift the pasta into the courgettes and take off the heat. Add the egg and a ladle of cooking water and toss for 1 minute, until thick and creamy.
-    uses: []
+  - text: Lift the pasta into the courgettes and take off the heat. Add the egg and a ladle of cooking water and toss for 1 minute, until thick and creamy. If the egg stays runny, toss over a low heat for 30 seconds more.
   - text: Serve at once with the remaining cheese.
     uses: [vegetarian-hard-cheese]

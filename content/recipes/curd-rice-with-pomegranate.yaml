@@ -5,7 +5,7 @@ minutes: 15
 servings: 2
 published: 2026-02-12
 ingredients:
-  - 375 g cooked-rice
+  - 375 g cooked-rice, from a pouch
   - 100 ml milk, cold
   - 400 g yoghurt
   - 0.5 tsp salt

@@ -6,7 +6,7 @@ servings: 2
 published: 2026-12-09
 ingredients:
   - 130 g basmati-rice, rinsed
-  - 300 g prawn, peeled
+  - 300 g prawn, raw and peeled
   - 1.5 tsp chilli-flakes
   - 0.25 tsp ground-turmeric
   - 1.5 tbsp vegetable-oil

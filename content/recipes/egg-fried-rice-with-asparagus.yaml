@@ -9,7 +9,7 @@ ingredients:
   - 3 egg, beaten
   - 150 g asparagus, in short pieces
   - 100 g frozen-peas
-  - 350 g cooked-rice
+  - 350 g cooked-rice, from a pouch
   - 3 spring-onion, sliced
   - 1.5 tbsp soy-sauce
   - 0.5 tbsp sesame-oil

@@ -12,7 +12,7 @@ ingredients:
   - 0.5 tsp black-pepper
   - 1.5 tbsp vegetable-oil
   - 5 clove garlic, chopped
-  - 250 g cooked-rice
+  - 250 g cooked-rice, from a pouch
   - 2 tomato, sliced
 steps:
   - text: Pat the tofu dry. Stir together the tamari, vinegar, sugar and black pepper.

@@ -10,7 +10,7 @@ ingredients:
   - 3 spring-onion, sliced
   - 200 g edamame
   - 1 tbsp gochujang
-  - 400 g cooked-rice
+  - 400 g cooked-rice, from a pouch
   - 1 tbsp sesame-oil
   - 1 sheet nori, snipped into strips
   - 1 tbsp sesame-seeds

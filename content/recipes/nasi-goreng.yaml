@@ -11,7 +11,7 @@ ingredients:
   - 2 clove garlic, chopped
   - 120 g spring-greens, finely shredded
   - 1 tbsp sambal-oelek
-  - 375 g cooked-rice
+  - 375 g cooked-rice, from a pouch
   - 2 tbsp kecap-manis
   - 1 baby-cucumber, sliced
   - 1 tomato, sliced

@@ -25,6 +25,6 @@ steps:
   - text: Fry the shallots and apple in the remaining butter for 4 minutes, until golden. Add the cider and boil until reduced by half.
     uses: [shallot, apple, butter, cider]
     timer: { minutes: 4, label: Apple }
-  - text: Stir in the crème fraîche and sage. Return the pork and simmer for 4 minutes, until cooked through. Serve with the potatoes and cabbage.
+  - text: Stir in the crème fraîche and sage. Return the pork and simmer for 4 minutes, until cooked through with no pink inside. Serve with the potatoes and cabbage.
     uses: [creme-fraiche, sage]
     timer: { minutes: 4, label: Sauce }

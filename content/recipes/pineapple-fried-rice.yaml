@@ -12,7 +12,7 @@ ingredients:
   - 3 spring-onion, sliced
   - 120 g frozen-peas
   - 1.5 tsp curry-powder, mild
-  - 350 g cooked-rice
+  - 350 g cooked-rice, from a pouch
   - 1.5 tbsp tamari
   - 0.5 lime, in wedges
 steps:

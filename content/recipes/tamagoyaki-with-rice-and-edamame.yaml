@@ -11,7 +11,7 @@ ingredients:
   - 1 tsp sugar
   - 0.5 tbsp vegetable-oil
   - 160 g edamame
-  - 250 g cooked-rice
+  - 250 g cooked-rice, from a pouch
   - 60 g radish, sliced
 steps:
   - text: Boil the edamame for 4 minutes, until tender, then drain. Beat the eggs with the mirin, tamari and sugar.

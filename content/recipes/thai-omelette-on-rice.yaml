@@ -11,7 +11,7 @@ ingredients:
   - 15 ml water
   - 2 spring-onion, sliced
   - 0.25 tsp white-pepper
-  - 250 g cooked-rice
+  - 250 g cooked-rice, from a pouch
   - 2.5 tbsp vegetable-oil
   - 1 tbsp sriracha
   - 1 baby-cucumber, sliced

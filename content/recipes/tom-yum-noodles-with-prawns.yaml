@@ -13,7 +13,7 @@ ingredients:
   - 140 g rice-noodles
   - 150 g button-mushroom, halved
   - 1 tomato, in wedges
-  - 200 g prawn, peeled
+  - 200 g prawn, raw and peeled
   - 0.5 tbsp fish-sauce
   - 2 tsp sugar
   - 1 lime

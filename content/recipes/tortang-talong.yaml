@@ -13,7 +13,7 @@ ingredients:
   - 1 shallot, finely chopped
   - 1 tbsp rice-vinegar
   - 1.5 tbsp vegetable-oil
-  - 250 g cooked-rice
+  - 250 g cooked-rice, from a pouch
 steps:
   - text: Prick the aubergines and cook under a hot grill for 15 minutes, turning, until blackened and soft. Cool for 5 minutes.
     uses: [long-aubergine]
@@ -21,7 +21,6 @@ steps:
   - text: Meanwhile, toss the tomatoes and shallot with the vinegar. Beat the eggs with the salt and black pepper in a shallow dish.
     uses: [tomato, shallot, rice-vinegar, egg, salt, black-pepper]
   - text: Peel the aubergines, leaving the stalks on. Lay them in the egg and flatten with a fork.
-    uses: []
   - text: Heat the oil in a large frying pan over a medium heat. Slide in the aubergines, pour the remaining egg over them and fry for 3 minutes a side, until golden and set.
     uses: [vegetable-oil]
     timer: { minutes: 3, label: Each side }
