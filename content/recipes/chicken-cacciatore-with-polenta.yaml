@@ -5,7 +5,7 @@ minutes: 50
 servings: 4
 published: 2026-12-24
 ingredients:
-  - 600 g chicken-thigh, boneless and skinless
+  - 600 g chicken-thigh, skinless
   - 2 tbsp olive-oil
   - 1 onion, sliced
   - 2 red-pepper, sliced

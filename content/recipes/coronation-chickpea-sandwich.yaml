@@ -6,7 +6,7 @@ servings: 2
 published: 2026-05-03
 ingredients:
   - 1 can chickpea, drained and rinsed
-  - 80 g fortified-soy-yoghurt
+  - 80 g fortified-soy-yoghurt, unsweetened
   - 1 tbsp mango-chutney
   - 1.5 tsp curry-powder
   - 20 g sultanas

@@ -8,7 +8,7 @@ ingredients:
   - 1 tbsp olive-oil
   - 2 shallot, finely chopped
   - 1 carrot, finely diced
-  - 350 g cooked-lentils, preferably Puy
+  - 350 g cooked-lentils
   - 100 ml vegetable-stock
   - 100 g spinach
   - 3 tsp wholegrain-mustard
@@ -23,7 +23,6 @@ steps:
     uses: [salmon, salt, olive-oil]
     timer: { minutes: 5, label: Skin side }
   - text: Turn and cook for 2 minutes, until opaque and flaking.
-    uses: []
     timer: { minutes: 2, label: Second side }
   - text: Stir the spinach and mustard into the lentils until wilted. Top with the salmon and serve with the lemon.
     uses: [spinach, wholegrain-mustard, lemon]

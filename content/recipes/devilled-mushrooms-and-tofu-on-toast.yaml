@@ -5,7 +5,7 @@ minutes: 15
 servings: 2
 published: 2026-02-10
 ingredients:
-  - 260 g firm-tofu, calcium-set, torn into pieces
+  - 260 g firm-tofu, torn into pieces
   - 250 g chestnut-mushroom, thickly sliced
   - 1 tbsp rapeseed-oil
   - 2 tsp english-mustard
@@ -22,6 +22,5 @@ steps:
   - text: Meanwhile, mix the mustard, tomato purée, Worcestershire sauce, cayenne and water. Toast the bread.
     uses: [english-mustard, tomato-puree, vegan-worcestershire-sauce, cayenne-pepper, water, sourdough-bread]
   - text: Pour the sauce into the pan and bubble for 1 minute, until it clings.
-    uses: []
   - text: Pile on to the toast and scatter with the parsley.
     uses: [parsley]

@@ -11,7 +11,7 @@ ingredients:
   - 1 onion, chopped
   - 0.5 scotch-bonnet, deseeded
   - 110 g long-grain-rice
-  - 1 tbsp miso, in place of locust beans
+  - 1 tbsp miso
   - 0.25 tsp salt
   - 300 g spinach, chopped
 steps:

@@ -5,7 +5,7 @@ minutes: 75
 servings: 4
 published: 2026-11-14
 ingredients:
-  - 250 g shortcrust-pastry, rolled
+  - 250 g shortcrust-pastry, rolled out
   - 15 g butter
   - 3 leek, thinly sliced
   - 4 egg

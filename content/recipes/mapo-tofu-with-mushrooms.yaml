@@ -12,7 +12,7 @@ ingredients:
   - 2 clove garlic, chopped
   - 10 g ginger, chopped
   - 200 ml water
-  - 400 g silken-tofu, the firm kind in 2 cm cubes
+  - 400 g silken-tofu, the firm kind, cut into 2 cm cubes
   - 0.5 tbsp cornflour
   - 0.5 tsp sichuan-pepper, ground
   - 2 spring-onion, sliced

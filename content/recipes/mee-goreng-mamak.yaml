@@ -13,7 +13,7 @@ ingredients:
   - 1.5 tbsp vegetable-oil
   - 240 g firm-tofu, diced
   - 3 clove garlic, chopped
-  - 200 g choi-sum, in lengths
+  - 200 g choi-sum, cut into short lengths
   - 1 tomato, in wedges
   - 120 g beansprouts
   - 0.5 lime, in wedges

@@ -1,5 +1,5 @@
 title: Mushroom bourguignon with mash
-description: Mushrooms, shallots and lentils in a dark red wine sauce that tastes as though it took all day.
+description: Mushrooms, shallots and lentils braised in vegan red wine until they taste as though they took all day.
 tags: [dinner, french, autumn, winter]
 minutes: 55
 servings: 4
@@ -12,7 +12,7 @@ ingredients:
   - 3 clove garlic, chopped
   - 2 tbsp tomato-puree
   - 5 g thyme
-  - 300 ml red-wine, vegan
+  - 300 ml red-wine, labelled vegan
   - 400 ml vegetable-stock
   - 1 can tinned-lentils, drained
   - 900 g floury-potato, peeled and cut into chunks

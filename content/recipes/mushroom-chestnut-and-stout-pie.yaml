@@ -1,5 +1,5 @@
 title: Mushroom, chestnut and stout pie
-description: A dark, malty filling under a puffed golden lid, made for Sunday lunch.
+description: Mushrooms and chestnuts in a dark gravy of vegan stout, under a puffed golden lid, for Sunday lunch.
 tags: [dinner, irish, autumn, winter]
 minutes: 80
 servings: 4
@@ -10,12 +10,12 @@ ingredients:
   - 2 onion, chopped
   - 3 carrot, sliced
   - 25 g plain-flour
-  - 250 ml stout, vegan
+  - 250 ml stout, labelled vegan
   - 250 ml vegetable-stock
   - 2 tsp yeast-extract
   - 5 g thyme, leaves picked
   - 150 g chestnut, halved
-  - 220 g vegan-puff-pastry, rolled
+  - 220 g vegan-puff-pastry, rolled out
   - 250 g frozen-peas
 steps:
   - text: Brown the mushrooms in the oil in a wide pan over a high heat for 7 minutes. Add the onions and carrots and cook over a medium heat for 5 minutes more.

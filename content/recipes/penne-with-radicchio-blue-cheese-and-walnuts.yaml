@@ -10,7 +10,7 @@ ingredients:
   - 1 tbsp olive-oil
   - 1 shallot, sliced
   - 200 g radicchio, shredded
-  - 70 g blue-cheese, vegetarian, crumbled
+  - 70 g stilton, crumbled
   - 80 ml milk
   - 0.25 tsp black-pepper
 steps:
@@ -20,7 +20,7 @@ steps:
   - text: Meanwhile, toast the walnuts in a dry frying pan over a medium heat for 2 minutes and tip out. Add the oil, shallot and radicchio and fry for 4 minutes, until wilted.
     uses: [walnut, olive-oil, shallot, radicchio]
     timer: { minutes: 4, label: Radicchio }
-  - text: Turn the heat to low, add the milk and cheese and stir until melted.
-    uses: [milk, blue-cheese]
+  - text: Turn the heat to low, add the milk and Stilton and stir until melted.
+    uses: [milk, stilton]
   - text: Drain the pasta and toss in the sauce. Top with the walnuts and pepper.
     uses: [black-pepper]

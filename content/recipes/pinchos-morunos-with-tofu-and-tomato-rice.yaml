@@ -5,7 +5,7 @@ minutes: 30
 servings: 2
 published: 2026-08-28
 ingredients:
-  - 300 g firm-tofu, calcium-set, cut into 3 cm cubes
+  - 300 g firm-tofu, cut into 3 cm cubes
   - 1 green-pepper, cut into squares
   - 1 red-onion, cut into wedges
   - 1.5 tbsp olive-oil

@@ -12,7 +12,7 @@ ingredients:
   - 1 lemon
   - 4 tbsp olive-oil
   - 1 tsp salt
-  - 600 g chicken-thigh, boneless and skinless
+  - 600 g chicken-thigh, skinless
   - 800 g potato, cut into thin wedges
   - 2 red-pepper, cut into strips
 steps:

@@ -6,7 +6,7 @@ servings: 2
 published: 2026-06-29
 ingredients:
   - 2 vegan-sausage
-  - 200 g firm-tofu, calcium-set
+  - 200 g firm-tofu
   - 150 g mushroom, halved
   - 2 tomato, halved
   - 1 tbsp rapeseed-oil

@@ -9,7 +9,7 @@ ingredients:
   - 1 onion, in wedges
   - 2 tomato, in wedges
   - 150 g daikon, sliced
-  - 1 green-chilli, whole
+  - 1 green-chilli, left whole
   - 100 g jasmine-rice, rinsed
   - 3 tbsp tamarind-paste
   - 100 g green-beans, halved

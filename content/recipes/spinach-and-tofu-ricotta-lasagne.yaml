@@ -11,11 +11,11 @@ ingredients:
   - 800 g passata
   - 1 tsp salt
   - 400 g spinach
-  - 450 g firm-tofu, calcium-set
+  - 450 g firm-tofu
   - 4 tbsp nutritional-yeast
   - 1 lemon
   - 0.25 tsp nutmeg
-  - 300 ml fortified-soy-drink
+  - 300 ml fortified-soy-drink, unsweetened
   - 240 g egg-free-lasagne-sheets
   - 10 g basil
 steps:
@@ -31,7 +31,6 @@ steps:
   - text: Layer tomato sauce, lasagne sheets and spinach filling in a baking dish, ending with pasta, a little sauce and the thinned tofu.
     uses: [egg-free-lasagne-sheets]
   - text: Cover with foil and bake for 40 minutes, uncovering halfway, until browned and a knife slides through.
-    uses: []
     timer: { minutes: 40, label: Lasagne }
   - text: Rest for 10 minutes, then scatter with the basil.
     uses: [basil]

@@ -6,7 +6,7 @@ servings: 2
 published: 2026-08-14
 ingredients:
   - 130 g jasmine-rice, rinsed
-  - 280 g sea-bass, in fillets
+  - 280 g sea-bass, filleted
   - 1 stalk lemongrass, split
   - 200 g pak-choi, halved
   - 4 clove garlic, finely chopped
@@ -26,4 +26,3 @@ steps:
   - text: Dissolve the sugar in the hot water, then stir in the garlic, chilli, fish sauce, lime juice and coriander.
     uses: [palm-sugar, water, garlic, red-chilli, fish-sauce, lime, coriander]
   - text: Discard the lemongrass, pour the sauce over the fish and serve with the rice.
-    uses: []

@@ -12,7 +12,7 @@ ingredients:
   - 2 tsp sugar
   - 10 g ginger, grated
   - 0.5 tbsp vegetable-oil
-  - 240 g salmon, in fillets
+  - 240 g salmon, filleted
   - 0.5 tbsp sesame-seeds
 steps:
   - text: Boil the rice in plenty of water for 10 minutes, until tender, adding the broccoli for the last 3 minutes. Drain.
@@ -24,7 +24,6 @@ steps:
     uses: [vegetable-oil, salmon]
     timer: { minutes: 4, label: Salmon }
   - text: Lower the heat, pour in the sauce and bubble for 2 minutes, spooning it over, until syrupy and the fish flakes easily.
-    uses: []
     timer: { minutes: 2, label: Glaze }
   - text: Serve with the rice and broccoli, sprinkled with the sesame seeds.
     uses: [sesame-seeds]

@@ -6,7 +6,7 @@ servings: 2
 published: 2026-09-15
 ingredients:
   - 100 g long-grain-rice
-  - 300 g firm-tofu, calcium-set, cut into slabs
+  - 300 g firm-tofu, cut into slabs
   - 1 tbsp olive-oil
   - 2 shallot, finely chopped
   - 150 ml vegetable-stock

@@ -11,7 +11,7 @@ ingredients:
   - 0.5 tsp ground-turmeric
   - 0.5 tsp garlic-powder
   - 0.25 tsp salt
-  - 60 ml fortified-soy-drink
+  - 60 ml fortified-soy-drink, unsweetened
   - 2 tbsp nutritional-yeast
   - 80 g baby-spinach
   - 2 slice wholemeal-bread

@@ -14,7 +14,7 @@ ingredients:
   - 2 clove garlic, crushed
   - 0.5 tsp salt
   - 0.5 cucumber, grated
-  - 150 g greek-style-soy-yoghurt
+  - 150 g greek-style-soy-yoghurt, unsweetened
   - 2 pitta
 steps:
   - text: Heat the grill to high. Toss the tofu, red pepper and onion with the oil, oregano, the juice of the lemon, half the garlic and most of the salt.

@@ -12,8 +12,8 @@ ingredients:
   - 3 tsp sugar
   - 2 clove garlic, grated
   - 320 g korean-rice-cakes, separated
-  - 150 g white-cabbage, in squares
-  - 3 spring-onion, in lengths
+  - 150 g white-cabbage, cut into squares
+  - 3 spring-onion, cut into short lengths
   - 0.5 tbsp sesame-seeds
 steps:
   - text: Boil the eggs for 8 minutes, then cool under the tap and peel.

@@ -11,7 +11,7 @@ ingredients:
   - 0.5 tbsp fish-sauce
   - 2 tbsp vegetable-oil
   - 110 g rice-vermicelli
-  - 6 spring-onion, in lengths
+  - 6 spring-onion, cut into short lengths
   - 30 g dill, roughly chopped
   - 1 lime, juiced
   - 2 tsp sugar

@@ -8,9 +8,9 @@ ingredients:
   - 400 g udon-noodles
   - 1.5 tbsp vegetable-oil
   - 180 g chestnut-mushroom, sliced
-  - 180 g savoy-cabbage, in squares
+  - 180 g savoy-cabbage, cut into squares
   - 1 carrot, in matchsticks
-  - 3 spring-onion, in lengths
+  - 3 spring-onion, cut into short lengths
   - 1.5 tbsp soy-sauce
   - 2 tbsp mirin
   - 1 sheet nori, snipped
