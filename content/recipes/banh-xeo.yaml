@@ -29,5 +29,5 @@ steps:
   - text: Heat a little more oil in a non-stick pan over a medium-high heat. Stir the batter, swirl in a thin layer and cook for 4 minutes, until the edges lift and the base is crisp.
     uses: [vegetable-oil]
     timer: { minutes: 4, label: Pancake }
-  - text: Add some filling and fold in half. Repeat, making two each, and eat at once with the lettuce, mint and sauce.
+  - text: Add some filling and fold in half. Repeat, making two per person, and eat at once with the lettuce, mint and sauce.
     uses: [round-lettuce, mint]

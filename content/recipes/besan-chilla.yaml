@@ -24,5 +24,5 @@ steps:
   - text: Heat a little of the oil in a large non-stick pan over a medium-high heat. Spread a ladle of batter thinly and cook for 2 minutes, until the top is dry and the underside golden.
     uses: [vegetable-oil]
     timer: { minutes: 2, label: First side }
-  - text: Flip and cook for 1 minute more, pressing down, until no wet batter shows. Repeat with the remaining oil and batter, making two each, and serve with the mango chutney.
+  - text: Flip and cook for 1 minute more, pressing down, until no wet batter shows. Repeat with the remaining oil and batter, making two per person, and serve with the mango chutney.
     uses: [vegetable-oil, mango-chutney]

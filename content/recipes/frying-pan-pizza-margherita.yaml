@@ -15,7 +15,7 @@ ingredients:
   - 125 g mozzarella, torn and patted dry
   - 10 g basil
 steps:
-  - text: Keep back a spoonful of the flour for rolling. Knead the rest with the baking powder and yoghurt for 2 minutes, until smooth, then rest for 5 minutes.
+  - text: Keep back a little of the flour for rolling. Knead the rest with the baking powder and yoghurt for 2 minutes, until smooth, then rest for 5 minutes.
     uses: [plain-flour, baking-powder, low-fat-greek-yoghurt]
     timer: { minutes: 5, label: Dough }
   - text: Heat the grill to high. Mix the passata, garlic and oregano. Roll the dough into one thin round per person.

@@ -17,7 +17,7 @@ ingredients:
   - 1 tsp ground-cumin
   - 0.25 tsp salt
   - 10 g coriander
-  - 3 wholemeal-tortilla
+  - 4 wholemeal-tortilla
 steps:
   - text: Heat the oil in a large frying pan over a high heat. Fry the mushrooms, peppers and onion for 9 minutes, until charred at the edges.
     uses: [vegetable-oil, portobello-mushroom, red-pepper, yellow-pepper, red-onion]

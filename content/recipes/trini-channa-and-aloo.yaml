@@ -16,7 +16,7 @@ ingredients:
   - 0.25 tsp salt
   - 1 scotch-bonnet, left whole
   - 15 g coriander, chopped
-  - 3 chapati
+  - 2 chapati
 steps:
   - text: Heat the oil in a saucepan over a medium heat. Fry the spring onions, garlic, curry powder and cumin for 2 minutes, until dark and fragrant.
     uses: [vegetable-oil, spring-onion, garlic, curry-powder, ground-cumin]
