@@ -1,5 +1,5 @@
 title: Chimichurri steak with sweet potato wedges
-description: One steak, sliced to share, under a sharp parsley and oregano sauce.
+description: Seared sirloin, sliced to share, under a sharp parsley and oregano sauce.
 tags: [dinner, argentinian, spring, summer, autumn, winter]
 minutes: 45
 servings: 2

@@ -1,5 +1,5 @@
 title: Imam bayildi with bulgur
-description: Whole aubergines baked until silky and filled with sweet onion, garlic and tomato.
+description: Aubergine halves baked until silky and filled with sweet onion, garlic and tomato.
 tags: [dinner, turkish, summer, autumn]
 minutes: 65
 servings: 2

@@ -1,5 +1,5 @@
 title: Nigerian tofu stew with fried plantain
-description: Peppery breakfast egg stew, made with crumbled tofu and served with sweet plantain.
+description: A peppery breakfast stew with crumbled tofu in place of the usual egg, served with sweet plantain.
 tags: [breakfast, lunch, nigerian, spring, summer, autumn, winter]
 minutes: 20
 servings: 2

@@ -1,5 +1,5 @@
 title: Pasta e fagioli
-description: A Venetian bean soup so thick and creamy that it is hard to believe it holds only vegetables.
+description: A Venetian bean soup with pasta, thick and creamy from nothing but its own borlotti.
 tags: [lunch, dinner, italian, autumn, winter, soup, pasta, one-pot, budget]
 minutes: 40
 servings: 4

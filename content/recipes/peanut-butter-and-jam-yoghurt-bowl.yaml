@@ -1,5 +1,5 @@
 title: Peanut butter and jam yoghurt bowl
-description: The lunchbox classic as a breakfast bowl, with a five-minute raspberry jam.
+description: The lunchbox classic as a breakfast bowl, with a quick raspberry jam.
 tags: [breakfast, american, spring, summer, autumn, winter, family]
 minutes: 10
 servings: 2

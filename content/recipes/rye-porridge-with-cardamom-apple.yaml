@@ -1,5 +1,5 @@
 title: Rye porridge with cardamom apple
-description: Rye flakes make a darker, maltier porridge that stands up well to spiced apple and tart lingonberries.
+description: Rye flakes make a darker, maltier porridge that stands up well to spiced apple and tart lingonberry jam.
 tags: [breakfast, finnish, autumn, winter, budget]
 minutes: 15
 servings: 2

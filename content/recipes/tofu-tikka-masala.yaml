@@ -1,5 +1,5 @@
 title: Tofu tikka masala
-description: Yoghurt-marinated tofu, charred under the grill and folded into a silky tomato and cashew sauce.
+description: Tofu coated in spiced yoghurt, charred under the grill and folded into a silky tomato and cashew sauce.
 tags: [lunch, dinner, indian, curry, spring, summer, autumn, winter]
 minutes: 40
 servings: 4

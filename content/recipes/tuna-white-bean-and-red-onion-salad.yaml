@@ -1,5 +1,5 @@
 title: Tuna, white bean and red onion salad
-description: 'Tonno e fagioli is the Tuscan cupboard lunch: two tins, a sharp onion and good oil.'
+description: "Tonno e fagioli is the Tuscan cupboard lunch: tinned fish and beans, a sharp onion and good oil."
 tags: [lunch, italian, spring, summer, autumn, winter, salad, no-cook, lunchbox]
 minutes: 10
 servings: 2
