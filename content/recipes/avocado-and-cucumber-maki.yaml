@@ -15,6 +15,7 @@ ingredients:
   - 1 baby-cucumber, in strips
   - 1 carrot, in fine strips
   - 1 tbsp sesame-seeds
+  - 160 g edamame
   - 1 tbsp tamari
 steps:
   - text: Bring the rice and water to the boil. Cover and cook over the lowest heat for 12 minutes, until absorbed.
@@ -29,5 +30,6 @@ steps:
     uses: [nori]
   - text: Line up some avocado, cucumber and carrot across the middle and sprinkle with sesame seeds. Roll up firmly and dampen the edge to seal. Repeat.
     uses: [avocado, baby-cucumber, carrot, sesame-seeds]
-  - text: Slice each roll into six with a wet knife and serve with the tamari.
-    uses: [tamari]
+  - text: Boil the edamame for 4 minutes, until tender, and drain. Slice each roll into six with a wet knife and serve with the beans and tamari.
+    uses: [tamari, edamame]
+    timer: { minutes: 4, label: Edamame }

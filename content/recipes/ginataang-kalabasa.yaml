@@ -1,5 +1,5 @@
 title: Ginataang kalabasa
-description: Pumpkin and green beans stewed in gingery coconut milk until the pumpkin begins to melt into the sauce.
+description: Pumpkin, green beans and black-eyed beans stewed in gingery coconut milk until the pumpkin begins to melt into the sauce.
 tags: [lunch, dinner, filipino, curry, autumn]
 minutes: 35
 servings: 4
@@ -12,9 +12,10 @@ ingredients:
   - 800 g pumpkin, peeled and in 3 cm cubes
   - 400 ml coconut-milk
   - 120 ml water
-  - 1 tsp salt
+  - 0.75 tsp salt
   - 240 g jasmine-rice, rinsed
   - 300 g green-beans, halved
+  - 2 can black-eyed-beans, drained and rinsed
   - 1 red-chilli, sliced
 steps:
   - text: Heat the oil in a wide pan over a medium heat and soften the onion, garlic and ginger for 4 minutes.
@@ -26,6 +27,6 @@ steps:
   - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender, then drain.
     uses: [jasmine-rice]
     timer: { minutes: 10, label: Rice }
-  - text: Add the green beans and chilli to the pumpkin and simmer uncovered for 6 minutes, until tender. Crush a few cubes to thicken the sauce and serve with the rice.
-    uses: [green-beans, red-chilli]
+  - text: Add the green beans, black-eyed beans and chilli to the pumpkin and simmer uncovered for 6 minutes, until tender. Crush a few cubes to thicken the sauce and serve with the rice.
+    uses: [green-beans, red-chilli, black-eyed-beans]
     timer: { minutes: 6, label: Beans }

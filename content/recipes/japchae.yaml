@@ -1,5 +1,5 @@
 title: Japchae
-description: Bouncy sweet potato noodles tossed with colourful vegetables in sweet soy and sesame.
+description: Bouncy sweet potato noodles tossed with tofu and colourful vegetables in sweet soy and sesame.
 tags: [lunch, dinner, korean, lunchbox, spring, summer, autumn, winter]
 minutes: 30
 servings: 2
@@ -12,6 +12,7 @@ ingredients:
   - 1 tbsp sesame-oil
   - 2 clove garlic, grated
   - 1 tbsp vegetable-oil
+  - 160 g firm-tofu, cut into thin strips
   - 1 onion, sliced
   - 1 carrot, in matchsticks
   - 0.5 red-pepper, sliced
@@ -23,8 +24,8 @@ steps:
     timer: { minutes: 7, label: Noodles }
   - text: Mix the tamari, sugar, sesame oil and garlic.
     uses: [tamari, brown-sugar, sesame-oil, garlic]
-  - text: Heat the vegetable oil in a wok over a high heat. Stir-fry the onion, carrot, red pepper and mushrooms for 5 minutes, until just tender.
-    uses: [vegetable-oil, onion, carrot, red-pepper, shiitake-mushroom]
-    timer: { minutes: 5, label: Vegetables }
+  - text: Heat the vegetable oil in a wok over a high heat. Stir-fry the tofu, onion, carrot, red pepper and mushrooms for 6 minutes, until the vegetables are just tender.
+    uses: [vegetable-oil, onion, carrot, red-pepper, shiitake-mushroom, firm-tofu]
+    timer: { minutes: 6, label: Vegetables }
   - text: Add the noodles, spinach and sauce and toss over a medium heat for 2 minutes, until absorbed. Sprinkle with the sesame seeds.
     uses: [sesame-seeds]

@@ -16,6 +16,7 @@ ingredients:
   - 0.25 tsp salt
   - 120 g long-grain-rice
   - 220 g hearts-of-palm, drained and thickly sliced
+  - 0.5 can butter-beans, drained and rinsed
   - 15 g coriander, chopped
   - 1 lime
 steps:
@@ -28,6 +29,6 @@ steps:
   - text: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender, and drain.
     uses: [long-grain-rice]
     timer: { minutes: 12, label: Rice }
-  - text: Add the hearts of palm and simmer for 3 minutes, until hot. Finish with the coriander and the juice of the lime and serve with the rice.
-    uses: [hearts-of-palm, coriander, lime]
+  - text: Add the hearts of palm and beans and simmer for 3 minutes, until hot. Finish with the coriander and the juice of the lime and serve with the rice.
+    uses: [hearts-of-palm, coriander, lime, butter-beans]
     timer: { minutes: 3, label: Palm hearts }

@@ -7,6 +7,7 @@ published: 2026-07-11
 ingredients:
   - 150 g rice-vermicelli
   - 1.5 tbsp vegetable-oil
+  - 160 g firm-tofu, diced
   - 1 onion, sliced
   - 3 clove garlic, chopped
   - 1 carrot, in matchsticks
@@ -20,11 +21,11 @@ steps:
   - text: Soak the vermicelli in warm water for 5 minutes, until pliable, then drain.
     uses: [rice-vermicelli]
     timer: { minutes: 5, label: Noodles }
-  - text: Heat the oil in a wok over a high heat. Stir-fry the onion, garlic, carrot, green beans, celery and cabbage for 5 minutes, until just tender. Tip out.
-    uses: [vegetable-oil, onion, garlic, carrot, green-beans, celery, cabbage]
+  - text: Heat the oil in a wok over a high heat. Stir-fry the tofu, onion, garlic, carrot, green beans, celery and cabbage for 5 minutes, until the vegetables are just tender. Tip out.
+    uses: [vegetable-oil, onion, garlic, carrot, green-beans, celery, cabbage, firm-tofu]
     timer: { minutes: 5, label: Vegetables }
   - text: Boil the stock and soy sauce in the wok. Add the noodles and toss for 3 minutes, until tender and the liquid has gone.
     uses: [low-salt-vegetable-stock, soy-sauce]
     timer: { minutes: 3, label: Broth }
-  - text: Toss the vegetables back in and serve with the lemon.
+  - text: Toss the tofu and vegetables back in and serve with the lemon.
     uses: [lemon]

@@ -14,7 +14,7 @@ ingredients:
   - 5 tomato, chopped
   - 2 tsp herbes-de-provence
   - 0.75 tsp salt
-  - 1 can haricot-beans, drained and rinsed
+  - 2 can haricot-beans, drained and rinsed
   - 200 g brown-rice
   - 10 g basil
 steps:

@@ -9,6 +9,7 @@ ingredients:
   - 2.5 tbsp vegetable-oil
   - 180 ml water
   - 120 g jasmine-rice, rinsed
+  - 160 g edamame
   - 1.5 tbsp doubanjiang
   - 5 clove garlic, chopped
   - 15 g ginger, chopped
@@ -21,8 +22,8 @@ steps:
   - text: Heat most of the oil in a wok over a medium-high heat. Fry the aubergines for 10 minutes, turning, until golden and softening. Lift out.
     uses: [vegetable-oil, long-aubergine]
     timer: { minutes: 10, label: Aubergines }
-  - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender, then drain.
-    uses: [jasmine-rice]
+  - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender, adding the edamame for the last 4 minutes. Drain.
+    uses: [jasmine-rice, edamame]
     timer: { minutes: 10, label: Rice }
   - text: Fry the chilli bean paste in the remaining oil over a medium heat for 30 seconds, then add the garlic and ginger for 1 minute.
     uses: [doubanjiang, vegetable-oil, garlic, ginger]

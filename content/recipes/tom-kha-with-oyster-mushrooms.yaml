@@ -13,6 +13,7 @@ ingredients:
   - 1 red-chilli, sliced
   - 100 g rice-vermicelli
   - 200 g oyster-mushroom, torn
+  - 160 g firm-tofu, cubed
   - 100 g baby-corn, halved
   - 100 g cherry-tomato, halved
   - 0.5 tsp salt
@@ -26,8 +27,8 @@ steps:
   - text: Meanwhile, cover the vermicelli with boiling water for 4 minutes, until tender. Drain and divide between bowls.
     uses: [rice-vermicelli]
     timer: { minutes: 4, label: Noodles }
-  - text: Add the mushrooms, baby corn, tomatoes, salt and sugar to the broth and simmer for 5 minutes, until tender.
-    uses: [oyster-mushroom, baby-corn, cherry-tomato, salt, sugar]
+  - text: Add the mushrooms, tofu, baby corn, tomatoes, salt and sugar to the broth and simmer for 5 minutes, until tender.
+    uses: [oyster-mushroom, baby-corn, cherry-tomato, salt, sugar, firm-tofu]
     timer: { minutes: 5, label: Mushrooms }
   - text: Lift out the galangal, lemongrass and leaves. Squeeze in the lime, ladle over the noodles and top with the coriander.
     uses: [lime, coriander]
