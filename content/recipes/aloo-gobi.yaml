@@ -1,6 +1,6 @@
 title: Aloo gobi
 description: Potatoes and cauliflower cooked dry with cumin and ginger until the edges catch, with chapatis.
-tags: [lunch, dinner, indian, one-pot, budget, autumn, winter]
+tags: [lunch, dinner, indian, one-pot, budget, winter, spring]
 minutes: 35
 servings: 4
 published: 2026-05-01
@@ -26,7 +26,6 @@ steps:
   - text: Stir in the ginger, turmeric, ground coriander, chilli powder, salt and tomatoes.
     uses: [ginger, ground-turmeric, ground-coriander, chilli-powder, salt, tomato]
   - text: Cover and cook over a low heat for 14 minutes, stirring twice, until a knife slides into the potato.
-    uses: []
     timer: { minutes: 14, label: Vegetables }
   - text: Add the peas and amchur and cook uncovered for 3 minutes, until hot and dry.
     uses: [frozen-peas, amchur]

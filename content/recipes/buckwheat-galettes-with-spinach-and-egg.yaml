@@ -1,6 +1,6 @@
 title: Buckwheat galettes with spinach and egg
 description: Brittany's crisp, nutty pancakes, folded square around melted cheese and a soft yolk.
-tags: [lunch, dinner, french, spring, summer, autumn, winter]
+tags: [lunch, dinner, french, spring]
 minutes: 30
 servings: 2
 published: 2026-02-09

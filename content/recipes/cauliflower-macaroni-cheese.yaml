@@ -1,6 +1,6 @@
 title: Cauliflower macaroni cheese
 description: Two comfort foods in one dish, browned under the grill.
-tags: [lunch, dinner, british, spring, summer, autumn, winter, pasta, family]
+tags: [lunch, dinner, british, winter, spring, pasta, family]
 minutes: 30
 servings: 4
 published: 2026-11-08

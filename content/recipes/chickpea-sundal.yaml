@@ -1,6 +1,6 @@
 title: Chickpea sundal with mango
 description: Warm chickpeas tossed with coconut, curry leaves and firm mango, as sold along the beach in Chennai.
-tags: [breakfast, indian, one-pot, summer]
+tags: [breakfast, indian, one-pot, spring, summer]
 minutes: 10
 servings: 2
 published: 2026-01-21

@@ -1,6 +1,6 @@
 title: Chłodnik with egg and warm potatoes
 description: A shocking pink chilled soup of beetroot and kefir, eaten with hot dill potatoes.
-tags: [lunch, dinner, polish, summer, soup]
+tags: [lunch, dinner, polish, spring, summer, soup]
 minutes: 20
 servings: 2
 published: 2026-11-30

@@ -1,6 +1,6 @@
 title: Efo riro with tofu
 description: Yoruba-style spinach in a fried red pepper sauce, with golden tofu and rice.
-tags: [dinner, nigerian, spring, summer, autumn, winter]
+tags: [dinner, nigerian, spring, summer]
 minutes: 30
 servings: 2
 published: 2026-03-11

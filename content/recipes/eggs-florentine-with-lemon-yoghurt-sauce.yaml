@@ -1,6 +1,6 @@
 title: Eggs Florentine with lemon yoghurt sauce
 description: Poached eggs and buttery spinach on a muffin, with a quick warm yoghurt sauce in place of hollandaise.
-tags: [breakfast, british, spring, summer, autumn, winter]
+tags: [breakfast, british, spring]
 minutes: 15
 servings: 2
 published: 2026-03-04

@@ -1,6 +1,6 @@
 title: Fish pie with leeks and peas
 description: Smoked haddock and salmon in parsley sauce, under a golden lid of mash.
-tags: [dinner, british, spring, summer, autumn, winter, family]
+tags: [dinner, british, winter, spring, family]
 minutes: 65
 servings: 4
 published: 2026-08-11

@@ -1,6 +1,6 @@
 title: Kedgeree
 description: Gently curried rice with flakes of smoked haddock and just-set eggs.
-tags: [lunch, dinner, british, spring, summer, autumn, winter]
+tags: [breakfast, lunch, dinner, british, spring, summer, autumn, winter]
 minutes: 30
 servings: 2
 published: 2026-12-28

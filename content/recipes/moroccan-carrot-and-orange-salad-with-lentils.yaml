@@ -1,6 +1,6 @@
 title: Moroccan carrot and orange salad with lentils
 description: A bright winter lunch of grated carrot, juicy orange and cumin on couscous.
-tags: [lunch, dinner, moroccan, winter, salad, lunchbox]
+tags: [lunch, dinner, moroccan, winter, spring, salad, lunchbox]
 minutes: 15
 servings: 2
 published: 2026-05-28

@@ -1,6 +1,6 @@
 title: Mushroom ghormeh sabzi
 description: Iran's best-loved stew, deep green with fried herbs and sour with dried lime.
-tags: [dinner, persian, spring, summer, autumn, winter, batch]
+tags: [dinner, persian, spring, autumn, batch]
 minutes: 65
 servings: 4
 published: 2026-08-14

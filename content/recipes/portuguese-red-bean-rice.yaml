@@ -1,6 +1,6 @@
 title: Portuguese red bean rice
 description: Arroz de feijão is served malandrinho, loose and saucy enough to run across the plate.
-tags: [lunch, dinner, portuguese, spring, summer, autumn, winter, one-pot, budget, family]
+tags: [lunch, dinner, portuguese, winter, spring, one-pot, budget, family]
 minutes: 30
 servings: 2
 published: 2026-07-20

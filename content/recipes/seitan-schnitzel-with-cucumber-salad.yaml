@@ -1,6 +1,6 @@
 title: Seitan schnitzel with cucumber salad
 description: Thin, crunchy cutlets with lemon, parsley potatoes and a sweet-sharp dill salad.
-tags: [lunch, dinner, austrian, spring, summer, autumn, winter]
+tags: [lunch, dinner, austrian, spring, summer]
 minutes: 30
 servings: 2
 published: 2026-04-05

@@ -1,6 +1,6 @@
 title: Seville spinach and chickpeas
 description: The tapas-bar classic, thickened with pounded fried bread and sharpened with sherry vinegar.
-tags: [lunch, dinner, spanish, spring, summer, autumn, winter, budget]
+tags: [lunch, dinner, spanish, spring, budget]
 minutes: 20
 servings: 2
 published: 2026-10-24

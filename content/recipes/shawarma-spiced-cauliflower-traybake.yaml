@@ -1,6 +1,6 @@
 title: Shawarma-spiced cauliflower traybake
 description: Charred cauliflower, potatoes and chickpeas under lemony tahini and pomegranate.
-tags: [lunch, dinner, lebanese, autumn, winter, traybake]
+tags: [lunch, dinner, lebanese, winter, spring, traybake]
 minutes: 45
 servings: 2
 published: 2026-06-14
@@ -22,7 +22,6 @@ steps:
   - text: Heat the oven to 220°C (200°C fan). On a large tray, toss the cauliflower, potatoes, onion and chickpeas with the oil, baharat, turmeric and salt.
     uses: [cauliflower, potato, red-onion, chickpea, olive-oil, baharat, ground-turmeric, salt]
   - text: Roast for 32 minutes, turning once, until the potatoes are tender and the cauliflower is dark at the tips.
-    uses: []
     timer: { minutes: 32, label: Roast }
   - text: Stir the tahini with the water and the juice of the lemon. Drizzle over the tray and scatter with the pomegranate seeds and parsley.
     uses: [tahini, water, lemon, pomegranate-seeds, parsley]

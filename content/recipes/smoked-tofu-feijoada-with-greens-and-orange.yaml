@@ -1,6 +1,6 @@
 title: Smoked tofu feijoada with greens and orange
 description: "Brazil's black bean stew with its proper companions: rice, garlicky greens and sliced orange."
-tags: [dinner, brazilian, winter]
+tags: [dinner, brazilian, winter, spring]
 minutes: 30
 servings: 2
 published: 2026-05-22

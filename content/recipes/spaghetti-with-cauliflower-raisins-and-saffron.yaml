@@ -1,6 +1,6 @@
 title: Spaghetti with cauliflower, raisins and saffron
 description: Palermo's sweet and savoury cauliflower pasta, showered with crisp crumbs.
-tags: [lunch, dinner, italian, winter, pasta]
+tags: [lunch, dinner, italian, winter, spring, pasta]
 minutes: 20
 servings: 2
 published: 2026-02-26

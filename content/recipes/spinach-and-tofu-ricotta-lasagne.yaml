@@ -1,6 +1,6 @@
 title: Spinach and tofu ricotta lasagne
 description: Layers of tomato and lemony whipped tofu with spinach, under a creamy top that browns in the oven.
-tags: [dinner, italian, spring, summer, autumn, winter, pasta, family, batch]
+tags: [dinner, italian, spring, autumn, pasta, family, batch]
 minutes: 85
 servings: 4
 published: 2026-11-20

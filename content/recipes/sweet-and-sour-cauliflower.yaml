@@ -1,6 +1,6 @@
 title: Sweet and sour cauliflower
 description: Crisp roasted cauliflower tossed in a bright takeaway-style sauce with pineapple and peppers.
-tags: [lunch, dinner, chinese, family, autumn, winter]
+tags: [lunch, dinner, chinese, family, winter, spring]
 minutes: 40
 servings: 4
 published: 2026-07-28
@@ -31,4 +31,3 @@ steps:
     uses: [green-pepper, red-pepper, vegetable-oil, tinned-pineapple]
     timer: { minutes: 3, label: Peppers }
   - text: Toss in the cauliflower and serve straight away with the rice.
-    uses: []

@@ -1,6 +1,6 @@
 title: Syrniki with raspberries
 description: Plump curd cheese pancakes, golden outside and soft as cheesecake within.
-tags: [breakfast, ukrainian, spring, summer, autumn, winter]
+tags: [breakfast, ukrainian, summer]
 minutes: 25
 servings: 2
 published: 2026-01-13

@@ -1,6 +1,6 @@
 title: Tandoori cauliflower traybake
 description: Cauliflower and chickpeas roasted in spiced yoghurt until charred, piled on naan with cucumber raita.
-tags: [lunch, dinner, indian, traybake, autumn, winter]
+tags: [lunch, dinner, indian, traybake, winter, spring, autumn]
 minutes: 45
 servings: 4
 published: 2026-05-23
@@ -22,7 +22,6 @@ steps:
   - text: Toss with the cauliflower, onions and chickpeas and spread in one layer on large lined trays.
     uses: [cauliflower, red-onion, chickpea]
   - text: Roast for 28 minutes, turning once, until tender and blackened at the tips.
-    uses: []
     timer: { minutes: 28, label: Roasting }
   - text: Meanwhile, stir the cucumber and most of the mint into the remaining yoghurt.
     uses: [cucumber, mint, greek-yoghurt]

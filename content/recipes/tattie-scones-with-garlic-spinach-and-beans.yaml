@@ -1,6 +1,6 @@
 title: Tattie scones with garlic spinach and beans
 description: Soft, griddled triangles of potato dough, with garlicky greens and beans to pile on top.
-tags: [breakfast, scottish, spring, summer, autumn, winter, budget]
+tags: [breakfast, scottish, spring, budget]
 minutes: 35
 servings: 2
 published: 2026-08-29

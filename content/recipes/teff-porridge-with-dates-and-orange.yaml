@@ -1,6 +1,6 @@
 title: Teff porridge with dates and orange
 description: Ethiopia's tiny grain cooks into a malty porridge that suits cardamom and dates.
-tags: [breakfast, ethiopian, winter]
+tags: [breakfast, ethiopian, winter, spring]
 minutes: 25
 servings: 2
 published: 2026-04-09

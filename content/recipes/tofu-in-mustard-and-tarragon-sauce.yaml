@@ -1,6 +1,6 @@
 title: Tofu in mustard and tarragon sauce
 description: Golden slabs of tofu in the creamy Dijon sauce of a Burgundy bistro, with rice and green beans.
-tags: [lunch, dinner, french, spring, summer, autumn, winter]
+tags: [lunch, dinner, french, spring, summer]
 minutes: 25
 servings: 2
 published: 2026-09-15
