@@ -25,4 +25,4 @@ steps:
   - text: Whisk the tahini, vinegar, garlic and water to a thin cream. Stir in the beans.
     uses: [tahini, white-wine-vinegar, garlic, water, cannellini-beans]
   - text: Top with the tomatoes, onion, eggs and parsley and serve with the bread.
-    uses: [tomato, red-onion, egg, parsley, crusty-bread]
+    uses: [tomato, parsley, crusty-bread]

@@ -26,4 +26,4 @@ steps:
     uses: [garlic, ground-cumin, vegetable-oil, black-beans, salt]
     timer: { minutes: 4, label: Beans }
   - text: Split the arepas and fill with the beans, avocado and coriander. Squeeze in the lime.
-    uses: [black-beans, avocado, coriander, lime]
+    uses: [avocado, coriander, lime]

@@ -28,4 +28,4 @@ steps:
     uses: [wheat-noodles]
     timer: { minutes: 8, label: Noodles }
   - text: Sizzle the mint in the remaining oil over a low heat for 30 seconds. Top each bowl with the yoghurt, reserved onions and mint oil.
-    uses: [dried-mint, olive-oil, greek-yoghurt, onion]
+    uses: [dried-mint, olive-oil, greek-yoghurt]

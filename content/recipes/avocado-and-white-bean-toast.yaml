@@ -19,4 +19,4 @@ steps:
   - text: Roughly mash the beans and avocado with the juice of the lime, keeping a few beans whole.
     uses: [cannellini-beans, avocado, lime]
   - text: Toast the bread and spread it thickly with the mash. Top with the radishes, seeds and chilli flakes.
-    uses: [sourdough-bread, radish, pumpkin-seeds, chilli-flakes]
+    uses: [sourdough-bread, radish, chilli-flakes]

@@ -26,4 +26,4 @@ steps:
     uses: [vegetable-oil]
     timer: { minutes: 3, label: Each side }
   - text: Warm the tortillas in a dry pan. Fill with the cabbage, fish, sauce and coriander.
-    uses: [corn-tortilla, red-cabbage, coriander]
+    uses: [corn-tortilla, coriander]

@@ -26,4 +26,4 @@ steps:
     uses: [cooked-brown-rice, sweetcorn, water]
     timer: { minutes: 4, label: Rice }
   - text: Divide between bowls with the slaw and tempeh and scatter with the spring onions.
-    uses: [tempeh, spring-onion]
+    uses: [spring-onion]

@@ -21,4 +21,4 @@ steps:
   - text: Toss the lentils with the oil, dill, remaining salt and the juice of the lemon.
     uses: [tinned-lentils, extra-virgin-olive-oil, dill, salt, lemon]
   - text: Spoon the lentils over the yoghurt, scatter with the walnuts and serve with the flatbreads.
-    uses: [tinned-lentils, walnut, flatbread]
+    uses: [walnut, flatbread]

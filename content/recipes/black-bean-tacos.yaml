@@ -31,4 +31,4 @@ steps:
   - text: Warm the tortillas in a dry pan over a high heat for 20 seconds a side, until pliable.
     uses: [corn-tortilla]
   - text: Fill with the bean mixture, avocado and tomato, and top with the pink onion and coriander.
-    uses: [avocado, tomato, red-onion, coriander]
+    uses: [avocado, tomato, coriander]

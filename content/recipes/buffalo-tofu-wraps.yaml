@@ -26,4 +26,4 @@ steps:
   - text: Take the pan off the heat, add the butter and hot sauce and toss until coated.
     uses: [unsalted-butter, hot-sauce]
   - text: Spread the tortillas with the yoghurt. Add the lettuce, carrot, celery and tofu and roll up tightly.
-    uses: [wholemeal-tortilla, low-fat-greek-yoghurt, romaine-lettuce, carrot, celery, firm-tofu]
+    uses: [wholemeal-tortilla, romaine-lettuce, carrot, celery]

@@ -23,5 +23,5 @@ steps:
   - text: Whisk the eggs with the juice of the lemon until frothy. Slowly whisk in a few ladles of the hot broth.
     uses: [egg, lemon]
   - text: Pour this into the pan with the chicken. Stir over a very low heat for 2 minutes, without boiling, until it coats the spoon. Add the dill and black pepper.
-    uses: [chicken-breast, dill, black-pepper]
+    uses: [dill, black-pepper]
     timer: { minutes: 2, label: Thicken }

@@ -22,13 +22,13 @@ steps:
     uses: [chicken-thigh, garlic, salt, dijon-mustard, lemon]
     timer: { minutes: 10, label: Marinate }
   - text: Heat the oil in a casserole over a high heat. Brown the chicken for 3 minutes a side, then lift it onto a plate.
-    uses: [vegetable-oil, chicken-thigh]
+    uses: [vegetable-oil]
     timer: { minutes: 3, label: Each side }
   - text: Turn the heat to medium and fry the onions for 12 minutes, scraping the pan, until soft and golden.
     uses: [onion]
     timer: { minutes: 12, label: Onions }
   - text: Return the chicken with the carrots, olives, whole Scotch bonnet, water and the remaining mustard and lemon juice. Cover and simmer for 20 minutes, until the chicken has no pink inside.
-    uses: [chicken-thigh, carrot, green-olive, scotch-bonnet, water, dijon-mustard, lemon]
+    uses: [carrot, green-olive, scotch-bonnet, water, dijon-mustard, lemon]
     timer: { minutes: 20, label: Braise }
   - text: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender, and drain. Discard the Scotch bonnet and serve the yassa over the rice.
     uses: [long-grain-rice]

@@ -29,4 +29,4 @@ steps:
   - text: Fry the almonds in the oil over a medium heat for 1 minute, until golden.
     uses: [flaked-almonds, olive-oil]
   - text: Spoon the chickpeas and a little of their liquid over the pitta. Cover with the yoghurt, then the almonds, parsley and paprika. Eat at once.
-    uses: [chickpea, flaked-almonds, parsley, paprika]
+    uses: [parsley, paprika]

@@ -25,5 +25,5 @@ steps:
     uses: [sirloin-steak, salt]
     timer: { minutes: 3, label: Each side }
   - text: Rest the steak for 5 minutes, then slice. Serve with the wedges, rocket and sauce.
-    uses: [sirloin-steak, rocket]
+    uses: [rocket]
     timer: { minutes: 5, label: Rest }

@@ -20,7 +20,7 @@ steps:
   - text: Whisk the eggs, milk and cinnamon in a shallow dish. Soak the bread for 20 seconds a side.
     uses: [egg, milk, ground-cinnamon, white-bread]
   - text: Melt the remaining butter and fry the bread for 3 minutes a side, until browned and slightly puffed.
-    uses: [butter, white-bread]
+    uses: [butter]
     timer: { minutes: 3, label: Each side }
   - text: Top with the syrupy apple and the pecans.
-    uses: [apple, pecan]
+    uses: [pecan]

@@ -26,4 +26,4 @@ steps:
   - text: Mash half the blue cheese with the yoghurt, vinegar and chives.
     uses: [blue-cheese, yoghurt, red-wine-vinegar, chives]
   - text: Arrange the eggs, tofu, croutons, avocado and tomatoes in rows on the lettuce. Add the dressing and crumble over the remaining cheese.
-    uses: [egg, smoked-tofu, avocado, cherry-tomato, romaine-lettuce, blue-cheese]
+    uses: [avocado, cherry-tomato, romaine-lettuce, blue-cheese]

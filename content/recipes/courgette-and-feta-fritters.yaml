@@ -19,7 +19,7 @@ steps:
   - text: Wrap the courgettes in a clean tea towel and wring out as much liquid as you can.
     uses: [courgette]
   - text: Mix the courgettes with the feta, egg, flour, spring onions and mint to make a stiff batter.
-    uses: [courgette, feta, egg, plain-flour, spring-onion, mint]
+    uses: [feta, egg, plain-flour, spring-onion, mint]
   - text: Heat the oil in a large frying pan over a medium heat. Drop in heaped spoonfuls, flatten and fry in batches for 4 minutes a side, until browned and firm.
     uses: [olive-oil]
     timer: { minutes: 4, label: Each side }

@@ -25,5 +25,5 @@ steps:
     uses: [olive-oil, firm-tofu]
     timer: { minutes: 4, label: Each side }
   - text: Fork the dill through the rice, cover and rest for 3 minutes. Serve with the tofu.
-    uses: [dill, firm-tofu]
+    uses: [dill]
     timer: { minutes: 3, label: Rest }

@@ -25,5 +25,5 @@ steps:
     uses: [long-grain-rice]
     timer: { minutes: 12, label: Rice }
   - text: Stir the miso, salt, tofu and spinach into the sauce. Cook for 3 minutes, until just wilted, and serve with the rice.
-    uses: [miso, salt, firm-tofu, spinach]
+    uses: [miso, salt, spinach]
     timer: { minutes: 3, label: Spinach }

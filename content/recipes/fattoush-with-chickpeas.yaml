@@ -26,4 +26,3 @@ steps:
   - text: Add the chickpeas, lettuce, tomatoes, cucumber, radishes and mint and toss well.
     uses: [chickpea, little-gem-lettuce, tomato, cucumber, radish, mint]
   - text: Break in the pitta, toss once more and eat while it still crackles.
-    uses: [pitta]

@@ -25,4 +25,4 @@ steps:
     uses: [broad-beans, asparagus]
     timer: { minutes: 6, label: Vegetables }
   - text: Fork through the mint and the juice of the lemon, then scatter with the almonds.
-    uses: [mint, lemon, flaked-almonds]
+    uses: [mint, lemon]

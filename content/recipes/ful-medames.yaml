@@ -23,6 +23,6 @@ steps:
   - text: Meanwhile, mix the tomato, onion and parsley in a bowl.
     uses: [tomato, red-onion, parsley]
   - text: Off the heat, crush about half the beans with a fork and squeeze in the lemon.
-    uses: [tinned-fava-beans, lemon]
+    uses: [lemon]
   - text: Toast the pittas. Spoon the ful into bowls, pile the salad on top and pour over the oil.
     uses: [wholemeal-pitta, extra-virgin-olive-oil]

@@ -19,4 +19,4 @@ steps:
     uses: [honey, ground-cinnamon, fig]
     timer: { minutes: 2, label: Figs }
   - text: Divide the yoghurt between bowls. Top with the figs and their syrup, then the walnuts and oats.
-    uses: [fat-free-greek-yoghurt, fig, walnut, rolled-oats]
+    uses: [fat-free-greek-yoghurt]

@@ -15,7 +15,6 @@ steps:
   - text: Heat a griddle or non-stick pan over a high heat. Toss the peaches with half the maple syrup and the ginger.
     uses: [peach, maple-syrup, ground-ginger]
   - text: Cook the peaches for 2 minutes a side, until marked and juicy.
-    uses: [peach]
     timer: { minutes: 2, label: Each side }
   - text: Divide the cottage cheese between bowls. Top with the peaches, granola, pecans and remaining syrup.
-    uses: [low-fat-cottage-cheese, peach, granola, pecan, maple-syrup]
+    uses: [low-fat-cottage-cheese, granola, pecan, maple-syrup]

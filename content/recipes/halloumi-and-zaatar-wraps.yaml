@@ -20,4 +20,4 @@ steps:
   - text: Warm the tortillas in the same pan. Mix the za'atar with the oil and spread it over them.
     uses: [wholemeal-tortilla, zaatar, extra-virgin-olive-oil]
   - text: Add the halloumi, tomato, cucumber, rocket and mint. Roll up tightly and cut in half.
-    uses: [halloumi, tomato, baby-cucumber, rocket, mint]
+    uses: [tomato, baby-cucumber, rocket, mint]

@@ -21,4 +21,4 @@ steps:
     uses: [halloumi]
     timer: { minutes: 2, label: Each side }
   - text: Fluff the couscous with the oil and the juice of the lime. Fold in the watermelon, rocket and mint and top with the halloumi.
-    uses: [couscous, extra-virgin-olive-oil, lime, watermelon, rocket, mint, halloumi]
+    uses: [extra-virgin-olive-oil, lime, watermelon, rocket, mint]

@@ -26,4 +26,4 @@ steps:
     uses: [cherry-tomato, harissa, maple-syrup, salt]
     timer: { minutes: 2, label: Glaze }
   - text: Fluff the couscous with the mint and a good squeeze of the lemon. Spoon the tofu and vegetables on top.
-    uses: [wholewheat-couscous, mint, lemon]
+    uses: [mint, lemon]

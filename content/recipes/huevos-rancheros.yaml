@@ -26,4 +26,4 @@ steps:
     uses: [corn-tortilla, vegetable-oil, egg]
     timer: { minutes: 3, label: Eggs }
   - text: Spread the tortillas with the beans, top with the eggs and salsa and scatter with the coriander.
-    uses: [corn-tortilla, black-beans, egg, coriander]
+    uses: [egg, coriander]

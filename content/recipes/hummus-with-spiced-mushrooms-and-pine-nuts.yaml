@@ -21,4 +21,4 @@ steps:
     uses: [olive-oil, chestnut-mushroom, baharat]
     timer: { minutes: 6, label: Mushrooms }
   - text: Swirl the hummus over plates. Top with the mushrooms, pine nuts, pomegranate seeds and parsley. Toast the pittas to go with it.
-    uses: [hummus, chestnut-mushroom, pine-nuts, pomegranate-seeds, parsley, wholemeal-pitta]
+    uses: [hummus, pomegranate-seeds, parsley, wholemeal-pitta]

@@ -25,7 +25,7 @@ steps:
     uses: [garlic, tomato, salt]
     timer: { minutes: 8, label: Filling }
   - text: Press a hollow in each aubergine half and pile in the filling. Scatter with the pine nuts and bake at 190°C (170°C fan) for 20 minutes, until slumped.
-    uses: [aubergine, pine-nuts]
+    uses: [pine-nuts]
     timer: { minutes: 20, label: Bake }
   - text: Meanwhile, boil the bulgur in plenty of water for 10 minutes, until tender, and drain. Serve the aubergines on top, scattered with the parsley.
     uses: [bulgur, parsley]

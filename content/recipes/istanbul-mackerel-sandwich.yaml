@@ -1,5 +1,5 @@
 title: Istanbul mackerel sandwich
-description: 'Balık ekmek from the Bosphorus boats: crisp-skinned fish, sumac onion and lemon in bread.'
+description: "Balık ekmek from the Bosphorus boats: crisp-skinned fish, sumac onion and lemon in bread."
 tags: [lunch, dinner, turkish, summer, autumn]
 minutes: 15
 servings: 2
@@ -21,4 +21,4 @@ steps:
     uses: [olive-oil, mackerel]
     timer: { minutes: 3, label: Skin side }
   - text: Split the rolls and toast the cut sides in the pan. Fill with the lettuce, tomato, mackerel and onion and squeeze in the lemon.
-    uses: [bread-roll, romaine-lettuce, tomato, mackerel, red-onion, lemon]
+    uses: [bread-roll, romaine-lettuce, tomato, lemon]

@@ -23,7 +23,6 @@ steps:
   - text: Meanwhile, mix the jerk paste with the oil and half the juice of the lime. Rub it all over the tofu.
     uses: [jerk-paste, vegetable-oil, lime, firm-tofu]
   - text: Fry the tofu in a non-stick pan over a medium-high heat for 4 minutes a side, until dark at the edges. Let the rice rest off the heat, still covered.
-    uses: [firm-tofu]
     timer: { minutes: 4, label: Each side }
   - text: Toss the mango with the remaining lime juice and spring onions. Fluff the rice and serve with the tofu and mango.
     uses: [mango, lime, spring-onion]

@@ -26,4 +26,4 @@ steps:
   - text: Whisk the tahini, capers, mustard, garlic, water and half the nutritional yeast with the juice of the lemon.
     uses: [tahini, capers, dijon-mustard, garlic, water, nutritional-yeast, lemon]
   - text: Rub the dressing into the kale for 1 minute, until it softens. Top with the chickpeas, croutons and remaining nutritional yeast.
-    uses: [kale, chickpea, nutritional-yeast]
+    uses: [kale, nutritional-yeast]

@@ -31,4 +31,3 @@ steps:
     uses: [garlic, ground-cumin, chilli-flakes, vegetable-oil, passata, salt, vinegar]
     timer: { minutes: 10, label: Sauce }
   - text: Spoon the rice mixture into bowls and top with the sauce and onions.
-    uses: [onion]

@@ -32,7 +32,7 @@ steps:
   - text: Whisk the yoghurt with the eggs, nutmeg and half the cheese. Turn the oven down to 190°C (170°C fan).
     uses: [greek-yoghurt, egg, nutmeg, vegetarian-hard-cheese]
   - text: Layer the potatoes, lentil sauce and aubergines in a baking dish. Spread the custard on top and add the remaining cheese.
-    uses: [potato, aubergine, vegetarian-hard-cheese]
+    uses: [vegetarian-hard-cheese]
   - text: Bake for 30 minutes, until set and golden.
     timer: { minutes: 30, label: Bake }
   - text: Rest for 10 minutes, so that it cuts cleanly.

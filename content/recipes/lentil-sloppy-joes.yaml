@@ -25,4 +25,4 @@ steps:
     uses: [tinned-lentils, passata, brown-sugar, cider-vinegar, mustard, smoked-paprika]
     timer: { minutes: 8, label: Lentils }
   - text: Toast the buns, heap in the lentils and add the gherkin. Serve with the carrots.
-    uses: [vegan-burger-bun, tinned-lentils, gherkin, carrot]
+    uses: [vegan-burger-bun, gherkin, carrot]

@@ -23,4 +23,4 @@ steps:
   - text: Meanwhile, slice the parsley, mint and spring onions as finely as you can, and dice the tomatoes.
     uses: [parsley, mint, spring-onion, tomato]
   - text: Fluff the bulgur with the oil, allspice, salt and the juice of the lemon. Fold in the lentils and everything you have chopped.
-    uses: [bulgur, extra-virgin-olive-oil, ground-allspice, salt, lemon, tinned-lentils]
+    uses: [extra-virgin-olive-oil, ground-allspice, salt, lemon, tinned-lentils]

@@ -26,5 +26,4 @@ steps:
     uses: [tomato, red-pepper, spring-onion, red-chilli, thyme, salt]
     timer: { minutes: 7, label: Sauce }
   - text: Lay in the mackerel, cover and cook over a low heat for 6 minutes, until opaque and flaking. Serve with the sweet potato.
-    uses: [mackerel, sweet-potato]
     timer: { minutes: 6, label: Fish }

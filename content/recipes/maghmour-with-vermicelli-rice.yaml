@@ -27,5 +27,4 @@ steps:
     uses: [wheat-vermicelli, olive-oil, long-grain-rice, water, salt]
     timer: { minutes: 14, label: Rice }
   - text: While the rice cooks, fold the aubergines into the sauce and simmer gently for 8 minutes, until thick. Serve over the rice.
-    uses: [aubergine]
     timer: { minutes: 8, label: Stew }

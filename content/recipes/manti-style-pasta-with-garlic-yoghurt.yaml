@@ -25,4 +25,3 @@ steps:
   - text: Melt the remaining butter in the same pan and sizzle the Aleppo pepper and mint for 30 seconds.
     uses: [butter, aleppo-pepper, dried-mint]
   - text: Spoon the yoghurt over the conchiglie, top with the mince and pour the red butter over everything.
-    uses: [low-fat-greek-yoghurt, conchiglie, soya-mince]

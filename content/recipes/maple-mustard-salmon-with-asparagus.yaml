@@ -24,5 +24,5 @@ steps:
   - text: Add the salmon and asparagus to the tray. Mix the maple syrup and mustard and spread over the fish.
     uses: [salmon, asparagus, maple-syrup, wholegrain-mustard]
   - text: Roast for 11 minutes, until the salmon is opaque and flakes easily. Finish with the dill and lemon.
-    uses: [salmon, dill, lemon]
+    uses: [dill, lemon]
     timer: { minutes: 11, label: Salmon }

@@ -18,7 +18,7 @@ steps:
     uses: [waxy-potato]
     timer: { minutes: 5, label: Potatoes }
   - text: Heat the oil in a large frying pan over a medium-high heat. Fry the potatoes and tempeh for 9 minutes, turning now and then, until crisp.
-    uses: [vegetable-oil, waxy-potato, tempeh]
+    uses: [vegetable-oil, tempeh]
     timer: { minutes: 9, label: Fry }
   - text: Add the kale and toss for 2 minutes, until wilted.
     uses: [kale]

@@ -18,9 +18,8 @@ steps:
   - text: Heat the grill to high. Split the rolls and toast the cut sides for 1 minute, until lightly golden.
     uses: [bread-roll]
   - text: Mash the beans with the water and cumin. Spread over the rolls and cover with the mozzarella.
-    uses: [pinto-beans, water, ground-cumin, bread-roll, grated-mozzarella]
+    uses: [pinto-beans, water, ground-cumin, grated-mozzarella]
   - text: Grill for 4 minutes, until the cheese bubbles and browns.
-    uses: []
     timer: { minutes: 4, label: Grill }
   - text: Mix the tomatoes, onion and coriander with the juice of the lime and spoon on top.
     uses: [tomato, red-onion, coriander, lime]

@@ -25,4 +25,4 @@ steps:
   - text: Meanwhile, whisk the oil with the cumin, cinnamon, salt and the juice of the lemon.
     uses: [extra-virgin-olive-oil, ground-cumin, ground-cinnamon, salt, lemon]
   - text: Fluff the couscous and toss with the dressing, carrots and lentils. Top with the orange, mint and pumpkin seeds.
-    uses: [wholewheat-couscous, carrot, tinned-lentils, orange, mint, pumpkin-seeds]
+    uses: [carrot, tinned-lentils, orange, mint, pumpkin-seeds]

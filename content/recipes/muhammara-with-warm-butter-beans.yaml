@@ -26,4 +26,4 @@ steps:
     uses: [butter-beans, ground-cumin, olive-oil]
     timer: { minutes: 4, label: Beans }
   - text: Tip the beans over the muhammara with the parsley and remaining walnuts. Toast the pittas and serve with the cucumber.
-    uses: [butter-beans, parsley, walnut, pitta, baby-cucumber]
+    uses: [parsley, walnut, pitta, baby-cucumber]

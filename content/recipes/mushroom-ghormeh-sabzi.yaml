@@ -27,7 +27,7 @@ steps:
     uses: [vegetable-oil, parsley, coriander, leek]
     timer: { minutes: 12, label: Herbs }
   - text: Return the mushrooms with the beans, fenugreek, dried limes, water and salt. Simmer, half covered, over a low heat for 30 minutes, until thick.
-    uses: [chestnut-mushroom, kidney-beans, dried-fenugreek-leaves, dried-lime, water, salt]
+    uses: [kidney-beans, dried-fenugreek-leaves, dried-lime, water, salt]
     timer: { minutes: 30, label: Stew }
   - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender, and drain. Press the limes against the pan, discard them and serve the stew with the rice and radishes.
     uses: [basmati-rice, radish]

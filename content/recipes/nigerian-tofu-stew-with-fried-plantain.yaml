@@ -23,5 +23,5 @@ steps:
     uses: [vegetable-oil, tomato, red-pepper, red-chilli, spring-onion]
     timer: { minutes: 5, label: Sauce }
   - text: Crumble in the tofu and add the curry powder, thyme and salt. Cook for 3 minutes, until hot, and serve beside the plantain.
-    uses: [firm-tofu, curry-powder, dried-thyme, salt, plantain]
+    uses: [firm-tofu, curry-powder, dried-thyme, salt]
     timer: { minutes: 3, label: Tofu }

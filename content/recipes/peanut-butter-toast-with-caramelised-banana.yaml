@@ -18,4 +18,4 @@ steps:
     uses: [banana]
     timer: { minutes: 2, label: Banana }
   - text: Toast the bread and spread with the peanut butter. Top with the bananas and hemp seeds.
-    uses: [wholemeal-bread, peanut-butter, banana, hemp-seeds]
+    uses: [wholemeal-bread, peanut-butter, hemp-seeds]

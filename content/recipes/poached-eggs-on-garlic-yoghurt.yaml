@@ -1,4 +1,4 @@
-title: 'Çılbır: poached eggs on garlic yoghurt'
+title: "Çılbır: poached eggs on garlic yoghurt"
 description: Runny eggs on cool yoghurt, with foaming red pepper butter poured over.
 tags: [breakfast, lunch, turkish, spring, summer, autumn, winter]
 minutes: 15
@@ -21,4 +21,4 @@ steps:
   - text: Melt the butter in a small pan over a medium heat until it foams. Take off the heat and stir in the Aleppo pepper.
     uses: [butter, aleppo-pepper]
   - text: Toast the bread. Set the eggs on the yoghurt, pour over the butter and scatter with the dill.
-    uses: [sourdough-bread, egg, butter, dill]
+    uses: [sourdough-bread, dill]

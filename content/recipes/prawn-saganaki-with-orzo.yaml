@@ -26,4 +26,4 @@ steps:
     uses: [prawn, feta]
     timer: { minutes: 4, label: Prawns }
   - text: Sprinkle with the parsley and spoon over the orzo.
-    uses: [parsley, orzo]
+    uses: [parsley]

@@ -26,4 +26,4 @@ steps:
     uses: [vegetable-oil, pinto-beans]
     timer: { minutes: 6, label: Sauce }
   - text: Fold in the tortillas. Top with the avocado, radishes, coriander and remaining onion and eat at once.
-    uses: [corn-tortilla, avocado, radish, coriander, red-onion]
+    uses: [avocado, radish, coriander, red-onion]

@@ -27,4 +27,4 @@ steps:
   - text: Stir the tahini with the water and half the juice of the lemon. Loosen the mango chutney with the rest.
     uses: [tahini, water, lemon, mango-chutney]
   - text: Warm and open the pittas. Fill with the aubergine, eggs, tomato, cucumber and parsley, adding both sauces as you go.
-    uses: [pitta, aubergine, egg, tomato, baby-cucumber, parsley]
+    uses: [pitta, tomato, baby-cucumber, parsley]

@@ -21,7 +21,7 @@ steps:
     uses: [saffron, yoghurt, onion, olive-oil, salt, lemon, chicken-breast]
     timer: { minutes: 30, label: Marinate }
   - text: Heat the grill to high. Thread the chicken and tomatoes onto metal skewers. Grill for 13 minutes, turning twice, until charred in spots with no pink inside.
-    uses: [chicken-breast, cherry-tomato]
+    uses: [cherry-tomato]
     timer: { minutes: 13, label: Skewers }
   - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender. Drain and toss with the butter.
     uses: [basmati-rice, butter]

@@ -26,4 +26,4 @@ steps:
   - text: Lower the heat, add the baharat and toss for 1 minute, until fragrant.
     uses: [baharat]
   - text: Warm the flatbreads in a dry pan. Fill with the lettuce, tomato, gherkin and seitan, spoon over the sauce and roll up tightly.
-    uses: [flatbread, romaine-lettuce, tomato, gherkin, seitan]
+    uses: [flatbread, romaine-lettuce, tomato, gherkin]

@@ -20,4 +20,4 @@ steps:
   - text: Beat the cream cheese with the black pepper and half the dill.
     uses: [cream-cheese, black-pepper, dill]
   - text: Split and toast the bagels. Spread with the cream cheese and top with the cucumber, salmon, drained onion and remaining dill.
-    uses: [bagel, cream-cheese, baby-cucumber, smoked-salmon, red-onion, dill]
+    uses: [bagel, baby-cucumber, smoked-salmon, dill]

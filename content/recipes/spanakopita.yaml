@@ -19,11 +19,10 @@ steps:
     uses: [leek, olive-oil]
     timer: { minutes: 6, label: Leek }
   - text: Squeeze the spinach as dry as you can. Mix it with the leek, feta, eggs, dill and nutmeg.
-    uses: [frozen-spinach, leek, feta, egg, dill, nutmeg]
+    uses: [frozen-spinach, feta, egg, dill, nutmeg]
   - text: Line an oiled baking dish with half the filo, brushing each sheet with oil and letting the edges overhang. Spread in the filling and fold the edges over.
     uses: [filo-pastry, olive-oil]
   - text: Cover with the remaining filo, oiling each sheet. Score into portions and sprinkle with the sesame seeds.
     uses: [filo-pastry, olive-oil, sesame-seeds]
   - text: Bake for 40 minutes, until deep gold and crisp. Let it settle briefly before cutting.
-    uses: []
     timer: { minutes: 40, label: Pie }

@@ -28,7 +28,7 @@ steps:
     uses: [water, pomegranate-molasses, salt]
     timer: { minutes: 30, label: Sauce }
   - text: Fold the squash and lentils into the sauce and leave on a low heat. Boil the rice in plenty of water for 10 minutes, until tender, and drain.
-    uses: [butternut-squash, tinned-lentils, basmati-rice]
+    uses: [tinned-lentils, basmati-rice]
     timer: { minutes: 10, label: Rice }
   - text: Serve together, scattered with the pomegranate seeds and parsley.
     uses: [pomegranate-seeds, parsley]

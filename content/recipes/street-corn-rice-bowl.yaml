@@ -26,4 +26,4 @@ steps:
     uses: [cooked-brown-rice, black-beans, water]
     timer: { minutes: 3, label: Rice }
   - text: Divide between bowls and top with the corn, tomatoes, coriander and remaining feta.
-    uses: [corn-on-the-cob, cherry-tomato, coriander, feta]
+    uses: [cherry-tomato, coriander, feta]

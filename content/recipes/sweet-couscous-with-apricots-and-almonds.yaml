@@ -22,4 +22,4 @@ steps:
     uses: [flaked-almonds]
     timer: { minutes: 2, label: Almonds }
   - text: Fluff the couscous with the orange blossom water and mound it in bowls. Top with the apricots, almonds, mint and remaining cinnamon.
-    uses: [couscous, orange-blossom-water, apricot, flaked-almonds, mint, ground-cinnamon]
+    uses: [orange-blossom-water, apricot, mint, ground-cinnamon]

@@ -25,7 +25,7 @@ steps:
     uses: [garlic, ground-cumin, mild-chilli-powder, vegetable-oil, passata, salt]
     timer: { minutes: 5, label: Sauce }
   - text: Crush the sweet potato with the beans and a quarter of the sauce. Warm the tortillas until pliable, roll them around the filling and pack into a baking dish.
-    uses: [sweet-potato, black-beans, corn-tortilla]
+    uses: [black-beans, corn-tortilla]
   - text: Cover with the remaining sauce and the Cheddar. Bake for 20 minutes, until bubbling, then scatter with the coriander.
     uses: [cheddar, coriander]
     timer: { minutes: 20, label: Bake }

@@ -33,4 +33,4 @@ steps:
     uses: [kidney-beans, kale, salt]
     timer: { minutes: 5, label: Kale }
   - text: Serve over the rice, scattered with the peanuts.
-    uses: [long-grain-rice, roasted-peanuts]
+    uses: [roasted-peanuts]

@@ -27,4 +27,4 @@ steps:
     uses: [black-beans]
     timer: { minutes: 10, label: Soup }
   - text: Top each bowl with the tortilla strips, avocado and coriander, and squeeze in the lime.
-    uses: [corn-tortilla, avocado, coriander, lime]
+    uses: [avocado, coriander, lime]

@@ -21,6 +21,6 @@ steps:
     uses: [new-potato, egg]
     timer: { minutes: 12, label: Potatoes }
   - text: Meanwhile, whisk the oil, harissa, caraway and mint with the juice of the lemon. Toss with the potatoes, tomatoes and cucumber.
-    uses: [extra-virgin-olive-oil, harissa, caraway-seeds, dried-mint, lemon, new-potato, tomato, cucumber]
+    uses: [extra-virgin-olive-oil, harissa, caraway-seeds, dried-mint, lemon, tomato, cucumber]
   - text: Top with the tuna, olives and the eggs, cut in half.
-    uses: [tuna, black-olive, egg]
+    uses: [tuna, black-olive]
