@@ -11,6 +11,7 @@ ingredients:
   - 2.5 tbsp tahini
   - 1.5 tbsp white-wine-vinegar
   - 1 clove garlic, crushed
+  - 0.25 tsp salt
   - 50 ml water
   - 1 can cannellini-beans, drained and rinsed
   - 2 tomato, chopped
@@ -22,7 +23,7 @@ steps:
     timer: { minutes: 8, label: Eggs }
   - text: Meanwhile, scrunch the onion with the sumac until it softens.
     uses: [red-onion, sumac]
-  - text: Whisk the tahini, vinegar, garlic and water to a thin cream. Stir in the beans.
-    uses: [tahini, white-wine-vinegar, garlic, water, cannellini-beans]
+  - text: Whisk the tahini, vinegar, garlic, salt and water to a thin cream. Stir in the beans.
+    uses: [tahini, white-wine-vinegar, garlic, water, cannellini-beans, salt]
   - text: Top with the tomatoes, onion, eggs and parsley and serve with the bread.
     uses: [tomato, parsley, crusty-bread]

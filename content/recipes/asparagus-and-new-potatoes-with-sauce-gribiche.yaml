@@ -10,6 +10,7 @@ ingredients:
   - 300 g asparagus, trimmed
   - 2 tsp dijon-mustard
   - 1 tbsp white-wine-vinegar
+  - 0.25 tsp salt
   - 2 tbsp olive-oil
   - 1 tbsp capers, chopped
   - 30 g cornichon, chopped
@@ -21,7 +22,6 @@ steps:
   - text: Add the asparagus to the potatoes and boil for 3 minutes, until both are tender. Drain.
     uses: [asparagus]
     timer: { minutes: 3, label: Asparagus }
-  - text: Whisk the mustard, vinegar and oil. Peel and chop the eggs and stir in with the capers, cornichons and parsley.
-    uses: [dijon-mustard, white-wine-vinegar, olive-oil, capers, cornichon, parsley]
+  - text: Whisk the mustard, vinegar, salt and oil. Peel and chop the eggs and stir in with the capers, cornichons and parsley.
+    uses: [dijon-mustard, white-wine-vinegar, olive-oil, capers, cornichon, parsley, salt]
   - text: Spoon the sauce over the warm vegetables.
-    uses: []

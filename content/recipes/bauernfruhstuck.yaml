@@ -11,6 +11,7 @@ ingredients:
   - 160 g smoked-tofu, diced
   - 4 egg
   - 40 ml milk
+  - 0.25 tsp salt
   - 5 g chives, snipped
   - 50 g gherkin, sliced
 steps:
@@ -20,8 +21,8 @@ steps:
   - text: Fry them in the oil with the onion and tofu over a medium-high heat for 8 minutes, until golden.
     uses: [rapeseed-oil, onion, smoked-tofu]
     timer: { minutes: 8, label: Fry }
-  - text: Beat the eggs with the milk and pour into the pan. Cook over a low heat for 3 minutes, folding now and then, until set.
-    uses: [egg, milk]
+  - text: Beat the eggs with the milk and salt and pour into the pan. Cook over a low heat for 3 minutes, folding now and then, until set.
+    uses: [egg, milk, salt]
     timer: { minutes: 3, label: Eggs }
   - text: Scatter with the chives and serve with the gherkins.
     uses: [chives, gherkin]

@@ -1,5 +1,5 @@
 title: Black-eyed bean and mushroom curry
-description: 'Lobia khumb: earthy beans and browned mushrooms in a light tomato gravy with cinnamon and cumin.'
+description: "Lobia khumb: earthy beans and browned mushrooms in a light tomato gravy with cinnamon and cumin."
 tags: [lunch, dinner, indian, curry, one-pot, budget, autumn]
 minutes: 20
 servings: 2
@@ -15,6 +15,7 @@ ingredients:
   - 0.5 can tinned-tomatoes
   - 1.5 can black-eyed-beans, drained
   - 100 ml water
+  - salt, to taste
   - 4 chapati
   - 10 g coriander, chopped
 steps:
@@ -23,8 +24,8 @@ steps:
     timer: { minutes: 4, label: Mushrooms }
   - text: Lower the heat to medium and stir in the garlic, ground coriander and cayenne for 1 minute.
     uses: [garlic, ground-coriander, cayenne-pepper]
-  - text: Add the tomatoes, beans and water and simmer for 9 minutes, until thick. Remove the cinnamon.
-    uses: [tinned-tomatoes, black-eyed-beans, water]
+  - text: Add the tomatoes, beans, water and salt and simmer for 9 minutes, until thick. Remove the cinnamon.
+    uses: [tinned-tomatoes, black-eyed-beans, water, salt]
     timer: { minutes: 9, label: Beans }
   - text: Warm the chapatis for 20 seconds in the microwave. Stir the fresh coriander into the curry and serve together.
     uses: [chapati, coriander]

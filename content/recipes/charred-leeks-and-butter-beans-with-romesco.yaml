@@ -12,14 +12,15 @@ ingredients:
   - 1 clove garlic
   - 1 tsp smoked-paprika
   - 1 tbsp sherry-vinegar
+  - 0.25 tsp salt
   - 1 can butter-beans, drained and rinsed
   - 2 slice crusty-bread
 steps:
   - text: Boil the leeks for 3 minutes, then drain and pat dry. Meanwhile, toast the almonds in a large dry frying pan over a medium heat for the same time, until golden.
     uses: [leek, blanched-almonds]
     timer: { minutes: 3, label: Leeks }
-  - text: Blend the almonds with the peppers, garlic, paprika, vinegar and half the oil to a coarse sauce.
-    uses: [roasted-red-peppers, garlic, smoked-paprika, sherry-vinegar, olive-oil]
+  - text: Blend the almonds with the peppers, garlic, paprika, vinegar, salt and half the oil to a coarse sauce.
+    uses: [roasted-red-peppers, garlic, smoked-paprika, sherry-vinegar, olive-oil, salt]
   - text: Fry the leeks in the remaining oil over a high heat for 3 minutes a side, until charred. Add the beans and toss for 2 minutes, until hot.
     uses: [olive-oil, butter-beans]
     timer: { minutes: 3, label: Each side }

@@ -7,6 +7,7 @@ published: 2026-07-26
 ingredients:
   - 180 g plain-flour
   - 1.5 tsp baking-powder
+  - 0.25 tsp salt
   - 170 g low-fat-greek-yoghurt
   - 1 tbsp olive-oil
   - 140 g passata
@@ -15,8 +16,8 @@ ingredients:
   - 125 g mozzarella, torn and patted dry
   - 10 g basil
 steps:
-  - text: Keep back a little of the flour for rolling. Knead the rest with the baking powder and yoghurt for 2 minutes, until smooth, then rest for 5 minutes.
-    uses: [plain-flour, baking-powder, low-fat-greek-yoghurt]
+  - text: Keep back a little of the flour for rolling. Knead the rest with the baking powder, salt and yoghurt for 2 minutes, until smooth, then rest for 5 minutes.
+    uses: [plain-flour, baking-powder, low-fat-greek-yoghurt, salt]
     timer: { minutes: 5, label: Dough }
   - text: Heat the grill to high. Mix the passata, garlic and oregano. Roll the dough into one thin round per person.
     uses: [passata, garlic, dried-oregano]

@@ -10,6 +10,7 @@ ingredients:
   - 10 g parsley, chopped
   - 0.5 tbsp olive-oil
   - 220 g mackerel, boneless fillets
+  - 0.25 tsp salt
   - 2 bread-roll
   - 50 g romaine-lettuce
   - 1 tomato, sliced
@@ -17,8 +18,8 @@ ingredients:
 steps:
   - text: Scrunch the onion with the sumac and parsley until it softens.
     uses: [red-onion, sumac, parsley]
-  - text: Heat the oil in a frying pan over a medium-high heat. Fry the mackerel skin side down for 3 minutes, until crisp. Turn and cook for 1 to 2 minutes, until opaque throughout.
-    uses: [olive-oil, mackerel]
+  - text: Heat the oil in a frying pan over a medium-high heat. Season the mackerel with the salt and fry skin side down for 3 minutes, until crisp. Turn and cook for 1 to 2 minutes, until opaque throughout.
+    uses: [olive-oil, mackerel, salt]
     timer: { minutes: 3, label: Skin side }
   - text: Split the rolls and toast the cut sides in the pan. Fill with the lettuce, tomato, mackerel and onion and squeeze in the lemon.
     uses: [bread-roll, romaine-lettuce, tomato, lemon]

@@ -12,6 +12,7 @@ ingredients:
   - 200 g passata
   - 1.5 tbsp chipotle-paste
   - 1 tsp dried-oregano
+  - salt, to taste
   - 1 can pinto-beans, drained and rinsed
   - 50 ml water
   - 60 g romaine-lettuce, shredded
@@ -25,8 +26,8 @@ steps:
   - text: Meanwhile, fry the onion and jackfruit in the remaining oil over a medium-high heat for 7 minutes, until browning.
     uses: [onion, young-jackfruit, vegetable-oil]
     timer: { minutes: 7, label: Jackfruit }
-  - text: Add the passata, chipotle paste and oregano. Simmer for 8 minutes, until the sauce clings.
-    uses: [passata, chipotle-paste, dried-oregano]
+  - text: Add the passata, chipotle paste, oregano and salt. Simmer for 8 minutes, until the sauce clings.
+    uses: [passata, chipotle-paste, dried-oregano, salt]
     timer: { minutes: 8, label: Tinga }
   - text: Warm the beans with the water in a small pan and mash. Spread on the tostadas and top with the lettuce, tinga, avocado and coriander. Serve with the lime.
     uses: [pinto-beans, water, romaine-lettuce, avocado, coriander, lime]

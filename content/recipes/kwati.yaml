@@ -15,6 +15,7 @@ ingredients:
   - 1 tomato, chopped
   - 2 can mixed-beans, drained
   - 450 ml water
+  - salt, to taste
   - 2 chapati
   - 10 g coriander, chopped
 steps:
@@ -23,8 +24,8 @@ steps:
     timer: { minutes: 4, label: Onion }
   - text: Add the ginger and garlic paste, cumin, turmeric, chilli powder and tomato and stir for 2 minutes.
     uses: [ginger-garlic-paste, ground-cumin, ground-turmeric, chilli-powder, tomato]
-  - text: Add the beans and water and boil gently for 8 minutes, crushing some of the beans, until the broth thickens.
-    uses: [mixed-beans, water]
+  - text: Add the beans, water and salt and boil gently for 8 minutes, crushing some of the beans, until the broth thickens.
+    uses: [mixed-beans, water, salt]
     timer: { minutes: 8, label: Beans }
   - text: Warm the chapatis for 20 seconds in the microwave. Top the soup with the coriander and serve together.
     uses: [chapati, coriander]

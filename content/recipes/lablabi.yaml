@@ -10,6 +10,7 @@ ingredients:
   - 2 tsp ground-cumin
   - 1.5 can chickpea, drained and rinsed
   - 600 ml water, boiling
+  - salt, to taste
   - 2 tbsp harissa
   - 3 slice crusty-bread
   - 1 tbsp capers
@@ -17,8 +18,8 @@ ingredients:
 steps:
   - text: Heat half the oil in a saucepan over a medium heat. Fry the garlic and cumin for 1 minute, until fragrant.
     uses: [extra-virgin-olive-oil, garlic, ground-cumin]
-  - text: Add the chickpeas, water and half the harissa. Simmer for 12 minutes, crushing a few chickpeas to cloud the broth.
-    uses: [chickpea, water, harissa]
+  - text: Add the chickpeas, water, salt and half the harissa. Simmer for 12 minutes, crushing a few chickpeas to cloud the broth.
+    uses: [chickpea, water, harissa, salt]
     timer: { minutes: 12, label: Broth }
   - text: Toast the bread well and tear it into deep bowls. Ladle over the soup.
     uses: [crusty-bread]

@@ -11,6 +11,7 @@ ingredients:
   - 4 egg
   - 200 ml milk
   - 2 tsp dijon-mustard
+  - 0.5 tsp salt
   - 90 g cheddar, grated
   - 5 g chives, snipped
   - 100 g salad-leaves
@@ -19,8 +20,8 @@ steps:
     uses: [shortcrust-pastry]
   - text: Bake for 20 minutes, lifting out the paper and beans for the last 5 minutes, until sandy and dry.
     timer: { minutes: 20, label: Pastry }
-  - text: Meanwhile, cook the leeks in the butter over a medium-low heat for about 12 minutes, until soft. Beat the eggs with the milk, mustard and chives.
-    uses: [leek, butter, egg, milk, dijon-mustard, chives]
+  - text: Meanwhile, cook the leeks in the butter over a medium-low heat for about 12 minutes, until soft. Beat the eggs with the milk, mustard, salt and chives.
+    uses: [leek, butter, egg, milk, dijon-mustard, chives, salt]
     timer: { minutes: 12, label: Leeks }
   - text: Turn the oven to 180°C (160°C fan). Spread the leeks and cheddar in the case and pour in the custard.
     uses: [cheddar]

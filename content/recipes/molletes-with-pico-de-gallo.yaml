@@ -9,6 +9,7 @@ ingredients:
   - 1 can pinto-beans, drained and rinsed
   - 40 ml water, hot
   - 0.5 tsp ground-cumin
+  - salt, to taste
   - 90 g grated-mozzarella
   - 2 tomato, diced
   - 0.5 red-onion, finely chopped
@@ -17,8 +18,8 @@ ingredients:
 steps:
   - text: Heat the grill to high. Split the rolls and toast the cut sides for 1 minute, until lightly golden.
     uses: [bread-roll]
-  - text: Mash the beans with the water and cumin. Spread over the rolls and cover with the mozzarella.
-    uses: [pinto-beans, water, ground-cumin, grated-mozzarella]
+  - text: Mash the beans with the water, cumin and salt. Spread over the rolls and cover with the mozzarella.
+    uses: [pinto-beans, water, ground-cumin, grated-mozzarella, salt]
   - text: Grill for 4 minutes, until the cheese bubbles and browns.
     timer: { minutes: 4, label: Grill }
   - text: Mix the tomatoes, onion and coriander with the juice of the lime and spoon on top.

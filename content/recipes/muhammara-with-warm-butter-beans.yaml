@@ -9,6 +9,7 @@ ingredients:
   - 220 g roasted-red-peppers, drained
   - 20 g breadcrumbs
   - 1 tbsp pomegranate-molasses
+  - 0.25 tsp salt
   - 2 tsp aleppo-pepper
   - 1 can butter-beans, drained and dried
   - 1 tsp ground-cumin
@@ -20,8 +21,8 @@ steps:
   - text: Toast the walnuts in a dry frying pan over a medium heat for 3 minutes, until fragrant.
     uses: [walnut]
     timer: { minutes: 3, label: Walnuts }
-  - text: Pulse most of the walnuts with the peppers, breadcrumbs, pomegranate molasses and Aleppo pepper to a rough paste. Spread over plates.
-    uses: [walnut, roasted-red-peppers, breadcrumbs, pomegranate-molasses, aleppo-pepper]
+  - text: Pulse most of the walnuts with the peppers, breadcrumbs, pomegranate molasses, salt and Aleppo pepper to a rough paste. Spread over plates.
+    uses: [walnut, roasted-red-peppers, breadcrumbs, pomegranate-molasses, aleppo-pepper, salt]
   - text: Fry the beans and cumin in the oil over a medium-high heat for 4 minutes, until the skins crisp.
     uses: [butter-beans, ground-cumin, olive-oil]
     timer: { minutes: 4, label: Beans }

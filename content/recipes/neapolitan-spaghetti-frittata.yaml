@@ -9,6 +9,7 @@ ingredients:
   - 100 g frozen-peas
   - 4 egg
   - 40 g vegetarian-hard-cheese, grated
+  - 0.25 tsp salt
   - 0.25 tsp black-pepper
   - 1 tbsp olive-oil
   - 150 g cherry-tomato, halved
@@ -17,8 +18,8 @@ steps:
   - text: Boil the spaghetti for 9 minutes, adding the peas for the last 2 minutes. Drain and cool briefly under the tap.
     uses: [spaghetti, frozen-peas]
     timer: { minutes: 9, label: Spaghetti }
-  - text: Beat the eggs with the cheese and pepper and mix in the pasta and peas.
-    uses: [egg, vegetarian-hard-cheese, black-pepper]
+  - text: Beat the eggs with the cheese, salt and pepper and mix in the pasta and peas.
+    uses: [egg, vegetarian-hard-cheese, black-pepper, salt]
   - text: Heat the oil in a non-stick frying pan over a medium heat. Press in the mixture and cook for 6 minutes, until crisp underneath.
     uses: [olive-oil]
     timer: { minutes: 6, label: First side }

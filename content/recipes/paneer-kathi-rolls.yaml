@@ -7,6 +7,7 @@ published: 2026-12-26
 ingredients:
   - 220 g paneer, cut into fingers
   - 2 tsp tandoori-masala
+  - 0.25 tsp salt
   - 120 g low-fat-greek-yoghurt
   - 10 g mint, finely chopped
   - 0.5 red-onion, thinly sliced
@@ -16,8 +17,8 @@ ingredients:
   - 2 wholemeal-tortilla
   - 0.5 tsp chaat-masala
 steps:
-  - text: Coat the paneer in the tandoori masala and a quarter of the yoghurt. Stir the mint into the remaining yoghurt. Squeeze the lime over the onion.
-    uses: [paneer, tandoori-masala, low-fat-greek-yoghurt, mint, lime, red-onion]
+  - text: Coat the paneer in the tandoori masala, salt and a quarter of the yoghurt. Stir the mint into the remaining yoghurt. Squeeze the lime over the onion.
+    uses: [paneer, tandoori-masala, low-fat-greek-yoghurt, mint, lime, red-onion, salt]
   - text: Heat the oil in a non-stick pan over a high heat and fry the red pepper for 3 minutes. Add the paneer and cook for 4 minutes, turning, until charred at the edges.
     uses: [vegetable-oil, red-pepper]
     timer: { minutes: 4, label: Paneer }

@@ -10,6 +10,7 @@ ingredients:
   - 1.5 tbsp rapeseed-oil
   - 1 onion, diced
   - 290 g smoked-tofu, diced
+  - 0.25 tsp salt
   - 150 g cooked-beetroot, diced
   - 1 tbsp cider-vinegar
   - 10 g dill, chopped
@@ -21,8 +22,8 @@ steps:
   - text: Fry the potatoes and carrots in the oil in a large pan over a medium-high heat for 6 minutes, until colouring.
     uses: [rapeseed-oil]
     timer: { minutes: 6, label: Fry }
-  - text: Add the onion and tofu and fry for 8 minutes, turning now and then, until everything is golden.
-    uses: [onion, smoked-tofu]
+  - text: Add the onion, tofu and salt and fry for 8 minutes, turning now and then, until everything is golden.
+    uses: [onion, smoked-tofu, salt]
     timer: { minutes: 8, label: Hash }
   - text: Top with the beetroot, dill and pepper.
     uses: [dill, black-pepper]

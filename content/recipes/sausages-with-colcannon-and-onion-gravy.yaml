@@ -15,6 +15,7 @@ ingredients:
   - 1 tbsp balsamic-vinegar
   - 1 tbsp tomato-puree
   - 80 ml fortified-oat-drink
+  - salt, to taste
 steps:
   - text: Fry the sausages and onion in half the oil over a medium heat for 14 minutes, turning often, until both are well browned and the sausages are hot through.
     uses: [vegan-sausage, onion, rapeseed-oil]
@@ -25,5 +26,5 @@ steps:
   - text: Lift out the sausages. Stir the flour and tomato purée into the onion, then the vinegar and water. Simmer for 4 minutes, until thick.
     uses: [plain-flour, tomato-puree, balsamic-vinegar, water]
     timer: { minutes: 4, label: Gravy }
-  - text: Drain the potatoes and kale and mash with the oat drink and remaining oil. Serve with the sausages and gravy.
-    uses: [fortified-oat-drink, rapeseed-oil]
+  - text: Drain the potatoes and kale and mash with the oat drink, salt and remaining oil. Serve with the sausages and gravy.
+    uses: [fortified-oat-drink, rapeseed-oil, salt]

@@ -14,6 +14,7 @@ ingredients:
   - 1500 ml low-salt-vegetable-stock
   - 500 ml water
   - 150 g kale, shredded
+  - 0.5 tsp salt
   - 0.5 tsp black-pepper
 steps:
   - text: Soften the leeks, carrots and swede in the oil in a large pan over a medium heat for 5 minutes.
@@ -22,8 +23,7 @@ steps:
   - text: Add the barley, split peas, stock and water. Bring to the boil and skim off any froth.
     uses: [pearl-barley, yellow-split-peas, low-salt-vegetable-stock, water]
   - text: Simmer, half covered, for 50 minutes, stirring now and then, until the peas are soft and the barley is plump.
-    uses: []
     timer: { minutes: 50, label: Broth }
-  - text: Add the kale and pepper and simmer for 5 minutes, until tender.
-    uses: [kale, black-pepper]
+  - text: Add the kale, salt and pepper and simmer for 5 minutes, until tender.
+    uses: [kale, black-pepper, salt]
     timer: { minutes: 5, label: Kale }

@@ -8,6 +8,7 @@ ingredients:
   - 400 g greek-yoghurt
   - 6 tsp tandoori-masala
   - 3 clove garlic, crushed
+  - 0.5 tsp salt
   - 2 tbsp vegetable-oil
   - 800 g cauliflower, in florets
   - 2 red-onion, in wedges
@@ -17,8 +18,8 @@ ingredients:
   - 2 naan
   - 1 lemon, in wedges
 steps:
-  - text: Heat the oven to 230°C (210°C fan). Mix a third of the yoghurt with the tandoori masala, garlic and oil.
-    uses: [greek-yoghurt, tandoori-masala, garlic, vegetable-oil]
+  - text: Heat the oven to 230°C (210°C fan). Mix a third of the yoghurt with the tandoori masala, garlic, salt and oil.
+    uses: [greek-yoghurt, tandoori-masala, garlic, vegetable-oil, salt]
   - text: Toss with the cauliflower, onions and chickpeas and spread in one layer on large lined trays.
     uses: [cauliflower, red-onion, chickpea]
   - text: Roast for 28 minutes, turning once, until tender and blackened at the tips.

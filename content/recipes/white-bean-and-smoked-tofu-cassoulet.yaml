@@ -14,6 +14,7 @@ ingredients:
   - 1 can tinned-tomatoes
   - 3 can haricot-beans, drained and rinsed
   - 350 ml water
+  - salt, to taste
   - 50 g breadcrumbs
   - 10 g parsley, chopped
 steps:
@@ -23,8 +24,8 @@ steps:
   - text: Soften the onion and carrots in half the remaining oil over a medium heat for 7 minutes. Stir in the garlic and thyme.
     uses: [onion, carrot, olive-oil, garlic, thyme]
     timer: { minutes: 7, label: Vegetables }
-  - text: Add the tomatoes, beans, water and tofu and bring to a simmer, crushing a few beans.
-    uses: [tinned-tomatoes, haricot-beans, water]
+  - text: Add the tomatoes, beans, water, salt and tofu and bring to a simmer, crushing a few beans.
+    uses: [tinned-tomatoes, haricot-beans, water, salt]
   - text: Mix the breadcrumbs with the last of the oil and scatter over. Bake uncovered for 30 minutes, until golden. Finish with the parsley.
     uses: [breadcrumbs, olive-oil, parsley]
     timer: { minutes: 30, label: Cassoulet }
