@@ -30,5 +30,5 @@ steps:
   - text: Meanwhile, fry the onions in the remaining oil over a medium heat for 15 minutes, until brown. Stir in the dates and raisins until plump.
     uses: [onion, vegetable-oil, medjool-date, raisins]
     timer: { minutes: 15, label: Onions }
-  - text: Spoon the rice onto a platter and top with the onions, fruit and pistachios.
+  - text: Spoon the rice on to a platter and top with the onions, fruit and pistachios.
     uses: [pistachio]

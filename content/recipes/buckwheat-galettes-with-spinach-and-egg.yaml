@@ -21,6 +21,6 @@ steps:
     uses: [spinach]
   - text: For each galette, melt a little butter over a medium-high heat and swirl in a share of the batter. Cook for 2 minutes, until dry on top.
     uses: [butter]
-  - text: Add cheddar and spinach and crack an egg into the middle. Fold in the four sides, cover and cook over a medium-low heat for 4 minutes, until the white is set. Add the pepper.
+  - text: Add Cheddar and spinach and crack an egg into the middle. Fold in the four sides, cover and cook over a medium-low heat for 4 minutes, until the white is set. Add the pepper.
     uses: [cheddar, egg, black-pepper]
     timer: { minutes: 4, label: Egg }

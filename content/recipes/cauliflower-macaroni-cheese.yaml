@@ -21,8 +21,8 @@ steps:
   - text: Meanwhile, melt the butter over a medium heat and stir in the flour for 1 minute. Whisk in the milk gradually and simmer for 4 minutes, until thick.
     uses: [butter, plain-flour, milk]
     timer: { minutes: 4, label: Sauce }
-  - text: Off the heat, stir in the mustard, salt and two thirds of the cheddar. Mix with the pasta and cauliflower in a baking dish.
+  - text: Off the heat, stir in the mustard, salt and two thirds of the Cheddar. Mix with the pasta and cauliflower in a baking dish.
     uses: [english-mustard, salt, cheddar]
-  - text: Top with the remaining cheddar and put under a hot grill for 5 minutes, until golden. Scatter with the chives.
+  - text: Top with the remaining Cheddar and put under a hot grill for 5 minutes, until golden. Scatter with the chives.
     uses: [cheddar, chives]
     timer: { minutes: 5, label: Grill }

@@ -21,7 +21,7 @@ steps:
   - text: Toss the chicken with the garlic, salt, half the mustard and half the juice of the lemons. Leave for 10 minutes.
     uses: [chicken-thigh, garlic, salt, dijon-mustard, lemon]
     timer: { minutes: 10, label: Marinate }
-  - text: Heat the oil in a casserole over a high heat. Brown the chicken for 3 minutes a side, then lift it onto a plate.
+  - text: Heat the oil in a casserole over a high heat. Brown the chicken for 3 minutes a side, then lift it on to a plate.
     uses: [vegetable-oil]
     timer: { minutes: 3, label: Each side }
   - text: Turn the heat to medium and fry the onions for 12 minutes, scraping the pan, until soft and golden.

@@ -18,10 +18,9 @@ steps:
   - text: Fry the mushrooms in the butter over a high heat for 6 minutes, until brown and dry, adding the garlic and thyme for the last minute.
     uses: [chestnut-mushroom, butter, garlic, thyme]
     timer: { minutes: 6, label: Mushrooms }
-  - text: Meanwhile, lightly toast the bread under a hot grill. Mix the crème fraîche, mustard and cheddar.
+  - text: Meanwhile, lightly toast the bread under a hot grill. Mix the crème fraîche, mustard and Cheddar.
     uses: [wholemeal-bread, half-fat-creme-fraiche, dijon-mustard, cheddar]
   - text: Sandwich the toast with the mushrooms and half the cheese mixture, and spread the rest on top.
-    uses: []
   - text: Grill for 4 minutes, until golden and bubbling. Serve with the watercress.
     uses: [watercress]
     timer: { minutes: 4, label: Grill }

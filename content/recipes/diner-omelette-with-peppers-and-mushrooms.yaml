@@ -15,12 +15,12 @@ ingredients:
   - 2 slice wholemeal-bread
   - 5 g chives, snipped
 steps:
-  - text: Melt half the butter in a non-stick frying pan over a high heat. Fry the mushrooms and green pepper for 5 minutes, until browned. Tip onto a plate and put the bread on to toast.
+  - text: Melt half the butter in a non-stick frying pan over a high heat. Fry the mushrooms and green pepper for 5 minutes, until browned. Tip on to a plate and put the bread on to toast.
     uses: [butter, chestnut-mushroom, green-pepper, wholemeal-bread]
     timer: { minutes: 5, label: Filling }
   - text: Beat the eggs with the salt and black pepper. For each omelette, melt a little of the remaining butter over a medium heat and pour in one person's share.
     uses: [egg, black-pepper, butter, salt]
-  - text: Draw the edges inwards for 2 minutes, until almost set. Add a share of the vegetables and Cheddar, fold and slide onto a plate.
+  - text: Draw the edges inwards for 2 minutes, until almost set. Add a share of the vegetables and Cheddar, fold and slide on to a plate.
     uses: [cheddar]
     timer: { minutes: 2, label: Omelette }
   - text: Scatter the omelettes with the chives and serve with the toast.

@@ -19,10 +19,9 @@ steps:
     uses: [butter, onion]
     timer: { minutes: 10, label: Soften }
   - text: Uncover and cook over a medium-low heat for 30 minutes, scraping the base often, until deep brown.
-    uses: []
     timer: { minutes: 30, label: Caramelise }
   - text: Stir in the garlic, thyme and flour, then the wine. Add the stock and simmer for 15 minutes.
     uses: [garlic, thyme, plain-flour, white-wine, low-salt-vegetable-stock]
     timer: { minutes: 15, label: Soup }
-  - text: Toast the baguette slices under a hot grill. Turn, heap with the cheddar and grill for 2 minutes, until bubbling. Float them on the soup.
+  - text: Toast the baguette slices under a hot grill. Turn, heap with the Cheddar and grill for 2 minutes, until bubbling. Float them on the soup.
     uses: [baguette, cheddar]

@@ -12,7 +12,7 @@ ingredients:
   - 4 fig, halved
   - 500 g fat-free-greek-yoghurt
 steps:
-  - text: Toast the walnuts and oats in a dry frying pan over a medium heat for 3 minutes, until fragrant. Tip onto a plate.
+  - text: Toast the walnuts and oats in a dry frying pan over a medium heat for 3 minutes, until fragrant. Tip on to a plate.
     uses: [walnut, rolled-oats]
     timer: { minutes: 3, label: Walnuts }
   - text: Add the honey and cinnamon to the pan and lay in the figs, cut side down. Cook for 2 minutes, until glossy and just soft.

@@ -20,5 +20,5 @@ steps:
     timer: { minutes: 60, label: Potatoes }
   - text: Mix the cottage cheese, sweetcorn, chives and pepper.
     uses: [cottage-cheese, tinned-sweetcorn, chives, black-pepper]
-  - text: Split the potatoes, fork the cheddar into the flesh and heap on the filling. Serve with the watercress.
+  - text: Split the potatoes, fork the Cheddar into the flesh and heap on the filling. Serve with the watercress.
     uses: [cheddar, watercress]

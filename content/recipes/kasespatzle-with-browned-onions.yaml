@@ -22,6 +22,5 @@ steps:
   - text: Meanwhile, beat the flour, eggs, water, salt and nutmeg for 3 minutes, until the batter is stretchy and blisters. Bring a large pan of water to the boil.
     uses: [plain-flour, egg, water, salt, nutmeg]
   - text: Push the batter through a colander with large holes into the pan, in batches. Cook for 1 minute after the noodles float, then scoop into the frying pan.
-    uses: []
-  - text: Add the cheddar and toss over a low heat for 2 minutes, until melted. Top with the reserved onions and chives and serve with the lamb's lettuce.
+  - text: Add the Cheddar and toss over a low heat for 2 minutes, until melted. Top with the reserved onions and chives and serve with the lamb's lettuce.
     uses: [cheddar, chives, lambs-lettuce]

@@ -22,7 +22,7 @@ steps:
   - text: Add the remaining butter and spoon in the egg as one bread-sized patty per person. Cook for 3 minutes, until browned underneath.
     uses: [butter]
     timer: { minutes: 3, label: First side }
-  - text: Flip, lay the cheddar on top and cook for 2 minutes, until set in the middle.
+  - text: Flip, lay the Cheddar on top and cook for 2 minutes, until set in the middle.
     uses: [cheddar]
     timer: { minutes: 2, label: Second side }
   - text: Sprinkle with the sugar, add the ketchup and sandwich between the toast.

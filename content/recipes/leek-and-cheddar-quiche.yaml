@@ -23,7 +23,7 @@ steps:
   - text: Meanwhile, cook the leeks in the butter over a medium-low heat for about 12 minutes, until soft. Beat the eggs with the milk, mustard, salt and chives.
     uses: [leek, butter, egg, milk, dijon-mustard, chives, salt]
     timer: { minutes: 12, label: Leeks }
-  - text: Turn the oven to 180°C (160°C fan). Spread the leeks and cheddar in the case and pour in the custard.
+  - text: Turn the oven to 180°C (160°C fan). Spread the leeks and Cheddar in the case and pour in the custard.
     uses: [cheddar]
   - text: Bake for 30 minutes, until just set in the middle. Cool for a few minutes and serve with the salad leaves.
     uses: [salad-leaves]

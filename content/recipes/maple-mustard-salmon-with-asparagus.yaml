@@ -18,7 +18,7 @@ steps:
   - text: Heat the oven to 220°C (200°C fan). Boil the potatoes for 10 minutes, until just tender, and drain.
     uses: [new-potato]
     timer: { minutes: 10, label: Boil }
-  - text: Tip them onto a tray, crush lightly and toss with the oil and salt. Roast for 8 minutes, until starting to colour.
+  - text: Tip them on to a tray, crush lightly and toss with the oil and salt. Roast for 8 minutes, until starting to colour.
     uses: [olive-oil, salt]
     timer: { minutes: 8, label: Potatoes }
   - text: Add the salmon and asparagus to the tray. Mix the maple syrup and mustard and spread over the fish.

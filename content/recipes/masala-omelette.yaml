@@ -21,5 +21,5 @@ steps:
   - text: For each omelette, melt a little of the butter in a non-stick frying pan over a medium heat. Pour in one portion of egg and cook for 3 minutes, until golden underneath and almost set.
     uses: [butter]
     timer: { minutes: 3, label: Omelette }
-  - text: Scatter with a share of the cheddar, fold in half and cook for 1 minute more, until the egg is set and the cheese melts. Serve at once with the toast.
+  - text: Scatter with a share of the Cheddar, fold in half and cook for 1 minute more, until the egg is set and the cheese melts. Serve at once with the toast.
     uses: [cheddar]

@@ -1,4 +1,4 @@
-title: New potato and radish Smørrebrød
+title: New potato and radish smørrebrød
 description: Denmark's open sandwich of potato on dark rye, with a lemony bean spread and a heap of chives.
 tags: [lunch, danish, spring, summer]
 minutes: 20

@@ -16,7 +16,7 @@ ingredients:
   - 0.5 tsp dried-thyme
   - 0.5 tsp salt
 steps:
-  - text: Heat half the oil in a non-stick frying pan over a medium heat. Fry the plantain for 3 minutes a side, until deep gold. Lift onto plates.
+  - text: Heat half the oil in a non-stick frying pan over a medium heat. Fry the plantain for 3 minutes a side, until deep gold. Lift on to plates.
     uses: [vegetable-oil, plantain]
     timer: { minutes: 3, label: Each side }
   - text: Add the remaining oil, the tomatoes, red pepper, chilli and spring onions. Fry over a medium-high heat for 5 minutes, until saucy.

@@ -20,7 +20,7 @@ steps:
   - text: Crush the saffron and mix with the yoghurt, onion, oil, salt and the juice of the lemon. Stir in the chicken and chill for 30 minutes.
     uses: [saffron, yoghurt, onion, olive-oil, salt, lemon, chicken-breast]
     timer: { minutes: 30, label: Marinate }
-  - text: Heat the grill to high. Thread the chicken and tomatoes onto metal skewers. Grill for 13 minutes, turning twice, until charred in spots with no pink inside.
+  - text: Heat the grill to high. Thread the chicken and tomatoes on to metal skewers. Grill for 13 minutes, turning twice, until charred in spots with no pink inside.
     uses: [cherry-tomato]
     timer: { minutes: 13, label: Skewers }
   - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender. Drain and toss with the butter.

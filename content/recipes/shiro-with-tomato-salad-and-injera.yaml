@@ -23,7 +23,6 @@ steps:
   - text: Pour in the water, then whisk in the chickpea flour a spoonful at a time. Add the salt.
     uses: [water, chickpea-flour, salt]
   - text: Simmer over a low heat for 9 minutes, stirring often, until as thick as custard with no raw taste.
-    uses: []
     timer: { minutes: 9, label: Shiro }
-  - text: Toss the tomatoes and chilli with the remaining onion. Spoon the shiro and salad onto the injera, tearing off pieces to scoop.
+  - text: Toss the tomatoes and chilli with the remaining onion. Spoon the shiro and salad on to the injera, tearing off pieces to scoop.
     uses: [tomato, green-chilli, red-onion, injera]

@@ -21,7 +21,7 @@ ingredients:
 steps:
   - text: Heat the grill to high. Pulse the peanuts with the paprika, ginger, garlic powder, cayenne and salt to a sandy powder.
     uses: [roasted-peanuts, smoked-paprika, ground-ginger, garlic-powder, cayenne-pepper, salt]
-  - text: Coat the tempeh in the oil, then press it into the spice mix. Thread onto metal skewers with the onion.
+  - text: Coat the tempeh in the oil, then press it into the spice mix. Thread on to metal skewers with the onion.
     uses: [tempeh, vegetable-oil, red-onion]
   - text: Boil the rice in plenty of water for 12 minutes, until tender, and drain.
     uses: [long-grain-rice]

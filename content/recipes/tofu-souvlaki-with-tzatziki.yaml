@@ -19,7 +19,7 @@ ingredients:
 steps:
   - text: Heat the grill to high. Toss the tofu, red pepper and onion with the oil, oregano, the juice of the lemon, half the garlic and most of the salt.
     uses: [firm-tofu, red-pepper, red-onion, olive-oil, dried-oregano, lemon, garlic, salt]
-  - text: Thread onto metal skewers. Grill for 14 minutes, turning twice, until charred at the edges.
+  - text: Thread on to metal skewers. Grill for 14 minutes, turning twice, until charred at the edges.
     timer: { minutes: 14, label: Skewers }
   - text: Meanwhile, squeeze the cucumber dry and stir it into the yoghurt with the remaining garlic and salt.
     uses: [cucumber, greek-style-soy-yoghurt, garlic, salt]

@@ -17,10 +17,9 @@ steps:
   - text: Cook the leeks in the butter in a covered pan over a medium heat for 6 minutes, until soft.
     uses: [leek, butter]
     timer: { minutes: 6, label: Leeks }
-  - text: Meanwhile, toast the bread under a hot grill. Beat together the cheddar, egg, milk and mustard.
+  - text: Meanwhile, toast the bread under a hot grill. Beat together the Cheddar, egg, milk and mustard.
     uses: [wholemeal-bread, cheddar, egg, milk, english-mustard]
   - text: Pile the leeks on the toast and spread the cheese mixture right to the edges.
-    uses: []
   - text: Grill for 4 minutes, until puffed, set and browned. Serve with the watercress.
     uses: [watercress]
     timer: { minutes: 4, label: Grill }
