@@ -2,9 +2,9 @@ import type { Ingredient, PieceWeights } from './types';
 import {
   COUNT_UNIT,
   GRAMS_PER_MASS_UNIT,
-  MILLILITRES_PER_VOLUME_UNIT,
   isMassUnit,
   isVolumeUnit,
+  MILLILITRES_PER_VOLUME_UNIT,
   type Unit,
 } from './units';
 

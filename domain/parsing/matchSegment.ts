@@ -1,7 +1,7 @@
 import type { IngredientSummary } from '../ingredients/types';
 import { findDietClaims, isNegated } from './dietClaims';
 import { findVariant, type Phrase, type PhraseIndex } from './phraseIndex';
-import { FORM_WORDS, createTokenSet, isModifier } from './vocabulary';
+import { createTokenSet, FORM_WORDS, isModifier } from './vocabulary';
 
 /** More tokens than this are a sentence, not the name of a food. */
 const MAX_TOKEN_COUNT = 16;

@@ -1,4 +1,4 @@
-import { COUNT_UNIT } from '../ingredients/units';
+import { COUNT_UNIT, isVolumeUnit } from '../ingredients/units';
 import type { IngredientLine } from '../recipes/types';
 import { cleanText, stripBullet } from './cleanText';
 import { readLineAmount, type LineAmount } from './readLineAmount';
@@ -102,7 +102,11 @@ export function parseIngredientLine(text: string): ParsedLine {
     food.note,
   ]);
   const midpoint = ((quantity ?? 1) + (quantityMax ?? quantity ?? 1)) / 2;
-  const unitSize = amount.unitSize ?? findUnitSize(note, midpoint, unit);
+  const noteSize = findUnitSize(note, midpoint, unit);
+  // The weight in "1 cup + 2 tbsp (150 g)" is more exact than the volumes.
+  const unitSize = isVolumeUnit(unit)
+    ? (noteSize ?? amount.unitSize)
+    : (amount.unitSize ?? noteSize);
   return {
     quantity,
     quantityMax,

@@ -1,9 +1,9 @@
 import {
   GRAMS_PER_MASS_UNIT,
-  MILLILITRES_PER_VOLUME_UNIT,
   isCountableUnit,
   isMassUnit,
   isVolumeUnit,
+  MILLILITRES_PER_VOLUME_UNIT,
   type Measure,
   type Unit,
 } from '../ingredients/units';

@@ -1,5 +1,5 @@
-import { findDurations } from '@domain/parsing/durations';
 import { stripBullet } from '@domain/parsing/cleanText';
+import { findDurations } from '@domain/parsing/durations';
 import {
   isIngredientHeading,
   splitStepBlock,

@@ -1,12 +1,12 @@
 import { readRecipePage } from '../../../server/import/readPage';
 import {
+  createScript,
   LINES,
   PAGE_URL,
-  RECIPE,
-  STEPS,
-  createScript,
   readHtml,
   readRecipe,
+  RECIPE,
+  STEPS,
 } from './pageFixtures';
 
 const EXPECTED_RECIPE = {

@@ -1,10 +1,10 @@
 import {
-  LINES,
-  RECIPE,
-  STEPS,
   createScript,
+  LINES,
   readHtml,
   readRecipe,
+  RECIPE,
+  STEPS,
 } from './pageFixtures';
 
 function createSteps(texts: string[]) {

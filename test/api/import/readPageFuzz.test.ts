@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { readRecipePage } from '../../../server/import/readPage';
 import {
+  createScript,
   LINES,
   PAGE_URL,
-  createScript,
   readHtml,
   readRecipe,
 } from './pageFixtures';

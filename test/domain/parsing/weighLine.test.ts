@@ -18,6 +18,7 @@ test.each([
   ['3 lemons (about 300 g)', 300],
   ['3 lemons (100 g each)', 300],
   ['1 lb 2 oz flour', 510.3],
+  ['1 cup + 2 tbsp (150 g) flour', 150],
   ['1 tbsp plus 1 tsp flour', 10],
 ])('uses the size that %j states', (text, expectedGrams) => {
   expect(weighText(text)).toBeCloseTo(expectedGrams, 1);
