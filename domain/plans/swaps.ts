@@ -10,11 +10,11 @@ import type { Recipe } from '../recipes/types';
 import { computeWeekShare, roundToPercent, sumNutrient } from './balance';
 import { computeKcalTargets, type KcalTargets } from './kcalTargets';
 import {
-  MAX_USES_PER_WEEK,
-  TAG_MISMATCH,
   getPairedAddress,
   getTagMismatch,
+  MAX_USES_PER_WEEK,
   meetsTimeLimit,
+  TAG_MISMATCH,
 } from './mealRules';
 import { isGoalNutrient } from './planNutrients';
 import { findAtSlot, isSameSlot } from './slots';

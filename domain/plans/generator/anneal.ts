@@ -1,15 +1,22 @@
 import { sumBy } from '../../collections';
 import type { Draft, DraftSlot } from './draft';
 import { computeGoalCost } from './goalCost';
-import { applyMove, keepsHardRules, proposeMove, revertMove } from './moves';
+import {
+  applyMove,
+  keepsHardRules,
+  proposeMove,
+  revertMove,
+  type MoveStrategy,
+} from './moves';
 import { computePlacementPenalty } from './placementPenalty';
 import type { Random } from './random';
+import { pickByTournament } from './tournament';
 
 // A step count instead of a timeout keeps the result a function of the seed.
-const MAX_STEP_COUNT = 25_000;
+const MAX_STEP_COUNT = 20_000;
 const STEPS_PER_OPTION = 30;
 // Temperatures are in the units of `GOAL_WEIGHTS`.
-const START_TEMPERATURE = 3;
+const START_TEMPERATURE = 1.5;
 const END_TEMPERATURE = 0.2;
 
 /**
@@ -25,12 +32,17 @@ export function annealDraft(
   const stepCount = Math.min(MAX_STEP_COUNT, STEPS_PER_OPTION * optionCount);
   const coolingFactor =
     (END_TEMPERATURE / START_TEMPERATURE) ** (1 / stepCount);
+  const strategy: MoveStrategy = {
+    pickOption: slot => pickByTournament(draft, slot, random),
+    exchangeProbability: 0.35,
+    splitPairProbability: 0.1,
+  };
   let temperature = START_TEMPERATURE;
   let penalty = computePlacementPenalty(draft);
   let cost = computeGoalCost(draft);
 
   for (let step = 0; step < stepCount; step++) {
-    const move = proposeMove(draft, openSlots, random);
+    const move = proposeMove(openSlots, strategy, random);
     applyMove(draft, move);
     const newCost = computeGoalCost(draft);
     const isCostAccepted = random() < Math.exp((cost - newCost) / temperature);

@@ -1,8 +1,8 @@
 import { getDailyShare, type NutrientKey } from '../../nutrition/nutrients';
 import type { Diet } from '../../recipes/diet';
 import {
-  MEAL_SLOTS,
   listPeakSeasons,
+  MEAL_SLOTS,
   type MealSlot,
   type Season,
 } from '../../recipes/tags';
@@ -20,6 +20,8 @@ export interface Counter {
 /** A recipe with the values that the search reads on every step precomputed. */
 export interface Candidate {
   readonly recipe: PlannableRecipe;
+  /** False for a fixed meal's recipe that no other slot may take. */
+  readonly isInPool: boolean;
   readonly kcal: number | undefined;
   /** Fractions of the daily values, in the order of `GOAL_NUTRIENTS`. */
   readonly goalShares: readonly number[];
@@ -35,6 +37,7 @@ export interface Candidate {
 }
 
 interface CandidateContext {
+  poolIds: ReadonlySet<string>;
   diet: Diet;
   season: Season;
   recentRecipeIds: readonly (readonly string[])[];
@@ -70,6 +73,7 @@ function getOrCreateCounter(counters: Map<string, Counter>, key: string) {
 
 /** Returns a function that gives the one `Candidate` of each recipe id. */
 export function createCandidateLookup({
+  poolIds,
   diet,
   season,
   recentRecipeIds,
@@ -84,6 +88,7 @@ export function createCandidateLookup({
     const recentWeekIndex = recentIdSets.findIndex(ids => ids.has(recipe.id));
     return {
       recipe,
+      isInPool: poolIds.has(recipe.id),
       kcal: recipe.nutrientsPerServing.kcal,
       goalShares: GOAL_NUTRIENTS.map(key => estimateShare(recipe, key)),
       sodiumShare: estimateShare(recipe, 'sodium'),

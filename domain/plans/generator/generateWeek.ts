@@ -2,9 +2,9 @@ import { matchesFilters, type SearchFilters } from '../../recipes/filters';
 import { getSeason } from '../../recipes/tags';
 import { computeKcalTargets } from '../kcalTargets';
 import {
-  MAX_USES_PER_WEEK,
   getPairedAddress,
   mapMealSlots,
+  MAX_USES_PER_WEEK,
 } from '../mealRules';
 import type { PlannableRecipe } from '../plannable';
 import { findAtSlot } from '../slots';
@@ -15,6 +15,7 @@ import { assignCandidate, createDraft } from './draft';
 import { fillOpenSlots } from './initialFill';
 import { listOptions } from './options';
 import { createRandom, shuffleItems } from './random';
+import { repairPlacement } from './repairPlacement';
 
 export interface WeekRequest {
   recipes: readonly PlannableRecipe[];
@@ -60,21 +61,22 @@ function listExternalLeftovers({
 export function generateWeek(request: WeekRequest): Meal<PlannableRecipe>[] {
   const { filters, fixedMeals, recentRecipeIds, leftovers } = request;
   const random = createRandom(request.seed);
+  const pool = shuffleItems(
+    request.recipes.filter(recipe => matchesFilters(recipe, filters)),
+    random,
+  );
   const getCandidate = createCandidateLookup({
+    poolIds: new Set(pool.map(recipe => recipe.id)),
     diet: filters.diet,
     season: getSeason(request.weekStart),
     recentRecipeIds,
     random,
   });
-  const recipes = request.recipes.filter(recipe =>
-    matchesFilters(recipe, filters),
-  );
-  const pool = shuffleItems(recipes, random);
   const optionsByMeal = mapMealSlots(slot =>
     listOptions(pool, slot).map(getCandidate),
   );
 
-  const targets = computeKcalTargets(recipes, fixedMeals, filters);
+  const targets = computeKcalTargets(pool, fixedMeals, filters);
   const draft = createDraft(targets, leftovers);
   const presetMeals = leftovers
     ? [...fixedMeals, ...listExternalLeftovers(request)]
@@ -89,7 +91,8 @@ export function generateWeek(request: WeekRequest): Meal<PlannableRecipe>[] {
   }
 
   const openSlots = draft.slots.filter(slot => slot.options.length > 0);
-  fillOpenSlots(draft, openSlots, pool);
+  fillOpenSlots(draft, openSlots);
+  repairPlacement(draft, openSlots, random);
   annealDraft(draft, openSlots, random);
 
   return draft.slots

@@ -1,8 +1,8 @@
 import type { MealSlot } from '../../recipes/tags';
 import { MAX_USES_PER_WEEK, meetsTimeLimit } from '../mealRules';
-import type { PlannableRecipe } from '../plannable';
 import type { Candidate } from './candidates';
 import { assignCandidate, type Draft, type DraftSlot } from './draft';
+import { findPairCompletion } from './moves';
 import { SUFFICIENT_OPTION_COUNT } from './options';
 import { computePlacementPenalty } from './placementPenalty';
 
@@ -12,19 +12,11 @@ import { computePlacementPenalty } from './placementPenalty';
  */
 const FILL_ORDER: readonly MealSlot[] = ['dinner', 'breakfast', 'lunch'];
 
-function fillSlot(
-  draft: Draft,
-  slot: DraftSlot,
-  pool: readonly PlannableRecipe[],
-): void {
+function fillSlot(draft: Draft, slot: DraftSlot): void {
   const options = slot.options.slice(0, SUFFICIENT_OPTION_COUNT);
-  const pairedCandidate = slot.pairedSlot?.candidate;
-  if (
-    pairedCandidate &&
-    pool.some(({ id }) => id === pairedCandidate.recipe.id) &&
-    meetsTimeLimit(pairedCandidate.recipe, slot.slot)
-  ) {
-    options.push(pairedCandidate);
+  const pairCompletion = findPairCompletion(slot);
+  if (pairCompletion && meetsTimeLimit(pairCompletion.recipe, slot.slot)) {
+    options.push(pairCompletion);
   }
 
   let bestCandidate: Candidate | null = null;
@@ -47,11 +39,10 @@ function fillSlot(
 export function fillOpenSlots(
   draft: Draft,
   openSlots: readonly DraftSlot[],
-  pool: readonly PlannableRecipe[],
 ): void {
   for (const mealSlot of FILL_ORDER) {
     for (const slot of openSlots.filter(open => open.slot === mealSlot)) {
-      fillSlot(draft, slot, pool);
+      fillSlot(draft, slot);
     }
   }
 }

@@ -1,9 +1,7 @@
 import { MAX_USES_PER_WEEK, meetsTimeLimit } from '../mealRules';
 import type { Candidate } from './candidates';
 import { assignCandidate, type Draft, type DraftSlot } from './draft';
-import { getSlotKcal } from './goalCost';
 import { pickItem, type Random } from './random';
-import { GOAL_WEIGHTS } from './weights';
 
 interface Change {
   slot: DraftSlot;
@@ -14,52 +12,14 @@ interface Change {
 /** Changes that the search accepts or reverts together. No move removes a meal. */
 export type Move = readonly Change[];
 
-const EXCHANGE_PROBABILITY = 0.2;
-/** Small pools need moves that split a leftover pair to reach their best week. */
-const SPLIT_PAIR_PROBABILITY = 0.1;
-const MAX_TOURNAMENT_SIZE = 8;
-/** Exceeds the other terms of the estimate, so that an unused recipe wins. */
-const REPEAT_COST = 1000;
-
-/** A cheap, read-only estimate of the cost of `candidate` in `slot`. */
-function estimateCost(
-  draft: Draft,
-  slot: DraftSlot,
-  candidate: Candidate,
-): number {
-  const kcalChange =
-    ((candidate.kcal ?? slot.targetKcal) - getSlotKcal(slot)) /
-    draft.targetDayKcal;
-  let newPerishableCount = 0;
-  for (const counter of candidate.perishableCounters) {
-    newPerishableCount += counter.count === 0 ? 1 : 0;
-  }
-  return (
-    REPEAT_COST * candidate.useCount +
-    GOAL_WEIGHTS.kcalError * kcalChange * kcalChange +
-    GOAL_WEIGHTS.perishable * newPerishableCount +
-    candidate.baseCost
-  );
+export interface MoveStrategy {
+  pickOption: (slot: DraftSlot) => Candidate;
+  exchangeProbability: number;
+  /** The probability that a move changes only one half of a leftover pair. */
+  splitPairProbability: number;
 }
 
-/**
- * Tournament selection, because the search rejects nearly all uniform picks.
- * The size is random and may be 1, so that every option stays reachable.
- */
-function pickOption(draft: Draft, slot: DraftSlot, random: Random): Candidate {
-  const rivalCount = Math.floor(random() * MAX_TOURNAMENT_SIZE);
-  let bestOption = pickItem(slot.options, random);
-  let bestCost = estimateCost(draft, slot, bestOption);
-  for (let round = 0; round < rivalCount; round++) {
-    const option = pickItem(slot.options, random);
-    const cost = estimateCost(draft, slot, option);
-    if (cost < bestCost) {
-      bestOption = option;
-      bestCost = cost;
-    }
-  }
-  return bestOption;
-}
+const JOIN_PAIR_PROBABILITY = 0.1;
 
 function createChange(slot: DraftSlot, after: Candidate | null): Change {
   return { slot, before: slot.candidate, after };
@@ -80,16 +40,26 @@ function createReplacement(
     : [createChange(slot, candidate)];
 }
 
-/** Proposes another recipe for one slot, or an exchange between two slots. */
+/** Returns the candidate that would complete the leftover pair of `slot`. */
+export function findPairCompletion(slot: DraftSlot): Candidate | null {
+  const candidate = slot.pairedSlot?.candidate;
+  return candidate?.isInPool && candidate !== slot.candidate ? candidate : null;
+}
+
+/** Proposes a leftover, another recipe for a slot, or an exchange of two slots. */
 export function proposeMove(
-  draft: Draft,
   openSlots: readonly DraftSlot[],
+  { pickOption, exchangeProbability, splitPairProbability }: MoveStrategy,
   random: Random,
 ): Move {
   const slot = pickItem(openSlots, random);
-  const keepsPair = random() >= SPLIT_PAIR_PROBABILITY;
-  if (random() >= EXCHANGE_PROBABILITY) {
-    return createReplacement(slot, pickOption(draft, slot, random), keepsPair);
+  const pairCompletion = findPairCompletion(slot);
+  if (pairCompletion && random() < JOIN_PAIR_PROBABILITY) {
+    return [createChange(slot, pairCompletion)];
+  }
+  const keepsPair = random() >= splitPairProbability;
+  if (random() >= exchangeProbability) {
+    return createReplacement(slot, pickOption(slot), keepsPair);
   }
   const otherSlot = pickItem(openSlots, random);
   return [

@@ -1,19 +1,19 @@
 /** The cost of missing each goal, in the order of the goals' priority. */
 export const GOAL_WEIGHTS = {
   /** Per day, times the squared relative kcal error. */
-  kcalError: 2500,
+  kcalError: 1100,
   /** Per meal with incomplete nutrients, which may miss any target unseen. */
   incompleteNutrients: 20,
   /** Per goal nutrient, times the missing fraction of its daily value. */
-  nutrientShortfall: 100,
+  nutrientShortfall: 50,
   /** Times the fraction by which sodium exceeds its daily value. */
-  sodiumExcess: 100,
+  sodiumExcess: 50,
   /** Per meal of last week beyond `MAX_LAST_WEEK_MEALS`. */
-  lastWeekExcess: 10,
+  lastWeekExcess: 40,
   /** Per meal whose recipe was in last week, and in the week before. */
-  recentUse: [3, 1.5],
+  recentUse: [2.5, 1.25],
   /** Per recipe beyond `MAX_RECIPES_PER_KEYWORD` that shares a keyword. */
-  similarRecipe: 2,
+  similarRecipe: 1.25,
   /** Per meal of a stricter diet, so that a flexitarian week is not all vegan. */
   stricterDiet: 1,
   /** Per different perishable ingredient. */
@@ -21,7 +21,7 @@ export const GOAL_WEIGHTS = {
   /** Per meal out of season. A meal in its peak season earns half of it back. */
   outOfSeason: 0.6,
   /** The upper bound of a random cost per recipe, which varies the optimum by seed. */
-  noise: 2,
+  noise: 3,
 } as const;
 
 export const MAX_LAST_WEEK_MEALS = 7;

@@ -1,6 +1,6 @@
+import { indexById } from '@domain/collections';
 import { computeDayTotals, computeWeekBalance } from '@domain/plans/balance';
 import { deriveRecipeFacts } from '@domain/recipes/deriveFacts';
-import { indexById } from '@domain/collections';
 import {
   createRecipe,
   createWeek,

@@ -2,9 +2,9 @@ import { computeWeekBalance } from '@domain/plans/balance';
 import { findBestSwap } from '@domain/plans/swaps';
 import type { SlotAddress } from '@domain/plans/types';
 import {
-  NO_FILTERS,
   createRecipe,
   createWeek,
+  NO_FILTERS,
   omitSlots,
   placeRecipe,
   type RecipeOverrides,

@@ -4,7 +4,7 @@ import type { Nutrients } from '@domain/nutrition/nutrients';
 import { sumNutrient } from '@domain/plans/balance';
 import type { WeekRequest } from '@domain/plans/generator/generateWeek';
 import type { PlannableRecipe } from '@domain/plans/plannable';
-import { DAY_INDEXES, WEEK_SLOTS, findAtSlot } from '@domain/plans/slots';
+import { DAY_INDEXES, findAtSlot, WEEK_SLOTS } from '@domain/plans/slots';
 import type { Meal, SlotAddress } from '@domain/plans/types';
 import type { SearchFilters } from '@domain/recipes/filters';
 import type { Recipe } from '@domain/recipes/types';

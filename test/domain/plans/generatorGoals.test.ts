@@ -5,7 +5,6 @@ import type { PlannableRecipe } from '@domain/plans/plannable';
 import { GOAL_NUTRIENTS } from '@domain/plans/planNutrients';
 import type { Meal } from '@domain/plans/types';
 import {
-  NO_FILTERS,
   countMealsByPrefix,
   createRecipe,
   createRecipes,
@@ -13,6 +12,7 @@ import {
   createWeek,
   listDayKcal,
   listRecipeIds,
+  NO_FILTERS,
   omitSlots,
 } from './fixtures';
 

@@ -4,16 +4,16 @@ import {
   type WeekRequest,
 } from '@domain/plans/generator/generateWeek';
 import type { PlannableRecipe } from '@domain/plans/plannable';
-import { WEEK_SLOTS, findAtSlot, getSlotIndex } from '@domain/plans/slots';
+import { findAtSlot, getSlotIndex, WEEK_SLOTS } from '@domain/plans/slots';
 import type { Meal, SlotAddress } from '@domain/plans/types';
 import { DIETS } from '@domain/recipes/diet';
 import { matchesFilters } from '@domain/recipes/filters';
 import { MEAL_SLOTS } from '@domain/recipes/tags';
 import {
-  NO_FILTERS,
   createRecipe,
   createRequest,
   listRecipeIds,
+  NO_FILTERS,
 } from './fixtures';
 
 const RUN_OPTIONS = { seed: 7, numRuns: 60 };

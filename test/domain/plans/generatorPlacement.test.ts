@@ -4,7 +4,6 @@ import { DAY_INDEXES, findAtSlot } from '@domain/plans/slots';
 import type { Meal } from '@domain/plans/types';
 import type { MealSlot } from '@domain/recipes/tags';
 import {
-  NO_FILTERS,
   countMealsByPrefix,
   countRecipes,
   createRecipe,
@@ -12,6 +11,7 @@ import {
   createRequest,
   createWeek,
   listRecipeIds,
+  NO_FILTERS,
   omitSlots,
 } from './fixtures';
 

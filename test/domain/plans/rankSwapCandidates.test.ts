@@ -1,9 +1,9 @@
 import { rankSwapCandidates } from '@domain/plans/swaps';
 import {
-  NO_FILTERS,
   createRecipe,
   createRecipes,
   createWeek,
+  NO_FILTERS,
   placeRecipe,
   type RecipeOverrides,
   type TestRecipe,
