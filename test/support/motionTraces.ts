@@ -1,5 +1,5 @@
-import type { MotionSample } from '@/device/types';
 import { createRandom, type Random } from '@domain/plans/generator/random';
+import type { MotionSample } from '@/device/types';
 
 /** Acceleration in g without gravity, in world axes. */
 type Acceleration = [sideways: number, forward: number, up: number];
