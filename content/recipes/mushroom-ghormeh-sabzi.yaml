@@ -1,7 +1,7 @@
 title: Mushroom ghormeh sabzi
 description: Iran's best-loved stew, deep green with fried herbs and sour with dried lime.
 tags: [dinner, persian, spring, autumn, batch]
-minutes: 65
+minutes: 75
 servings: 4
 published: 2026-08-14
 ingredients:
@@ -29,6 +29,6 @@ steps:
   - text: Return the mushrooms with the beans, fenugreek, dried limes, water and salt. Simmer, half covered, over a low heat for 30 minutes, until thick.
     uses: [kidney-beans, dried-fenugreek-leaves, dried-lime, water, salt]
     timer: { minutes: 30, label: Stew }
-  - text: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender, and drain. Press the limes against the pan, discard them and serve the stew with the rice and radishes.
+  - text: Near the end, boil the rice in plenty of water for 10 minutes, until tender, and drain. Press the limes against the pan, discard them and serve the stew with the rice and radishes.
     uses: [basmati-rice, radish]
     timer: { minutes: 10, label: Rice }

@@ -22,7 +22,7 @@ steps:
   - text: Heat the oven to 230°C (210°C fan). Toss the cauliflower in two thirds of the oil, then in four fifths of the cornflour. Roast on a lined tray for 25 minutes, turning once, until crisp.
     uses: [cauliflower, vegetable-oil, cornflour]
     timer: { minutes: 25, label: Cauliflower }
-  - text: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender, adding the edamame for the last 4 minutes. Drain.
+  - text: Near the end, boil the rice in plenty of water for 12 minutes, until tender, adding the edamame for the last 4 minutes. Drain.
     uses: [long-grain-rice, edamame]
     timer: { minutes: 12, label: Rice }
   - text: Mix the ketchup, vinegar, tamari, sugar, water and remaining cornflour.

@@ -23,7 +23,7 @@ steps:
     uses: [lemon, firm-tofu, nori]
   - text: Whisk the flour, sparkling water and remaining salt to a thick batter.
     uses: [chickpea-flour, sparkling-water, salt]
-  - text: Heat the remaining oil in a non-stick pan over a medium-high heat. Dip the tofu in the batter and fry for 3 minutes a side, until crisp.
+  - text: When the chips are nearly done, heat the remaining oil in a non-stick pan over a medium-high heat. Dip the tofu in the batter and fry for 3 minutes a side, until crisp.
     uses: [rapeseed-oil]
     timer: { minutes: 3, label: Each side }
   - text: Boil the peas for 3 minutes, drain and crush with the mint. Serve everything with the remaining lemon.
