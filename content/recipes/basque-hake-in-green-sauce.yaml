@@ -10,7 +10,7 @@ ingredients:
   - 80 ml white-wine
   - 300 ml fish-stock
   - 350 g new-potato, thinly sliced
-  - 300 g hake, filleted
+  - 300 g hake, boneless fillets
   - 0.25 tsp salt
   - 120 g asparagus, trimmed
   - 100 g frozen-peas

@@ -14,7 +14,7 @@ ingredients:
   - 1.5 tsp ground-cumin
   - 1 tsp paprika
   - 0.5 lemon
-  - 260 g sea-bass, filleted
+  - 260 g sea-bass, boneless fillets
   - 150 g cherry-tomato
 steps:
   - text: Heat the oven to 210°C (190°C fan). Toss the potatoes and red pepper with half the oil and half the salt. Roast for 28 minutes, until tender.

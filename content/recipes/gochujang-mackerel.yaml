@@ -12,7 +12,7 @@ ingredients:
   - 0.5 tbsp soy-sauce
   - 1 tbsp mirin
   - 10 g ginger, grated
-  - 280 g mackerel, filleted
+  - 280 g mackerel, boneless fillets
   - 0.5 tbsp sesame-seeds
   - 1 spring-onion, sliced
 steps:

@@ -8,7 +8,7 @@ ingredients:
   - 450 g new-potato, halved
   - 1 tbsp olive-oil
   - 0.25 tsp salt
-  - 260 g salmon, filleted
+  - 260 g salmon, boneless fillets
   - 200 g asparagus, trimmed
   - 1 tbsp maple-syrup
   - 3 tsp wholegrain-mustard

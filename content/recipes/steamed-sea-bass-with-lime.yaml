@@ -6,7 +6,7 @@ servings: 2
 published: 2026-08-14
 ingredients:
   - 130 g jasmine-rice, rinsed
-  - 280 g sea-bass, filleted
+  - 280 g sea-bass, boneless fillets
   - 1 stalk lemongrass, split
   - 200 g pak-choi, halved
   - 4 clove garlic, finely chopped

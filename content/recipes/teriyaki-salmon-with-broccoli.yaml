@@ -12,7 +12,7 @@ ingredients:
   - 2 tsp sugar
   - 10 g ginger, grated
   - 0.5 tbsp vegetable-oil
-  - 240 g salmon, filleted
+  - 240 g salmon, boneless fillets
   - 0.5 tbsp sesame-seeds
 steps:
   - text: Boil the rice in plenty of water for 10 minutes, until tender, adding the broccoli for the last 3 minutes. Drain.
