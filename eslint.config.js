@@ -40,6 +40,10 @@ module.exports = [
     files: ['App.tsx', 'src/**', 'domain/**'],
     rules: { 'no-console': 'error', 'react-native/no-color-literals': 'error' },
   },
+  {
+    files: ['test/**/*.js'],
+    languageOptions: { globals: { __filename: 'readonly' } },
+  },
   forbidImports(['index.js'], [...DEV_AND_TEST, ...SERVER]),
   forbidImports(
     ['App.tsx', 'src/**'],

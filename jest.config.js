@@ -10,10 +10,20 @@ const nodeProject = {
   transformIgnorePatterns: ['node_modules/(?!(jose|request-filtering-agent)/)'],
 };
 
+const databaseSetup = {
+  globalSetup: '<rootDir>/test/support/jestSetup.js',
+  globalTeardown: '<rootDir>/test/support/jestTeardown.js',
+};
+
+function defineProject(name, options) {
+  return { displayName: name, roots: [`<rootDir>/test/${name}`], ...options };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...nodeProject, displayName: 'domain', roots: ['<rootDir>/test/domain'] },
-    { ...nodeProject, displayName: 'api', roots: ['<rootDir>/test/api'] },
+    defineProject('domain', nodeProject),
+    defineProject('api', { ...nodeProject, ...databaseSetup }),
+    defineProject('sync', { ...nodeProject, ...databaseSetup }),
   ],
 };

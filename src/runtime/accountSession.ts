@@ -61,7 +61,10 @@ export function createAccountSession(
     async restore() {
       const stored = await credentials.load();
       if (stored) {
-        await openAccount(stored.profile);
+        // The iOS keychain survives uninstalling; a new install starts signed out.
+        await (store.get(isOnboardedAtom)
+          ? openAccount(stored.profile)
+          : credentials.set(null));
       }
     },
     async signIn(result: SignInResult) {

@@ -16,7 +16,7 @@ export function ToastHost() {
   const styles = useStyles();
   const [toast, setToast] = useAtom(toastAtom);
   const bottom =
-    Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
+    useSafeAreaInsets().bottom + useKeyboardHeight() + BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!toast) {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import { Button, Picture } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useRuntime } from '@/hooks/useRuntime';
 import { radius } from '@/theme';
 
@@ -15,8 +16,11 @@ interface PhotoFieldProps {
 export function PhotoField({ value, isCatalogue, onChange }: PhotoFieldProps) {
   const { t } = useTranslation();
   const { api, device } = useRuntime();
+  const { showToast } = useFeedback();
   const upload = useAction(async () => {
-    const image = await device.pickPhoto();
+    const image = await device
+      .pickPhoto()
+      .catch(() => showToast(t('recipeForm.photoFailed')));
     if (image) {
       const { uploadPicture } = isCatalogue ? api.editor : api.recipes;
       onChange((await uploadPicture(image)).imageUrl);
