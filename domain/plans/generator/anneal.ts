@@ -13,7 +13,7 @@ import type { Random } from './random';
 import { pickByTournament } from './tournament';
 
 // A step count instead of a timeout keeps the result a function of the seed.
-const MAX_STEP_COUNT = 20_000;
+const MAX_STEPS_PER_SLOT = 900;
 const STEPS_PER_OPTION = 30;
 // Temperatures are in the units of `GOAL_WEIGHTS`.
 const START_TEMPERATURE = 1.5;
@@ -29,7 +29,10 @@ export function annealDraft(
   random: Random,
 ): void {
   const optionCount = sumBy(openSlots, slot => slot.options.length);
-  const stepCount = Math.min(MAX_STEP_COUNT, STEPS_PER_OPTION * optionCount);
+  const stepCount = Math.min(
+    MAX_STEPS_PER_SLOT * openSlots.length,
+    STEPS_PER_OPTION * optionCount,
+  );
   const coolingFactor =
     (END_TEMPERATURE / START_TEMPERATURE) ** (1 / stepCount);
   const strategy: MoveStrategy = {
