@@ -7,6 +7,17 @@ import { HttpError } from '../http/errors';
 import type { AppEnvironment, RequestContext, Session } from '../http/router';
 import type { Services } from '../services';
 
+// Clients send their access token with every request, also after it has expired.
+const TOKEN_INDEPENDENT_PATHS = new Set([
+  '/health',
+  '/auth/register',
+  '/auth/login',
+  '/auth/refresh',
+  '/auth/logout',
+  '/auth/forgot-password',
+  '/auth/reset-password',
+]);
+
 /**
  * Reads role and tier from the database on each request. An invalid token is a
  * 401 on public routes too: answering as a guest would drop the exclusions.
@@ -26,7 +37,7 @@ export function createAuthentication({
 
   return async (context, next) => {
     const header = context.req.header('authorization');
-    if (header) {
+    if (header && !TOKEN_INDEPENDENT_PATHS.has(context.req.path)) {
       const id = await accessTokens.verify(header.replace(/^Bearer +/i, ''));
       const [row] = id ? await profileQuery.execute({ id }) : [];
       if (!id || !row) {

@@ -75,7 +75,12 @@ export function rotateTokens(
         ),
       )
       .returning({ id: sessions.id });
-    if (!session) {
+    // A concurrent rotation may have revoked the token during the lock wait.
+    const tokenCount = await transaction.$count(
+      refreshTokens,
+      eq(refreshTokens.hash, hash),
+    );
+    if (!session || tokenCount === 0) {
       throw new HttpError(
         'unauthenticated',
         'refreshToken is invalid or expired',
