@@ -4,9 +4,10 @@ import type { Pool } from 'pg';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database } from './db/connection';
-import { pictures, planSlots, profiles, recipes, sessions } from './db/schema';
+import { pictures, profiles, recipes, sessions } from './db/schema';
 import { getCurrentTimestamp } from './db/schema/columns';
 import { getErrorDetails } from './errorDetails';
+import { isObsoleteRecipe } from './recipes/queries';
 
 const PURGE_QUEUE = 'purge';
 const HOURLY = '17 * * * *';
@@ -23,17 +24,7 @@ async function purgeObsoleteRows(db: Database): Promise<void> {
   await db
     .delete(sessions)
     .where(lt(sessions.expiresAt, getCurrentTimestamp()));
-  await db
-    .delete(recipes)
-    .where(
-      and(
-        isNotNull(recipes.ownerUid),
-        eq(recipes.status, 'archived'),
-        notExists(
-          db.select().from(planSlots).where(eq(planSlots.recipeId, recipes.id)),
-        ),
-      ),
-    );
+  await db.delete(recipes).where(isObsoleteRecipe(db));
   const pictureCutoff = subDays(new Date(), UNUSED_PICTURE_DAYS).toISOString();
   await db
     .delete(pictures)
@@ -56,19 +47,23 @@ export async function startJobs(
   const boss = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
   });
-  boss.on('error', error =>
-    logger.error({ error: getErrorDetails(error) }, 'job queue failed'),
-  );
+  const logQueueError = (error: unknown) =>
+    logger.error({ error: getErrorDetails(error) }, 'job queue failed');
+  boss.on('error', logQueueError);
   await boss.start();
   await boss.createQueue(PURGE_QUEUE);
-  // The schedule also covers a crash between a deletion and its enqueue.
   await boss.schedule(PURGE_QUEUE, HOURLY);
   await boss.work(PURGE_QUEUE, () => purgeObsoleteRows(db));
-  return {
-    // The job carries no uid, so the queue's tables keep no trace of an account.
-    async enqueuePurge() {
-      await boss.send(PURGE_QUEUE, {});
-    },
-    stop: () => boss.stop(),
-  };
+
+  // The job carries no uid, so the queue's tables keep no trace of an account.
+  // A failure is only logged, because the next job purges every deleted account.
+  async function enqueuePurge() {
+    await boss.send(PURGE_QUEUE, {}).catch(logQueueError);
+  }
+
+  // Resumes a purge that a crash has interrupted.
+  if ((await db.$count(profiles, isNotNull(profiles.deletedAt))) > 0) {
+    await enqueuePurge();
+  }
+  return { enqueuePurge, stop: () => boss.stop() };
 }

@@ -1,10 +1,11 @@
+import type { Logger } from 'pino';
 import { getErrorDetails } from './errorDetails';
 
 const SAMPLE_URL = 'postgres://lovage:lovage@localhost:5432/lovage';
 
 const DATABASE_ADVICE: [RegExp, string][] = [
   [
-    /ECONNREFUSED|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|connection timeout|timeout expired/,
+    /^57P03|ECONN|ENOTFOUND|EAI_AGAIN|UNREACH|ETIMEDOUT|Connection terminated|timeout expired/,
     `PostgreSQL is not reachable. Start it, or set DATABASE_URL to its address, such as ${SAMPLE_URL}`,
   ],
   [
@@ -39,4 +40,14 @@ export function closeOnSignal(close: () => Promise<void>): void {
       closing ??= close().then(() => process.exit(0), exitWithError);
     });
   }
+}
+
+/**
+ * pg-boss does not await the query that records a job's result. Without this
+ * listener, a database outage during a job would terminate the process.
+ */
+export function logUnhandledRejections(logger: Logger): void {
+  process.on('unhandledRejection', error =>
+    logger.error({ error: getErrorDetails(error) }, 'unhandled rejection'),
+  );
 }

@@ -1,25 +1,35 @@
 import { existsSync } from 'node:fs';
-import { number, object, string, type InferType } from 'yup';
-import { validateInput } from '@domain/validation/validateInput';
+import { isIP } from 'node:net';
+import { object, string, type InferType } from 'yup';
 import { splitCommaList } from '@domain/text/splitCommaList';
+import { createIntegerField } from '@domain/validation/fields';
+import { validateInput } from '@domain/validation/validateInput';
 
 const MIN_SECRET_LENGTH = 32;
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
 
 const requiredSetting = string().trim().required('is not set');
+const addressListSetting = string()
+  .default('')
+  .test('addresses', 'must list IP addresses or CIDR ranges', value =>
+    splitCommaList(value).every(item => isIP(item.replace(/\/\d+$/, '')) !== 0),
+  );
 
 const environmentSchema = object({
-  DATABASE_URL: requiredSetting,
+  DATABASE_URL: requiredSetting.matches(
+    /^postgres(ql)?:\/\//,
+    'must be a postgres:// URL',
+  ),
   JWT_SECRET: requiredSetting.min(
     MIN_SECRET_LENGTH,
     `must have at least ${MIN_SECRET_LENGTH} characters`,
   ),
   SMTP_URL: requiredSetting.matches(/^smtps?:\/\//, 'must be an smtp(s) URL'),
-  MAIL_FROM: requiredSetting,
+  MAIL_FROM: requiredSetting.matches(/@/, 'must hold an e-mail address'),
   HOST: string(),
-  PORT: number().integer().min(0).max(65_535).default(3000),
-  IMPORT_ALLOW_IPS: string().default(''),
-  TRUSTED_PROXIES: string().default(''),
+  PORT: createIntegerField(0, 65_535).default(3000),
+  IMPORT_ALLOW_IPS: addressListSetting,
+  TRUSTED_PROXIES: addressListSetting,
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
 });
 

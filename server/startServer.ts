@@ -1,6 +1,3 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { serve } from '@hono/node-server';
 import { pino } from 'pino';
 import type { VerifyPurchase } from './account/entitlements';
 import { createApp } from './app';
@@ -9,9 +6,10 @@ import { createCatalogueCache } from './catalogue/catalogueCache';
 import { loadContent } from './content/loadContent';
 import { connectDatabase } from './db/connection';
 import { migrateDatabase, runWithStartupLock } from './db/startup';
+import { startHttpServer } from './http/httpServer';
 import {
-  DEFAULT_RATE_LIMITS,
   createRateLimiter,
+  DEFAULT_RATE_LIMITS,
   type RateLimits,
 } from './http/rateLimiter';
 import { startJobs } from './jobs';
@@ -59,17 +57,12 @@ export async function startServer(
   await options.beforeListen?.(services);
 
   const app = createApp(services);
-  const httpServer = serve({
-    fetch: app.fetch,
-    hostname: settings.host,
-    port: settings.port,
-  });
-  await once(httpServer, 'listening');
-  const { port } = httpServer.address() as AddressInfo;
+  const httpServer = await startHttpServer(app, settings);
+  const { port } = httpServer;
   logger.info({ port }, 'listening');
 
   async function close() {
-    await new Promise(resolve => httpServer.close(resolve));
+    await httpServer.close();
     await jobs.stop();
     await pool.end();
   }

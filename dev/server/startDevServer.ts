@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { logUnhandledRejections } from '../../server/processLifecycle';
 import { parseSettings, readEnvironment } from '../../server/settings';
 import { startServer } from '../../server/startServer';
 import { ensureDatabaseExists, getDevDatabaseUrl } from './databases';
@@ -52,6 +53,7 @@ export async function startDevServer() {
     rateLimits: DEV_RATE_LIMITS,
     beforeListen: createTestAccounts,
   });
+  logUnhandledRejections(server.services.logger);
   const url = `http://127.0.0.1:${server.port}`;
   const emails = TEST_ACCOUNTS.map(({ email }) => email).join(', ');
   return {

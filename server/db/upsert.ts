@@ -15,8 +15,12 @@ export async function upsertRows<Table extends PgTable>(
   rows: Table['$inferInsert'][],
   condition?: SQL,
 ): Promise<void> {
+  // Assigning a key column would take a row lock that blocks foreign key checks.
+  const valueColumns = Object.entries(getTableColumns(table)).filter(
+    ([, column]) => !keyColumns.includes(column),
+  );
   const proposedValues = Object.fromEntries(
-    Object.entries(getTableColumns(table)).map(([key, column]) => {
+    valueColumns.map(([key, column]) => {
       const name = column.keyAsName ? toSnakeCase(key) : column.name;
       return [key, sql`excluded.${sql.identifier(name)}`];
     }),

@@ -3,15 +3,18 @@ import {
   eq,
   gt,
   inArray,
+  isNotNull,
   isNull,
+  notExists,
   or,
+  sql,
   type Placeholder,
   type SQL,
 } from 'drizzle-orm';
 import { indexById } from '@domain/collections';
 import type { Recipe } from '@domain/recipes/types';
 import type { Database } from '../db/connection';
-import { recipes } from '../db/schema';
+import { planSlots, recipes } from '../db/schema';
 import { upsertRows } from '../db/upsert';
 import { toRecipe, toRecipeRow } from './rows';
 
@@ -25,6 +28,17 @@ export function isVisibleTo(
     isNull(recipes.ownerUid),
     uid ? eq(recipes.ownerUid, uid) : undefined,
   );
+}
+
+/** Matches own recipes that were deleted and that no week plan refers to. */
+export function isObsoleteRecipe(db: Database): SQL {
+  return sql`${and(
+    isNotNull(recipes.ownerUid),
+    eq(recipes.status, 'archived'),
+    notExists(
+      db.select().from(planSlots).where(eq(planSlots.recipeId, recipes.id)),
+    ),
+  )}`;
 }
 
 export async function selectRecipes(
