@@ -27,7 +27,11 @@ export const slotChangesSchema = object({
   entries: array(
     slotAddressSchema.shape({
       recipeId: idField.nullable().defined(),
-      servings: servingsField,
+      // An emptied slot may state its servings as 0 or null.
+      servings: servingsField.when('recipeId', {
+        is: null,
+        then: field => field.transform(value => value || undefined),
+      }),
       locked: boolean().default(false),
       replaced: boolean().default(false),
       changedAt: timestampField,

@@ -34,7 +34,11 @@ export { array, boolean, object, type InferType } from 'yup';
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
-const TIMESTAMP_PATTERN = /^[12]\d{3}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
+// The time that `parseDecimal` takes grows with the square of its input.
+const MAX_NUMBER_LENGTH = 40;
+// Earlier years have zone offsets in seconds, which `Date` cannot read back.
+const TIMESTAMP_PATTERN =
+  /^(19[7-9]\d|2\d{3})-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
 
 export function createTextField(maxLength: number) {
   return yup
@@ -59,7 +63,9 @@ export function createNumberField(min: number, max: number) {
     .number()
     .transform((_parsed, original: unknown) => {
       if (typeof original === 'string') {
-        return parseDecimal(original);
+        return original.length > MAX_NUMBER_LENGTH
+          ? NaN
+          : parseDecimal(original);
       }
       return typeof original === 'number' || original === null ? original : NaN;
     })

@@ -8,6 +8,11 @@ import {
 import type { FieldErrors } from '../api/errors';
 import { LIMITS } from '../limits';
 
+function getMaxLength(schema: AnySchema): number {
+  const maxRule = schema.describe().tests.find(({ name }) => name === 'max');
+  return Number(maxRule?.params?.max ?? LIMITS.changeBatchSize);
+}
+
 /**
  * Copies only the keys that `schema` declares, at every depth. yup keeps unknown
  * keys and throws a TypeError on keys such as `constructor` and `toString`.
@@ -20,9 +25,9 @@ function pickDeclaredKeys(schema: unknown, value: unknown): unknown {
     return expectsContainer && typeof value === 'string' ? false : value;
   }
   if (schema instanceof ArraySchema && Array.isArray(value)) {
-    // One item past the largest limit is enough to fail every `max` rule.
+    // yup validates every item, and one past the limit fails the `max` rule.
     return value
-      .slice(0, LIMITS.changeBatchSize + 1)
+      .slice(0, getMaxLength(schema) + 1)
       .map(item => pickDeclaredKeys(schema.innerType, item));
   }
   if (schema instanceof ObjectSchema && !Array.isArray(value)) {

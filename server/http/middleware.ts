@@ -11,13 +11,20 @@ type Middleware = MiddlewareHandler<AppEnvironment>;
 
 const UPLOAD_PATHS = new Set(['/pictures', '/editor/pictures', '/tickets']);
 
-function createBodyLimit(maxSize: number) {
-  return bodyLimit({
-    maxSize,
-    onError: () => {
-      throw new HttpError('too_large', `The body exceeds ${maxSize} bytes`);
-    },
-  });
+function createBodyLimit(maxSize: number): Middleware {
+  function refuseBody(): never {
+    throw new HttpError('too_large', `The body exceeds ${maxSize} bytes`);
+  }
+  const limitChunkedBody = bodyLimit({ maxSize, onError: refuseBody });
+  return (context, next) => {
+    if (context.req.header('transfer-encoding')) {
+      return limitChunkedBody(context, next);
+    }
+    // `bodyLimit` would lock the body stream. A refused body could then not be
+    // discarded, and the client would get a connection reset instead of a 413.
+    const byteCount = Number(context.req.header('content-length') ?? 0);
+    return byteCount > maxSize ? refuseBody() : next();
+  };
 }
 
 const limitJsonBody = createBodyLimit(LIMITS.bodyBytes);

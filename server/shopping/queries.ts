@@ -73,16 +73,17 @@ export async function writeItemRecords(
   await writeAccountData(db, uid, async transaction => {
     const manualBefore = await readItemRecords(transaction, uid, []);
     const existingIds = new Set(manualBefore.map(({ id }) => id));
-    const addedIds = records
-      .filter(
-        ({ id, manual, removed }) => manual && !removed && !existingIds.has(id),
-      )
-      .map(({ id }) => id);
-    const removedCount = records.filter(
-      ({ id, removed }) => removed && existingIds.has(id),
-    ).length;
-    const freeCount = LIMITS.manualItemCount - existingIds.size + removedCount;
-    const refusedIds = new Set(addedIds.slice(Math.max(0, freeCount)));
+    await upsertLatest(transaction, shoppingItems, ['uid', 'id'], rows);
+    // Counted after the write, because an outdated change has no effect.
+    const manualAfter = await readItemRecords(transaction, uid, []);
+    const excessCount = Math.max(
+      0,
+      manualAfter.length - LIMITS.manualItemCount,
+    );
+    const addedIds = manualAfter
+      .map(({ id }) => id)
+      .filter(id => !existingIds.has(id));
+    const refusedIds = new Set(addedIds.slice(0, excessCount));
     assertNoFieldErrors(
       listItemErrors(
         'items',
@@ -91,6 +92,5 @@ export async function writeItemRecords(
         () => `A list holds at most ${LIMITS.manualItemCount} manual items`,
       ),
     );
-    await upsertLatest(transaction, shoppingItems, ['uid', 'id'], rows);
   });
 }
