@@ -139,7 +139,7 @@ peppermint-extract:
   name: peppermint extract
   aliases: [mint extract, peppermint essence]
   aisle: baking
-  links: [alcohol]
+  links: [alcohol, mint]
   estimate: { '02050': 1 }
   footprint: other-fruit
   density: 0.87
@@ -196,7 +196,7 @@ orange-blossom-water:
 
 food-colouring:
   name: food colouring
-  aliases: [food coloring, red food colouring, red food coloring, gel food colouring, food colouring paste, food colouring gel]
+  aliases: [food coloring, red food colouring, red food coloring, gel food colouring, food colouring paste, food colouring gel, cochineal, carmine]
   aisle: baking
   animal: [meat]
   estimate: { '14411': 1 }
@@ -206,7 +206,7 @@ food-colouring:
 
 gelatine:
   name: gelatine
-  aliases: [gelatin, leaf gelatine, leaf gelatin, powdered gelatine, unflavored gelatin, gelatine leaves]
+  aliases: [gelatin, leaf gelatine, leaf gelatin, powdered gelatine, unflavored gelatin, gelatine leaves, aspic]
   aisle: baking
   links: [pork, beef, sulphites]
   animal: [meat]
@@ -221,6 +221,7 @@ agar-agar:
   name: agar agar
   aliases: [agar, agar powder, agar flakes]
   aisle: baking
+  links: [seaweed]
   usda: '11663'
   fdcId: 170090
   footprint: other-vegetables
@@ -243,6 +244,17 @@ xanthan-gum:
   aliases: [xanthan]
   aisle: baking
   estimate: { '42281': 1 }
+  footprint: maize
+  density: 0.6
+  unit: tsp
+
+lecithin:
+  name: soya lecithin
+  aliases: [lecithin, lecithin powder]
+  aisle: baking
+  links: [soy]
+  usda: '04531'
+  fdcId: 171426
   footprint: maize
   density: 0.6
   unit: tsp

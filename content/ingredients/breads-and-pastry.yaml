@@ -1,12 +1,13 @@
 bread:
   name: breads and rolls
+  aliases: [bread]
   aisle: bakery
   links: [wheat]
   family: true
 
 white-bread:
   name: white bread
-  aliases: [bread, sliced bread, sandwich bread, white sandwich bread, toast, stale bread, day-old bread]
+  aliases: [sliced bread, sandwich bread, white sandwich bread, toast, stale bread, day-old bread]
   aisle: bakery
   links: [bread, soy, yeast]
   usda: '18069'
@@ -32,9 +33,9 @@ wholemeal-bread:
 
 seeded-bread:
   name: seeded bread
-  aliases: [multigrain bread, wholegrain bread, whole grain bread, granary bread]
+  aliases: [multigrain bread, wholegrain bread, whole grain bread, granary bread, seeded roll, seeded bun]
   aisle: bakery
-  links: [bread, soy, yeast, barley, rye, oat, sesame, sunflower-seeds]
+  links: [bread, soy, yeast, barley, rye, oat, sesame-seeds, sunflower-seeds, flaxseed, pumpkin-seeds, poppy-seeds]
   usda: '28397'
   fdcId: 168013
   footprint: wheat-and-rye
@@ -133,7 +134,7 @@ challah:
   name: challah
   aliases: [challah bread, egg bread]
   aisle: bakery
-  links: [bread, egg, honey, sesame, yeast]
+  links: [bread, egg, honey, sesame-seeds, yeast]
   animal: [product]
   usda: '18027'
   fdcId: 172673
@@ -146,7 +147,7 @@ fruit-loaf:
   name: fruit loaf
   aliases: [raisin bread]
   aisle: bakery
-  links: [bread, grape, milk, soy, yeast]
+  links: [bread, grape, milk, soy, yeast, raisins]
   animal: [product]
   usda: '18414'
   fdcId: 172817
@@ -158,7 +159,7 @@ fruit-loaf:
 panettone:
   name: panettone
   aisle: bakery
-  links: [bread, egg, butter, grape, orange, soy, sulphites, yeast]
+  links: [bread, egg, butter, grape, orange, soy, sulphites, yeast, raisins]
   animal: [product]
   estimate: { '18414': 0.8, '01145': 0.12, '19335': 0.08 }
   footprint: wheat-and-rye
@@ -232,7 +233,7 @@ burger-bun:
   plural: burger buns
   aliases: [hamburger bun, burger roll, slider bun]
   aisle: bakery
-  links: [bread, soy, sesame, yeast, milk, egg]
+  links: [bread, soy, sesame-seeds, yeast, milk, egg]
   animal: [product]
   usda: '18350'
   fdcId: 172796
@@ -245,7 +246,7 @@ vegan-burger-bun:
   name: vegan burger bun
   plural: vegan burger buns
   aisle: bakery
-  links: [bread, soy, sesame, yeast]
+  links: [bread, soy, sesame-seeds, yeast]
   usda: '18350'
   fdcId: 172796
   footprint: wheat-and-rye
@@ -298,7 +299,7 @@ bagel:
   plural: bagels
   aliases: [plain bagel]
   aisle: bakery
-  links: [bread, barley, sesame, yeast]
+  links: [bread, barley, sesame-seeds, yeast]
   usda: '18408'
   fdcId: 175051
   footprint: wheat-and-rye
@@ -329,6 +330,33 @@ crumpet:
   footprint: wheat-and-rye
   plant: wheat
   weights: { each: 55 }
+  unit: each
+
+yorkshire-pudding:
+  name: Yorkshire pudding
+  plural: Yorkshire puddings
+  aliases: [popover]
+  aisle: bakery
+  links: [wheat, egg, milk]
+  animal: [product]
+  estimate: { '18293': 1 }
+  footprint: wheat-and-rye
+  plant: wheat
+  weights: { each: 25 }
+  unit: each
+
+pancake:
+  name: ready-made pancake
+  plural: ready-made pancakes
+  aliases: [Scotch pancake, ready-made crêpe]
+  aisle: bakery
+  links: [wheat, egg, milk]
+  animal: [product]
+  usda: '18293'
+  fdcId: 175009
+  footprint: wheat-and-rye
+  plant: wheat
+  weights: { each: 40 }
   unit: each
 
 croissant:
@@ -391,6 +419,19 @@ naan:
   animal: [product]
   usda: '28307'
   fdcId: 171845
+  footprint: wheat-and-rye
+  plant: wheat
+  weights: { each: 110, piece: 110 }
+  unit: each
+
+peshwari-naan:
+  name: peshwari naan
+  plural: peshwari naans
+  aliases: [peshwari naan bread]
+  aisle: bakery
+  links: [naan, almond, coconut, sultanas]
+  animal: [product]
+  estimate: { '28307': 1 }
   footprint: wheat-and-rye
   plant: wheat
   weights: { each: 110, piece: 110 }
@@ -698,7 +739,7 @@ filo-pastry:
 rye-crispbread:
   name: rye crispbread
   plural: rye crispbreads
-  aliases: [crispbread, knäckebröd]
+  aliases: [crispbread, knäckebröd, Ryvita]
   aisle: other
   links: [rye]
   usda: '18216'
@@ -724,9 +765,20 @@ crackers:
   name: crackers
   aliases: [cream crackers, saltines, saltine crackers, water biscuits]
   aisle: other
-  links: [wheat, barley, soy]
+  links: [wheat, barley, soy, yeast]
   usda: '18228'
   fdcId: 172746
+  footprint: wheat-and-rye
+  density: 0.3
+  weights: { each: 5 }
+  unit: g
+
+seeded-crackers:
+  name: seeded crackers
+  aliases: [multigrain crackers]
+  aisle: other
+  links: [crackers, mixed-seeds, rye, oat]
+  estimate: { '18228': 1 }
   footprint: wheat-and-rye
   density: 0.3
   weights: { each: 5 }
@@ -761,7 +813,7 @@ rice-cake:
 rice-crackers:
   name: rice crackers
   aisle: other
-  links: [rice, soy, wheat, sesame]
+  links: [rice, soy, wheat, sesame-seeds]
   usda: '25071'
   fdcId: 173161
   footprint: wheat-and-rye
@@ -773,7 +825,7 @@ breadsticks:
   name: breadsticks
   aliases: [grissini]
   aisle: other
-  links: [bread, barley, sesame]
+  links: [bread, barley, sesame-seeds, yeast]
   usda: '18080'
   fdcId: 174929
   footprint: wheat-and-rye
@@ -783,7 +835,7 @@ breadsticks:
 pretzels:
   name: pretzels
   aisle: other
-  links: [wheat, barley]
+  links: [wheat, barley, yeast]
   usda: '19047'
   fdcId: 167555
   footprint: wheat-and-rye
@@ -794,7 +846,7 @@ pretzels:
 poppadom:
   name: poppadom
   plural: poppadoms
-  aliases: [papad, papadum, pappadam]
+  aliases: [papad, papadum, pappadam, poppadum]
   aisle: other
   links: [urad-dal]
   usda: '42200'
@@ -841,10 +893,24 @@ potato-crisps:
   weights: { handful: 15, bag: 150 }
   unit: g
 
+flavoured-crisps:
+  name: cheese and onion crisps
+  aliases: [sour cream and onion crisps, sour cream and onion chips]
+  aisle: other
+  links: [potato-crisps, cheese, onion, wheat]
+  animal: [product]
+  estimate: { '19043': 1 }
+  footprint: potatoes
+  plant: potato
+  density: 0.1
+  weights: { handful: 15, bag: 150 }
+  unit: g
+
 plantain-chips:
   name: plantain chips
   aliases: [plantain crisps]
   aisle: other
+  links: [plantain]
   usda: '25027'
   fdcId: 173142
   footprint: bananas
@@ -976,7 +1042,7 @@ rich-tea-biscuit:
 
 amaretti:
   name: amaretti
-  aliases: [amaretti biscuits, amaretti cookies]
+  aliases: [amaretti biscuits, amaretti cookies, macarons]
   aisle: other
   links: [almond, egg, sugar]
   animal: [product]
@@ -991,7 +1057,7 @@ speculoos-biscuit:
   plural: speculoos biscuits
   aliases: [Biscoff biscuits, Biscoff cookies]
   aisle: other
-  links: [wheat, soy, sugar]
+  links: [wheat, soy, sugar, ground-cinnamon]
   estimate: { '18172': 0.9, '04055': 0.1 }
   footprint: wheat-and-rye
   density: 0.42

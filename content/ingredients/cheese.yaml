@@ -1,6 +1,6 @@
 cheese:
   name: cheese
-  aliases: [grated cheese, shredded cheese]
+  aliases: [grated cheese, shredded cheese, queso]
   aisle: chilled
   links: [milk]
   animal: [product]
@@ -27,7 +27,7 @@ reduced-fat-cheddar:
   name: reduced-fat Cheddar
   aliases: [reduced-fat Cheddar cheese, reduced-fat cheese]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, cheddar]
   animal: [product]
   usda: '01260'
   fdcId: 171292
@@ -81,7 +81,7 @@ lancashire-cheese:
 
 parmesan:
   name: Parmesan
-  aliases: [Parmesan cheese, Parmigiano, Parmigiano Reggiano, Parmigiano Reggiano cheese, Parmesan rind, parmesean, parmesean cheese]
+  aliases: [Parmesan cheese, Parmigiano, Parmigiano Reggiano, Parmigiano Reggiano cheese, Parmesan rind, parmesean, parmesean cheese, parm, hard cheese]
   aisle: chilled
   links: [cheese]
   animal: [meat, product]
@@ -144,7 +144,7 @@ gruyere:
 
 comte:
   name: Comté
-  aliases: [Comté cheese]
+  aliases: [Comté cheese, Beaufort, Beaufort cheese, Appenzeller]
   aisle: chilled
   links: [cheese]
   animal: [meat, product]
@@ -303,7 +303,7 @@ burrata:
   name: burrata
   aliases: [burrata cheese]
   aisle: chilled
-  links: [cheese, mozzarella]
+  links: [cheese, mozzarella, cream]
   animal: [meat, product]
   estimate: { '01026': 0.6, '01053': 0.3 }
   footprint: cheese
@@ -337,7 +337,7 @@ mascarpone:
   name: mascarpone
   aliases: [mascarpone cheese, marscarpone]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, cream]
   animal: [product]
   estimate: { '01017': 0.45, '01053': 0.45, '01003': 0.1 }
   footprint: cheese
@@ -362,10 +362,10 @@ light-cream-cheese:
   name: light cream cheese
   aliases: [reduced-fat cream cheese, low-fat cream cheese, light soft cheese, Neufchatel]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, cream-cheese]
   animal: [product]
-  usda: '01031'
-  fdcId: 171246
+  usda: '43274'
+  fdcId: 169079
   footprint: cheese
   density: 0.98
   weights: { tub: 200, package: 227 }
@@ -375,7 +375,7 @@ garlic-and-herb-soft-cheese:
   name: garlic and herb soft cheese
   aliases: [Boursin]
   aisle: chilled
-  links: [cheese, garlic]
+  links: [cheese, garlic, cream-cheese]
   animal: [product]
   estimate: { '01017': 1 }
   footprint: cheese
@@ -543,7 +543,7 @@ taleggio:
 
 reblochon:
   name: Reblochon
-  aliases: [Reblochon cheese]
+  aliases: [Reblochon cheese, Vacherin, Vacherin Mont d'Or, Époisses, Morbier]
   aisle: chilled
   links: [cheese]
   animal: [meat, product]
@@ -654,7 +654,7 @@ colby:
 
 processed-cheese:
   name: processed cheese
-  aliases: [American cheese, cheese singles, Velveeta]
+  aliases: [American cheese, cheese singles, Velveeta, Dairylea]
   aisle: chilled
   links: [cheese]
   animal: [product]

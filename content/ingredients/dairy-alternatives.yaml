@@ -112,6 +112,7 @@ hemp-drink:
   name: hemp drink
   aliases: [hemp milk]
   aisle: chilled
+  links: [hemp-seeds]
   estimate: { '12012': 0.045, '02047': 0.001 }
   footprint: soy-drink
   density: 1.03
@@ -132,7 +133,7 @@ plant-drink:
   name: plant drink
   aliases: [plant milk, plant-based milk, non-dairy milk, nondairy milk, dairy-free milk, vegan milk]
   aisle: chilled
-  links: [soy, oat, gluten, almond]
+  links: [soy, oat, gluten, almond, coconut, cashew]
   estimate: { '16120': 1 }
   footprint: soy-drink
   density: 1.03
@@ -240,7 +241,7 @@ plant-yoghurt:
   name: plant yoghurt
   aliases: [vegan yoghurt, vegan yogurt, dairy-free yoghurt, dairy-free yogurt, plant-based yoghurt, plant-based yogurt, non-dairy yogurt]
   aisle: chilled
-  links: [soy, coconut, almond, oat, gluten]
+  links: [soy, coconut, almond, oat, gluten, cashew]
   estimate: { '16120': 0.6, '16122': 0.023, '04044': 0.012 }
   footprint: soy-drink
   density: 1.04
@@ -271,7 +272,7 @@ vegan-cheese:
   name: vegan cheese
   aliases: [dairy-free cheese, plant-based cheese, vegan Cheddar, vegan Cheddar cheese, vegan grated cheese, vegan shredded cheese]
   aisle: chilled
-  links: [coconut]
+  links: [coconut, cashew, almond, soy]
   estimate: { '04047': 0.22, '20027': 0.23, '02047': 0.02 }
   footprint: palm-oil
   density: 0.47
@@ -282,7 +283,7 @@ vegan-mozzarella:
   name: vegan mozzarella
   aliases: [dairy-free mozzarella, vegan mozzarella cheese]
   aisle: chilled
-  links: [coconut]
+  links: [coconut, cashew, almond, soy]
   estimate: { '04047': 0.21, '20027': 0.22, '02047': 0.017 }
   footprint: palm-oil
   density: 0.47
@@ -292,7 +293,7 @@ vegan-feta:
   name: vegan feta
   aliases: [dairy-free feta, vegan feta cheese]
   aisle: chilled
-  links: [coconut]
+  links: [coconut, cashew, almond, soy]
   estimate: { '04047': 0.28, '20027': 0.12, '02047': 0.018 }
   footprint: palm-oil
   density: 0.63
@@ -303,7 +304,7 @@ vegan-cream-cheese:
   name: vegan cream cheese
   aliases: [dairy-free cream cheese, vegan soft cheese]
   aisle: chilled
-  links: [coconut, soy, almond]
+  links: [coconut, soy, almond, cashew]
   estimate: { '04047': 0.22, '20027': 0.08, '02047': 0.012 }
   footprint: palm-oil
   density: 0.98
@@ -322,9 +323,9 @@ vegan-hard-cheese:
 
 vegan-butter:
   name: vegan butter
-  aliases: [plant butter, dairy-free butter, dairy-free spread, dairy-free margarine, vegan margarine, vegan spread, plant-based butter, Earth Balance]
+  aliases: [plant butter, dairy-free butter, dairy-free spread, dairy-free margarine, vegan margarine, vegan spread, plant-based butter, Earth Balance, Earth Balance spread]
   aisle: chilled
-  links: [soy]
+  links: [soy, coconut]
   estimate: { '04610': 1 }
   footprint: palm-oil
   density: 0.96
@@ -333,7 +334,7 @@ vegan-butter:
 
 margarine:
   name: margarine
-  aliases: [baking spread, buttery spread]
+  aliases: [baking spread, buttery spread, marg, olive oil spread, sunflower spread, I Can't Believe It's Not Butter]
   aisle: chilled
   links: [milk, soy]
   animal: [product]

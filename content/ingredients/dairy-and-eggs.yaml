@@ -1,6 +1,6 @@
 milk:
   name: milk
-  aliases: [cow's milk, dairy milk, semi-skimmed milk, reduced-fat milk, 2% milk, fresh milk]
+  aliases: [cow's milk, dairy milk, semi-skimmed milk, reduced-fat milk, 2% milk, fresh milk, dairy, lactose]
   aisle: chilled
   animal: [product]
   usda: '01174'
@@ -140,7 +140,7 @@ whole-milk-powder:
 
 malted-milk-powder:
   name: malted milk powder
-  aliases: [malted milk, Horlicks]
+  aliases: [malted milk, Horlicks, malt powder]
   aisle: drinks
   links: [milk, barley, wheat]
   animal: [product]
@@ -150,11 +150,23 @@ malted-milk-powder:
   density: 0.5
   unit: tbsp
 
+drinking-chocolate:
+  name: drinking chocolate
+  aliases: [hot chocolate powder, hot chocolate mix, hot cocoa mix]
+  aisle: drinks
+  links: [chocolate, milk, soy, sugar]
+  animal: [product]
+  usda: '14192'
+  fdcId: 174122
+  footprint: milk
+  density: 0.5
+  unit: tbsp
+
 single-cream:
   name: single cream
   aliases: [light cream, pouring cream, table cream, coffee cream]
   aisle: chilled
-  links: [milk]
+  links: [milk, cream]
   animal: [product]
   usda: '01050'
   fdcId: 170857
@@ -162,11 +174,18 @@ single-cream:
   density: 1.01
   unit: ml
 
-double-cream:
-  name: double cream
-  aliases: [thick cream]
+cream:
+  name: cream
   aisle: chilled
   links: [milk]
+  animal: [product]
+  family: true
+
+double-cream:
+  name: double cream
+  aliases: [thick cream, Elmlea]
+  aisle: chilled
+  links: [milk, cream]
   animal: [product]
   estimate: { '01053': 0.82, '01003': 0.18 }
   footprint: milk
@@ -176,9 +195,9 @@ double-cream:
 
 whipping-cream:
   name: whipping cream
-  aliases: [cream, heavy cream, heavy whipping cream, thickened cream, fresh cream]
+  aliases: [heavy cream, heavy whipping cream, thickened cream, fresh cream]
   aisle: chilled
-  links: [milk]
+  links: [milk, cream]
   animal: [product]
   usda: '01053'
   fdcId: 170859
@@ -189,9 +208,9 @@ whipping-cream:
 
 half-and-half:
   name: half and half
-  aliases: [half & half]
+  aliases: [half & half, half and half creamer]
   aisle: chilled
-  links: [milk]
+  links: [milk, cream]
   animal: [product]
   usda: '01049'
   fdcId: 171255
@@ -203,7 +222,7 @@ whipped-cream:
   name: whipped cream
   aliases: [squirty cream, Chantilly cream]
   aisle: chilled
-  links: [milk]
+  links: [milk, cream]
   animal: [product]
   usda: '01054'
   fdcId: 170860
@@ -226,8 +245,9 @@ whipped-topping:
 
 clotted-cream:
   name: clotted cream
+  aliases: [malai]
   aisle: chilled
-  links: [milk]
+  links: [milk, cream]
   animal: [product]
   estimate: { '01053': 0.58, '01003': 0.42 }
   footprint: milk
@@ -239,7 +259,7 @@ soured-cream:
   name: soured cream
   aliases: [sour cream, crema, Mexican crema, smetana]
   aisle: chilled
-  links: [milk]
+  links: [milk, cream]
   animal: [product]
   usda: '01056'
   fdcId: 171257
@@ -252,7 +272,7 @@ reduced-fat-soured-cream:
   name: reduced-fat soured cream
   aliases: [light sour cream, reduced-fat sour cream, low-fat sour cream]
   aisle: chilled
-  links: [milk]
+  links: [milk, cream, soured-cream]
   animal: [product]
   usda: '01178'
   fdcId: 173442
@@ -263,7 +283,7 @@ reduced-fat-soured-cream:
 creme-fraiche:
   name: crème fraîche
   aisle: chilled
-  links: [milk]
+  links: [milk, cream]
   animal: [product]
   estimate: { '01056': 0.35, '01053': 0.65 }
   footprint: milk
@@ -275,7 +295,7 @@ half-fat-creme-fraiche:
   name: half-fat crème fraîche
   aliases: [light crème fraîche, reduced-fat crème fraîche, low-fat crème fraîche]
   aisle: chilled
-  links: [milk]
+  links: [milk, cream, creme-fraiche]
   animal: [product]
   estimate: { '01178': 1 }
   footprint: milk
@@ -285,7 +305,7 @@ half-fat-creme-fraiche:
 
 yoghurt:
   name: yoghurt
-  aliases: [yogurt, plain yoghurt, plain yogurt, natural yoghurt, natural yogurt, whole milk yogurt, whole milk yoghurt, dahi]
+  aliases: [yogurt, plain yoghurt, plain yogurt, natural yoghurt, natural yogurt, whole milk yogurt, whole milk yoghurt, dahi, whole milk natural yoghurt]
   aisle: chilled
   links: [milk]
   animal: [product]
@@ -422,7 +442,7 @@ custard:
 
 dulce-de-leche:
   name: dulce de leche
-  aliases: [cajeta]
+  aliases: [cajeta, Carnation caramel, tinned caramel]
   aisle: baking
   links: [milk]
   animal: [product]
@@ -437,7 +457,7 @@ vanilla-ice-cream:
   name: vanilla ice cream
   aliases: [ice cream]
   aisle: frozen
-  links: [milk, egg]
+  links: [milk, egg, cream]
   animal: [product]
   usda: '19095'
   fdcId: 167575
@@ -449,7 +469,7 @@ vanilla-ice-cream:
 chocolate-ice-cream:
   name: chocolate ice cream
   aisle: frozen
-  links: [milk, egg, chocolate, soy]
+  links: [milk, egg, chocolate, soy, cream]
   animal: [product]
   usda: '19270'
   fdcId: 168809
@@ -473,7 +493,7 @@ frozen-yoghurt:
 
 whey-protein-powder:
   name: whey protein powder
-  aliases: [whey protein, protein powder]
+  aliases: [whey protein, protein powder, casein]
   aisle: other
   links: [milk, soy]
   animal: [product]
@@ -486,14 +506,13 @@ whey-protein-powder:
 
 butter:
   name: butter
-  aliases: [salted butter]
+  aliases: [salted butter, Lurpak, Kerrygold, beurre noisette]
   aisle: chilled
   links: [milk]
   animal: [product]
   usda: '01001'
   fdcId: 173410
   footprint: cheese
-  staple: true
   density: 0.96
   weights: { stick: 113, knob: 15, block: 250, package: 250, slice: 10 }
   unit: g
@@ -524,7 +543,7 @@ garlic-butter:
 
 ghee:
   name: ghee
-  aliases: [clarified butter, desi ghee]
+  aliases: [clarified butter, desi ghee, niter kibbeh, smen]
   aisle: sauces
   links: [milk, butter]
   animal: [product]

@@ -108,6 +108,7 @@ grenadine:
   name: grenadine
   aliases: [grenadine syrup]
   aisle: drinks
+  links: [pomegranate]
   usda: '42040'
   fdcId: 168088
   footprint: other-fruit
@@ -228,13 +229,33 @@ white-wine:
   weights: { bottle: 745 }
   unit: ml
 
+vegan-white-wine:
+  name: vegan white wine
+  aisle: drinks
+  links: [white-wine]
+  estimate: { '14106': 1 }
+  footprint: wine
+  density: 0.99
+  weights: { bottle: 745 }
+  unit: ml
+
 red-wine:
   name: red wine
-  aliases: [dry red wine, claret, Merlot, Pinot Noir, Cabernet Sauvignon, Chianti]
+  aliases: [dry red wine, claret, Merlot, Pinot Noir, Cabernet Sauvignon, Chianti, Shiraz, Rioja, Malbec]
   aisle: drinks
   links: [alcohol, wine]
   usda: '14096'
   fdcId: 173190
+  footprint: wine
+  density: 0.99
+  weights: { bottle: 745 }
+  unit: ml
+
+vegan-red-wine:
+  name: vegan red wine
+  aisle: drinks
+  links: [red-wine]
+  estimate: { '14096': 1 }
   footprint: wine
   density: 0.99
   weights: { bottle: 745 }
@@ -380,6 +401,16 @@ stout:
   weights: { can: 440, bottle: 500 }
   unit: ml
 
+vegan-stout:
+  name: vegan stout
+  aisle: drinks
+  links: [stout]
+  estimate: { '14003': 1 }
+  footprint: barley
+  density: 1
+  weights: { can: 440, bottle: 500 }
+  unit: ml
+
 cider:
   name: cider
   aliases: [dry cider, hard cider]
@@ -415,7 +446,7 @@ kirsch:
   name: kirsch
   aliases: [cherry brandy]
   aisle: drinks
-  links: [alcohol]
+  links: [alcohol, cherry]
   estimate: { '14037': 1 }
   footprint: wine
   density: 0.94
@@ -503,6 +534,16 @@ amaretto:
   density: 1.08
   unit: ml
 
+hazelnut-liqueur:
+  name: hazelnut liqueur
+  aliases: [Frangelico]
+  aisle: drinks
+  links: [alcohol, hazelnut]
+  estimate: { '14037': 0.65, '19335': 0.3 }
+  footprint: wine
+  density: 1.08
+  unit: ml
+
 coffee-liqueur:
   name: coffee liqueur
   aliases: [Kahlúa, Tia Maria]
@@ -518,7 +559,7 @@ cream-liqueur:
   name: cream liqueur
   aliases: [Irish cream, Baileys]
   aisle: drinks
-  links: [alcohol, milk]
+  links: [alcohol, milk, cream]
   animal: [product]
   usda: '14415'
   fdcId: 175098
@@ -530,7 +571,7 @@ creme-de-cassis:
   name: crème de cassis
   aliases: [cassis, blackcurrant liqueur]
   aisle: drinks
-  links: [alcohol]
+  links: [alcohol, blackcurrant]
   estimate: { '14037': 0.4, '19335': 0.4 }
   footprint: wine
   density: 1.15

@@ -2,6 +2,7 @@ fish:
   name: fish
   aliases: [fish fillet, fish steak]
   aisle: meat-and-fish
+  links: [seafood]
   animal: [fish]
   estimate: { '15015': 1 }
   footprint: fish
@@ -10,7 +11,7 @@ fish:
 
 white-fish:
   name: white fish
-  aliases: [white fish fillet, firm white fish]
+  aliases: [white fish fillet, firm white fish, John Dory, gurnard, orange roughy, hoki, ling, barramundi, pomfret]
   aisle: meat-and-fish
   links: [fish]
   animal: [fish]
@@ -46,7 +47,7 @@ haddock:
 
 smoked-haddock:
   name: smoked haddock
-  aliases: [smoked haddock fillet]
+  aliases: [smoked haddock fillet, Arbroath smokies, finnan haddie]
   aisle: meat-and-fish
   links: [fish, haddock]
   animal: [fish]
@@ -92,7 +93,7 @@ whiting:
 
 salt-cod:
   name: salt cod
-  aliases: [saltfish, bacalhau, bacalao]
+  aliases: [saltfish, bacalhau, bacalao, stockfish]
   aisle: meat-and-fish
   links: [fish, cod]
   animal: [fish]
@@ -173,6 +174,18 @@ snapper:
   weights: { fillet: 170 }
   unit: g
 
+rockfish:
+  name: rockfish
+  aliases: [redfish]
+  aisle: meat-and-fish
+  links: [fish]
+  animal: [fish]
+  usda: '15070'
+  fdcId: 173684
+  footprint: fish
+  weights: { fillet: 170 }
+  unit: g
+
 monkfish:
   name: monkfish
   aliases: [monkfish tail]
@@ -183,6 +196,17 @@ monkfish:
   fdcId: 173676
   footprint: fish
   weights: { fillet: 200 }
+  unit: g
+
+skate:
+  name: skate
+  aliases: [skate wing, ray wing]
+  aisle: meat-and-fish
+  links: [fish]
+  animal: [fish]
+  estimate: { '15054': 1 }
+  footprint: fish
+  weights: { each: 250 }
   unit: g
 
 tilapia:
@@ -223,6 +247,7 @@ swordfish:
 
 turbot:
   name: turbot
+  aliases: [brill]
   aisle: meat-and-fish
   links: [fish]
   animal: [fish]
@@ -282,7 +307,7 @@ tinned-salmon:
 
 trout:
   name: trout
-  aliases: [rainbow trout, trout fillet, sea trout]
+  aliases: [rainbow trout, trout fillet, sea trout, Arctic char]
   aisle: meat-and-fish
   links: [fish]
   animal: [fish]
@@ -399,6 +424,16 @@ fresh-sardine:
   weights: { each: 55, fillet: 28 }
   unit: g
 
+whitebait:
+  name: whitebait
+  aliases: [sprats, smelts]
+  aisle: meat-and-fish
+  links: [fish]
+  animal: [fish]
+  estimate: { '15099': 1 }
+  footprint: fish
+  unit: g
+
 tuna:
   name: tuna
   aliases: [tinned tuna, canned tuna, tuna in water, tuna in brine, tuna in spring water, tuna fish]
@@ -441,7 +476,7 @@ tuna-steak:
 anchovy:
   name: anchovy
   plural: anchovies
-  aliases: [anchovy fillet, anchovy fillets in oil, oil-packed anchovy fillet, tinned anchovies]
+  aliases: [anchovy fillet, anchovy fillets in oil, oil-packed anchovy fillet, tinned anchovies, boquerones]
   aisle: tins
   links: [fish]
   animal: [fish]
@@ -465,7 +500,7 @@ eel:
 
 fish-roe:
   name: fish roe
-  aliases: [caviar, salmon roe, lumpfish roe, tobiko]
+  aliases: [caviar, salmon roe, lumpfish roe, tobiko, bottarga, salmon eggs, fish eggs, lumpfish eggs, mentaiko]
   aisle: meat-and-fish
   links: [fish]
   animal: [fish]
@@ -475,9 +510,20 @@ fish-roe:
   density: 1.07
   unit: g
 
+sea-urchin:
+  name: sea urchin
+  aliases: [uni, sea cucumber]
+  aisle: meat-and-fish
+  links: [shellfish]
+  animal: [fish]
+  estimate: { '15012': 1 }
+  footprint: fish
+  density: 1.07
+  unit: g
+
 bonito-flakes:
   name: bonito flakes
-  aliases: [katsuobushi]
+  aliases: [katsuobushi, bonito]
   aisle: other
   links: [fish, tuna]
   animal: [fish]
@@ -517,6 +563,20 @@ crab-stick:
 crustaceans:
   name: crustaceans
   aisle: meat-and-fish
+  links: [shellfish]
+  animal: [fish]
+  family: true
+
+seafood:
+  name: seafood
+  aisle: meat-and-fish
+  animal: [fish]
+  family: true
+
+shellfish:
+  name: shellfish
+  aisle: meat-and-fish
+  links: [seafood]
   animal: [fish]
   family: true
 
@@ -549,7 +609,7 @@ cooked-prawns:
 dried-shrimp:
   name: dried shrimp
   aliases: [dried prawns, shrimp powder]
-  aisle: meat-and-fish
+  aisle: other
   links: [crustaceans, prawn]
   animal: [fish]
   estimate: { '15018': 1 }
@@ -611,7 +671,7 @@ crayfish:
 
 mixed-seafood:
   name: mixed seafood
-  aliases: [seafood, shellfish, seafood mix]
+  aliases: [seafood mix]
   aisle: meat-and-fish
   links: [crustaceans, prawn, mussel, squid]
   animal: [fish]
@@ -624,6 +684,7 @@ molluscs:
   name: molluscs
   aliases: [mollusks]
   aisle: meat-and-fish
+  links: [shellfish]
   animal: [fish]
   family: true
 
@@ -683,6 +744,18 @@ cockles:
   links: [molluscs]
   animal: [fish]
   estimate: { '15157': 1 }
+  footprint: fish
+  density: 0.63
+  unit: g
+
+whelk:
+  name: whelks
+  aliases: [winkles, abalone]
+  aisle: meat-and-fish
+  links: [molluscs]
+  animal: [fish]
+  usda: '15177'
+  fdcId: 171983
   footprint: fish
   density: 0.63
   unit: g

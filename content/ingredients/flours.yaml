@@ -36,8 +36,8 @@ strong-white-flour:
   unit: g
 
 pasta-flour:
-  name: "00 flour"
-  aliases: [pasta flour, pizza flour, tipo 00 flour]
+  name: tipo 00 flour
+  aliases: [00 flour, pasta flour, pizza flour]
   aisle: baking
   links: [wheat]
   usda: '20481'
@@ -134,6 +134,16 @@ oat-flour:
   links: [oat, gluten]
   usda: '20132'
   fdcId: 169741
+  footprint: oats
+  plant: oat
+  density: 0.44
+  unit: g
+
+gluten-free-oat-flour:
+  name: gluten-free oat flour
+  aisle: baking
+  links: [oat]
+  estimate: { '20132': 1 }
   footprint: oats
   plant: oat
   density: 0.44
@@ -333,6 +343,7 @@ tapioca-flour:
   name: tapioca flour
   aliases: [tapioca starch, cassava starch]
   aisle: baking
+  links: [cassava]
   estimate: { '20068': 1 }
   footprint: cassava
   density: 0.51

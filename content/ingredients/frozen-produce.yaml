@@ -41,7 +41,7 @@ frozen-mixed-vegetables:
   name: frozen mixed vegetables
   aliases: [mixed vegetables, frozen vegetables, mixed veg]
   aisle: frozen
-  links: [carrot, peas, corn, green-beans]
+  links: [carrot, peas, corn, green-beans, sweetcorn]
   usda: '11583'
   fdcId: 170471
   footprint: other-vegetables

@@ -3,6 +3,7 @@ lemon:
   plural: lemons
   aliases: [unwaxed lemon, lemon wedge, lemon half, lemon slice, meyer lemon]
   aisle: produce
+  links: [citrus]
   usda: '09150'
   fdcId: 167746
   footprint: citrus
@@ -10,6 +11,12 @@ lemon:
   density: 0.9
   weights: { each: 58, wedge: 7, slice: 7 }
   unit: each
+
+citrus:
+  name: citrus fruit
+  aliases: [citrus]
+  aisle: produce
+  family: true
 
 lemon-juice:
   name: lemon juice
@@ -42,6 +49,7 @@ lime:
   plural: limes
   aliases: [lime wedge, whole lime, key lime, lime slice]
   aisle: produce
+  links: [citrus]
   usda: '09159'
   fdcId: 168155
   footprint: citrus
@@ -80,6 +88,7 @@ orange:
   plural: oranges
   aliases: [navel orange, unwaxed orange, seville orange, orange segment]
   aisle: produce
+  links: [citrus]
   usda: '09200'
   fdcId: 169097
   footprint: citrus
@@ -159,6 +168,7 @@ grapefruit:
   name: grapefruit
   aliases: [pink grapefruit, ruby grapefruit, red grapefruit]
   aisle: produce
+  links: [citrus]
   usda: '09112'
   fdcId: 174673
   footprint: citrus
@@ -194,6 +204,7 @@ pomelo:
   name: pomelo
   plural: pomelos
   aisle: produce
+  links: [citrus]
   usda: '09295'
   fdcId: 167754
   footprint: citrus
@@ -206,6 +217,7 @@ kumquat:
   name: kumquat
   plural: kumquats
   aisle: produce
+  links: [citrus]
   usda: '09149'
   fdcId: 168154
   footprint: citrus
@@ -218,6 +230,7 @@ yuzu-juice:
   name: yuzu juice
   aliases: [yuzu]
   aisle: sauces
+  links: [citrus]
   estimate: { '09152': 1 }
   footprint: citrus
   plant: yuzu
@@ -255,7 +268,7 @@ green-apple:
 cooking-apple:
   name: cooking apple
   plural: cooking apples
-  aliases: [bramley apple, bramley]
+  aliases: [bramley apple, bramley, crab apple]
   aisle: produce
   links: [apple]
   estimate: { '09003': 1 }
@@ -359,6 +372,7 @@ strawberry:
   name: strawberry
   plural: strawberries
   aisle: produce
+  links: [berries]
   usda: '09316'
   fdcId: 167762
   footprint: berries-and-grapes
@@ -371,6 +385,7 @@ raspberry:
   name: raspberry
   plural: raspberries
   aisle: produce
+  links: [berries]
   usda: '09302'
   fdcId: 167755
   footprint: berries-and-grapes
@@ -384,6 +399,7 @@ blueberry:
   plural: blueberries
   aliases: [bilberry]
   aisle: produce
+  links: [berries]
   usda: '09050'
   fdcId: 171711
   footprint: berries-and-grapes
@@ -397,6 +413,7 @@ blackberry:
   plural: blackberries
   aliases: [bramble]
   aisle: produce
+  links: [berries]
   usda: '09042'
   fdcId: 173946
   footprint: berries-and-grapes
@@ -407,7 +424,7 @@ blackberry:
 
 mixed-berries:
   name: mixed berries
-  aliases: [berry, berries, summer berries, mixed berry]
+  aliases: [summer berries, mixed berry]
   aisle: produce
   links: [strawberry, raspberry, blueberry, blackberry]
   estimate: { '09316': 0.25, '09302': 0.25, '09050': 0.25, '09042': 0.25 }
@@ -417,11 +434,17 @@ mixed-berries:
   weights: { handful: 55 }
   unit: g
 
+berries:
+  name: berries
+  aisle: produce
+  family: true
+
 cranberry:
   name: cranberry
   plural: cranberries
   aliases: [fresh cranberry, frozen cranberry]
   aisle: produce
+  links: [berries]
   usda: '09078'
   fdcId: 171722
   footprint: berries-and-grapes
@@ -434,6 +457,7 @@ lingonberry:
   name: lingonberry
   plural: lingonberries
   aisle: produce
+  links: [berries]
   estimate: { '09078': 1 }
   footprint: berries-and-grapes
   plant: lingonberry
@@ -446,6 +470,7 @@ blackcurrant:
   plural: blackcurrants
   aliases: [black currant, blackcurrant puree]
   aisle: produce
+  links: [berries]
   usda: '09083'
   fdcId: 173963
   footprint: berries-and-grapes
@@ -459,6 +484,7 @@ redcurrant:
   plural: redcurrants
   aliases: [red currant, white currant]
   aisle: produce
+  links: [berries]
   usda: '09084'
   fdcId: 173964
   footprint: berries-and-grapes
@@ -471,6 +497,7 @@ gooseberry:
   name: gooseberry
   plural: gooseberries
   aisle: produce
+  links: [berries]
   usda: '09107'
   fdcId: 173030
   footprint: berries-and-grapes
@@ -484,6 +511,7 @@ loganberry:
   plural: loganberries
   aliases: [tayberry]
   aisle: produce
+  links: [berries]
   usda: '09167'
   fdcId: 169088
   footprint: berries-and-grapes
@@ -496,6 +524,7 @@ mulberry:
   name: mulberry
   plural: mulberries
   aisle: produce
+  links: [berries]
   usda: '09190'
   fdcId: 169913
   footprint: berries-and-grapes
@@ -508,6 +537,7 @@ elderberry:
   name: elderberry
   plural: elderberries
   aisle: produce
+  links: [berries]
   usda: '09088'
   fdcId: 171727
   footprint: berries-and-grapes
@@ -831,6 +861,7 @@ cantaloupe:
 watermelon:
   name: watermelon
   aisle: produce
+  links: [melon]
   usda: '09326'
   fdcId: 167765
   footprint: other-fruit
@@ -905,6 +936,7 @@ physalis:
   name: physalis
   aliases: [cape gooseberry]
   aisle: produce
+  links: [nightshades]
   usda: '09138'
   fdcId: 173043
   footprint: other-fruit
@@ -938,7 +970,7 @@ tamarind:
 
 tamarind-paste:
   name: tamarind paste
-  aliases: [tamarind concentrate, tamarind puree]
+  aliases: [tamarind puree]
   aisle: sauces
   links: [tamarind]
   estimate: { '09322': 0.5 }
@@ -946,6 +978,16 @@ tamarind-paste:
   plant: tamarind
   density: 1.1
   unit: tbsp
+
+tamarind-concentrate:
+  name: tamarind concentrate
+  aisle: sauces
+  links: [tamarind]
+  estimate: { '09322': 1 }
+  footprint: other-fruit
+  plant: tamarind
+  density: 1.3
+  unit: tsp
 
 carrot-juice:
   name: carrot juice

@@ -18,6 +18,7 @@ rye:
 
 oat:
   name: oat products
+  aliases: [oats]
   aisle: grains
   family: true
 
@@ -131,6 +132,18 @@ spelt:
   links: [wheat]
   usda: '20140'
   fdcId: 169745
+  footprint: wheat-and-rye
+  plant: spelt
+  density: 0.74
+  unit: g
+
+khorasan-wheat:
+  name: khorasan wheat
+  aliases: [kamut, einkorn]
+  aisle: grains
+  links: [wheat]
+  usda: '20138'
+  fdcId: 169743
   footprint: wheat-and-rye
   plant: spelt
   density: 0.74
@@ -256,14 +269,13 @@ barley-flakes:
 
 rolled-oats:
   name: rolled oats
-  aliases: [oats, porridge oats, old-fashioned oats, old-fashioned rolled oats, jumbo oats, quick oats, quick-cooking oats, instant oats, oatmeal, oat flakes]
+  aliases: [porridge oats, old-fashioned oats, old-fashioned rolled oats, jumbo oats, quick oats, quick-cooking oats, instant oats, oatmeal, oat flakes]
   aisle: grains
   links: [oat, gluten]
   usda: '08120'
   fdcId: 173904
   footprint: oats
   plant: oat
-  staple: true
   density: 0.38
   weights: { handful: 25 }
   unit: g
@@ -323,7 +335,6 @@ rice:
   fdcId: 169756
   footprint: rice
   plant: rice
-  staple: true
   density: 0.78
   unit: g
 
@@ -392,8 +403,7 @@ risotto-rice:
   aliases: [arborio rice, arborio, carnaroli rice, carnaroli, Vialone Nano rice]
   aisle: grains
   links: [rice]
-  usda: '20450'
-  fdcId: 169760
+  estimate: { '20444': 1 }
   footprint: rice
   plant: rice
   density: 0.82
@@ -404,8 +414,7 @@ paella-rice:
   aliases: [bomba rice, Calasparra rice, medium-grain rice]
   aisle: grains
   links: [rice]
-  usda: '20450'
-  fdcId: 169760
+  estimate: { '20444': 1 }
   footprint: rice
   plant: rice
   density: 0.82
@@ -416,8 +425,7 @@ sushi-rice:
   aliases: [Japanese rice, short-grain rice, short-grain white rice]
   aisle: grains
   links: [rice]
-  usda: '20452'
-  fdcId: 168931
+  estimate: { '20444': 1 }
   footprint: rice
   plant: rice
   density: 0.85
@@ -427,8 +435,7 @@ pudding-rice:
   name: pudding rice
   aisle: grains
   links: [rice]
-  usda: '20452'
-  fdcId: 168931
+  estimate: { '20444': 1 }
   footprint: rice
   plant: rice
   density: 0.85
@@ -732,6 +739,7 @@ tapioca-pearls:
   name: tapioca pearls
   aliases: [tapioca, sago, sabudana, pearl tapioca]
   aisle: grains
+  links: [cassava]
   usda: '20068'
   fdcId: 169717
   footprint: cassava
@@ -741,7 +749,7 @@ tapioca-pearls:
 granola:
   name: granola
   aisle: grains
-  links: [oat, gluten, wheat, tree-nuts, honey, sesame]
+  links: [oat, gluten, wheat, tree-nuts, honey, sesame-seeds, coconut, almond, hazelnut, pecan, cashew, walnut]
   animal: [product]
   usda: '08037'
   fdcId: 171646
@@ -754,7 +762,7 @@ granola:
 vegan-granola:
   name: vegan granola
   aisle: grains
-  links: [oat, gluten, wheat, tree-nuts, sesame]
+  links: [oat, gluten, wheat, tree-nuts, sesame-seeds, coconut, almond, hazelnut, pecan, cashew, walnut]
   estimate: { '08120': 0.62, '12061': 0.1, '19353': 0.18, '04582': 0.1 }
   footprint: oats
   plant: oat
@@ -765,7 +773,7 @@ vegan-granola:
 muesli:
   name: muesli
   aisle: grains
-  links: [oat, wheat, barley, tree-nuts, milk, grape, sulphites]
+  links: [oat, wheat, barley, tree-nuts, milk, grape, sulphites, raisins, almond, hazelnut, pecan, cashew, walnut]
   animal: [product]
   usda: '43218'
   fdcId: 169075

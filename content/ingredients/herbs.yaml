@@ -1,7 +1,8 @@
 coriander:
   name: fresh coriander
-  aliases: [coriander, cilantro, coriander leaf, coriander leaves, cilantro leaf, cilantro leaves, fresh cilantro, coriander stalk, coriander root, cilantro leaves and stem, cilantro stem]
+  aliases: [cilantro, coriander leaf, coriander leaves, cilantro leaf, cilantro leaves, fresh cilantro, coriander stalk, coriander root, cilantro leaves and stem, cilantro stem]
   aisle: produce
+  links: [coriander-plant]
   usda: '11165'
   fdcId: 169997
   footprint: other-vegetables
@@ -9,6 +10,12 @@ coriander:
   density: 0.17
   weights: { bunch: 30, handful: 12, sprig: 1.5, package: 30, stalk: 2 }
   unit: g
+
+coriander-plant:
+  name: coriander leaf and seed
+  aliases: [coriander]
+  aisle: produce
+  family: true
 
 basil:
   name: fresh basil
@@ -74,6 +81,7 @@ chives:
   name: chives
   aliases: [fresh chives]
   aisle: produce
+  links: [alliums]
   usda: '11156'
   fdcId: 169994
   footprint: onions-and-leeks
@@ -211,6 +219,7 @@ vietnamese-coriander:
   name: Vietnamese coriander
   aliases: [laksa leaf, vietnamese mint, rau ram]
   aisle: produce
+  links: [coriander]
   estimate: { '11165': 1 }
   footprint: other-vegetables
   plant: vietnamese coriander
@@ -222,8 +231,7 @@ lemongrass:
   name: lemongrass
   aliases: [lemon grass, lemongrass stalk]
   aisle: produce
-  usda: '11972'
-  fdcId: 168573
+  estimate: { '11216': 1 }
   footprint: other-vegetables
   plant: lemongrass
   density: 0.3
@@ -235,6 +243,7 @@ lime-leaves:
   plural: lime leaves
   aliases: [makrut lime leaf, makrut lime leaves, kaffir lime leaf, kaffir lime leaves]
   aisle: produce
+  links: [citrus]
   estimate: { '02004': 0.35 }
   footprint: other-vegetables
   plant: makrut lime

@@ -4,11 +4,25 @@ meat:
   animal: [meat]
   family: true
 
+red-meat:
+  name: red meat
+  aisle: meat-and-fish
+  links: [meat]
+  animal: [meat]
+  family: true
+
+poultry:
+  name: poultry
+  aisle: meat-and-fish
+  links: [meat]
+  animal: [meat]
+  family: true
+
 chicken:
   name: chicken
   aliases: [whole chicken, chicken pieces, chicken parts]
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, poultry]
   animal: [meat]
   usda: '05006'
   fdcId: 171447
@@ -99,6 +113,18 @@ chicken-wing:
   weights: { each: 55 }
   unit: g
 
+chicken-carcass:
+  name: chicken carcass
+  aliases: [chicken bones, chicken backs]
+  aisle: meat-and-fish
+  links: [chicken]
+  animal: [meat]
+  estimate: { '06194': 1 }
+  footprint: poultry
+  density: 0.6
+  weights: { each: 400 }
+  unit: g
+
 chicken-liver:
   name: chicken livers
   aisle: meat-and-fish
@@ -106,6 +132,19 @@ chicken-liver:
   animal: [meat]
   usda: '05027'
   fdcId: 171060
+  footprint: poultry
+  density: 0.95
+  weights: { each: 44 }
+  unit: g
+
+giblets:
+  name: giblets
+  aliases: [chicken giblets, gizzards, chicken gizzards, chicken hearts]
+  aisle: meat-and-fish
+  links: [chicken]
+  animal: [meat]
+  usda: '05020'
+  fdcId: 171057
   footprint: poultry
   density: 0.95
   weights: { each: 44 }
@@ -140,7 +179,7 @@ turkey:
   name: turkey
   aliases: [whole turkey, turkey meat]
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, poultry]
   animal: [meat]
   usda: '05165'
   fdcId: 171081
@@ -199,9 +238,9 @@ turkey-bacon:
 
 duck:
   name: duck
-  aliases: [whole duck]
+  aliases: [whole duck, mallard]
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, poultry]
   animal: [meat]
   usda: '05139'
   fdcId: 172408
@@ -212,10 +251,11 @@ duck:
 duck-breast:
   name: duck breast
   plural: duck breasts
+  aliases: [mallard breast]
   aisle: meat-and-fish
   links: [duck]
   animal: [meat]
-  estimate: { '05139': 1 }
+  estimate: { '05144': 1 }
   footprint: poultry
   weights: { each: 180 }
   unit: g
@@ -226,7 +266,7 @@ duck-leg:
   aisle: meat-and-fish
   links: [duck]
   animal: [meat]
-  estimate: { '05139': 1 }
+  estimate: { '05144': 1 }
   footprint: poultry
   weights: { each: 160 }
   unit: g
@@ -234,7 +274,7 @@ duck-leg:
 goose:
   name: goose
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, poultry]
   animal: [meat]
   usda: '05146'
   fdcId: 174470
@@ -246,7 +286,7 @@ quail:
   name: quail
   aliases: [whole quail]
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, poultry]
   animal: [meat]
   usda: '05157'
   fdcId: 172418
@@ -257,7 +297,7 @@ quail:
 pheasant:
   name: pheasant
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, poultry]
   animal: [meat]
   usda: '05153'
   fdcId: 174472
@@ -270,7 +310,7 @@ pigeon-breast:
   plural: pigeon breasts
   aliases: [wood pigeon, squab]
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, poultry, pigeon]
   animal: [meat]
   usda: '05161'
   fdcId: 171079
@@ -293,17 +333,27 @@ venison:
   name: venison
   aliases: [venison steak, deer meat]
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, red-meat]
   animal: [meat]
   usda: '17164'
   fdcId: 173855
   footprint: lamb
   unit: g
 
+game:
+  name: game meat
+  aliases: [game, mixed game, hare, ostrich, ostrich steak, kangaroo, woodcock, snipe]
+  aisle: meat-and-fish
+  links: [red-meat, poultry]
+  animal: [meat]
+  estimate: { '17164': 1 }
+  footprint: lamb
+  unit: g
+
 goat-meat:
   name: goat meat
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, red-meat]
   animal: [meat]
   usda: '17168'
   fdcId: 175303
@@ -314,7 +364,7 @@ beef:
   name: beef
   aliases: [stewing beef, braising steak, stewing steak, beef chuck, chuck steak, chuck roast, beef stew meat, lean beef, stew meat]
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, red-meat]
   animal: [meat]
   usda: '23093'
   fdcId: 171206
@@ -337,7 +387,7 @@ beef-mince:
 
 lean-beef-mince:
   name: lean beef mince
-  aliases: [lean ground beef, lean minced beef, 5% beef mince]
+  aliases: [lean ground beef, lean minced beef, 5% beef mince, ground round, ground sirloin]
   aisle: meat-and-fish
   links: [beef]
   animal: [meat]
@@ -350,7 +400,6 @@ lean-beef-mince:
 
 sirloin-steak:
   name: sirloin steak
-  plural: sirloin steaks
   aliases: [steak, beef steak, rump steak, sirloin, top sirloin]
   aisle: meat-and-fish
   links: [beef]
@@ -467,6 +516,7 @@ oxtail:
 
 corned-beef:
   name: corned beef
+  aliases: [salt beef]
   aisle: tins
   links: [beef]
   animal: [meat]
@@ -483,6 +533,29 @@ pastrami:
   animal: [meat]
   usda: '07925'
   fdcId: 172959
+  footprint: beef
+  weights: { slice: 14 }
+  unit: g
+
+beef-jerky:
+  name: beef jerky
+  aliases: [jerky, biltong]
+  aisle: other
+  links: [beef, soy-sauce]
+  animal: [meat]
+  usda: '19002'
+  fdcId: 167536
+  footprint: beef
+  unit: g
+
+bresaola:
+  name: bresaola
+  aliases: [cecina, dried beef]
+  aisle: meat-and-fish
+  links: [beef]
+  animal: [meat]
+  usda: '13350'
+  fdcId: 170604
   footprint: beef
   weights: { slice: 14 }
   unit: g
@@ -505,6 +578,16 @@ beef-liver:
   animal: [meat]
   usda: '13325'
   fdcId: 169451
+  footprint: beef
+  unit: g
+
+offal:
+  name: offal
+  aliases: [liver, calves' liver, lamb's liver, sweetbreads, ox tongue, beef tongue, ox heart, ox kidney, chitterlings]
+  aisle: meat-and-fish
+  links: [beef, lamb, pork]
+  animal: [meat]
+  estimate: { '13325': 1 }
   footprint: beef
   unit: g
 
@@ -534,9 +617,9 @@ veal-mince:
 
 lamb:
   name: lamb
-  aliases: [diced lamb, lean lamb, stewing lamb]
+  aliases: [diced lamb, lean lamb, stewing lamb, hogget, mutton]
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, red-meat]
   animal: [meat]
   usda: '17059'
   fdcId: 172508
@@ -546,7 +629,7 @@ lamb:
 
 lamb-mince:
   name: lamb mince
-  aliases: [ground lamb, minced lamb]
+  aliases: [ground lamb, minced lamb, hogget mince]
   aisle: meat-and-fish
   links: [lamb]
   animal: [meat]
@@ -634,7 +717,7 @@ pork:
   name: pork
   aliases: [diced pork]
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, red-meat]
   animal: [meat]
   usda: '10003'
   fdcId: 167810
@@ -738,7 +821,7 @@ pork-liver:
 
 bacon:
   name: bacon
-  aliases: [streaky bacon, smoked bacon, smoked streaky bacon, slab bacon, bacon bits]
+  aliases: [streaky bacon, smoked bacon, smoked streaky bacon, slab bacon, bacon bits, rashers]
   aisle: meat-and-fish
   links: [pork]
   animal: [meat]
@@ -794,6 +877,18 @@ guanciale:
   density: 0.6
   unit: g
 
+fatback:
+  name: pork back fat
+  aliases: [fatback, lardo, salt pork]
+  aisle: meat-and-fish
+  links: [pork]
+  animal: [meat]
+  usda: '10004'
+  fdcId: 167811
+  footprint: pork
+  density: 0.6
+  unit: g
+
 ham:
   name: ham
   aliases: [cooked ham, boiled ham, sliced ham, deli ham, smoked ham]
@@ -807,11 +902,48 @@ ham:
   weights: { slice: 28 }
   unit: g
 
+brawn:
+  name: brawn
+  aliases: [head cheese]
+  aisle: meat-and-fish
+  links: [pork, gelatine]
+  animal: [meat]
+  usda: '07034'
+  fdcId: 171630
+  footprint: pork
+  density: 0.57
+  weights: { slice: 28 }
+  unit: g
+
+luncheon-meat:
+  name: luncheon meat
+  aliases: [Spam]
+  aisle: tins
+  links: [pork, chicken]
+  animal: [meat]
+  usda: '07908'
+  fdcId: 172951
+  footprint: pork
+  density: 0.57
+  weights: { can: 340, slice: 28 }
+  unit: g
+
 prosciutto:
   name: prosciutto
-  aliases: [Parma ham, prosciutto crudo, prosciutto di Parma]
+  aliases: [Parma ham, prosciutto crudo, prosciutto di Parma, speck]
   aisle: meat-and-fish
   links: [pork, ham]
+  animal: [meat]
+  estimate: { '10141': 0.88, '10004': 0.1 }
+  footprint: pork
+  weights: { slice: 14 }
+  unit: g
+
+coppa:
+  name: coppa
+  aliases: [capicola, capocollo, lomo, charcuterie, cured meat]
+  aisle: meat-and-fish
+  links: [pork]
   animal: [meat]
   estimate: { '10141': 0.88, '10004': 0.1 }
   footprint: pork
@@ -853,16 +985,53 @@ ham-hock:
   weights: { each: 400 }
   unit: g
 
+pig-trotter:
+  name: pig's trotter
+  plural: pig's trotters
+  aliases: [trotters, pig's feet]
+  aisle: meat-and-fish
+  links: [pork]
+  animal: [meat]
+  usda: '10102'
+  fdcId: 167859
+  footprint: pork
+  weights: { each: 350 }
+  unit: g
+
 sausage:
   name: sausage
   plural: sausages
-  aliases: [pork sausage, breakfast sausage, sausagemeat, sausage meat]
+  aliases: [pork sausage, breakfast sausage, sausagemeat, sausage meat, chipolata, pigs in blankets]
   aisle: meat-and-fish
   links: [pork, wheat, sulphites]
   animal: [meat]
   usda: '07063'
   fdcId: 172934
   footprint: pork
+  density: 0.95
+  weights: { each: 57 }
+  unit: g
+
+scotch-egg:
+  name: Scotch egg
+  plural: Scotch eggs
+  aisle: chilled
+  links: [sausage, egg, breadcrumbs]
+  animal: [meat]
+  estimate: { '07063': 0.5, '01123': 0.4, '20481': 0.1 }
+  footprint: pork
+  density: 0.95
+  weights: { each: 113 }
+  unit: g
+
+merguez:
+  name: merguez
+  aliases: [merguez sausage]
+  aisle: meat-and-fish
+  links: [lamb, beef, chilli, garlic, sulphites]
+  animal: [meat]
+  estimate: { '17224': 0.98, '02047': 0.015 }
+  footprint: lamb
   density: 0.95
   weights: { each: 57 }
   unit: g
@@ -897,7 +1066,7 @@ smoked-sausage:
 frankfurter:
   name: frankfurter
   plural: frankfurters
-  aliases: [hot dog, wiener]
+  aliases: [hot dog, wiener, franks]
   aisle: meat-and-fish
   links: [pork, beef, chicken, mustard, celery, milk]
   animal: [meat, product]
@@ -911,7 +1080,7 @@ chorizo:
   name: chorizo
   aliases: [chorizo sausage, cooking chorizo, Spanish chorizo, chourico]
   aisle: meat-and-fish
-  links: [pork, garlic, chilli, milk]
+  links: [pork, garlic, chilli, milk, paprika]
   animal: [meat, product]
   usda: '07019'
   fdcId: 173859
@@ -920,8 +1089,22 @@ chorizo:
   weights: { each: 60, slice: 5 }
   unit: g
 
+chinese-sausage:
+  name: Chinese sausage
+  plural: Chinese sausages
+  aliases: [lap cheong]
+  aisle: meat-and-fish
+  links: [pork, soy-sauce, alcohol]
+  animal: [meat]
+  estimate: { '07019': 1 }
+  footprint: pork
+  density: 0.6
+  weights: { each: 40 }
+  unit: g
+
 salami:
   name: salami
+  aliases: [soppressata, saucisson, finocchiona]
   aisle: meat-and-fish
   links: [pork, beef, garlic, milk]
   animal: [meat, product]
@@ -934,7 +1117,7 @@ salami:
 pepperoni:
   name: pepperoni
   aisle: meat-and-fish
-  links: [pork, beef, garlic, chilli, mustard]
+  links: [pork, beef, garlic, chilli, mustard, paprika]
   animal: [meat]
   usda: '07057'
   fdcId: 174575
@@ -945,8 +1128,9 @@ pepperoni:
 
 mortadella:
   name: mortadella
+  aliases: [bologna]
   aisle: meat-and-fish
-  links: [pork, beef, garlic, tree-nuts]
+  links: [pork, beef, garlic, tree-nuts, pistachio]
   animal: [meat]
   usda: '07050'
   fdcId: 174573
@@ -956,6 +1140,7 @@ mortadella:
 
 nduja:
   name: nduja
+  aliases: [sobrasada]
   aisle: meat-and-fish
   links: [pork, chilli]
   animal: [meat]
@@ -976,6 +1161,26 @@ black-pudding:
   weights: { slice: 25 }
   unit: g
 
+white-pudding:
+  name: white pudding
+  aisle: meat-and-fish
+  links: [pork, beef, oat, barley, wheat, onion]
+  animal: [meat]
+  estimate: { '07005': 1 }
+  footprint: pork
+  weights: { slice: 25 }
+  unit: g
+
+haggis:
+  name: haggis
+  aisle: meat-and-fish
+  links: [lamb, beef, pork, oat, gluten, onion]
+  animal: [meat]
+  estimate: { '07005': 1 }
+  footprint: lamb
+  weights: { each: 450 }
+  unit: g
+
 liver-pate:
   name: liver pâté
   aliases: [pâté, chicken liver pâté]
@@ -984,6 +1189,17 @@ liver-pate:
   animal: [meat, product]
   usda: '07053'
   fdcId: 172928
+  footprint: pork
+  density: 0.88
+  unit: g
+
+foie-gras:
+  name: foie gras
+  aisle: meat-and-fish
+  links: [duck, goose]
+  animal: [meat]
+  usda: '05282'
+  fdcId: 171100
   footprint: pork
   density: 0.88
   unit: g

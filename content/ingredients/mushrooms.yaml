@@ -1,7 +1,7 @@
 mushroom:
   name: mushroom
   plural: mushrooms
-  aliases: [white mushroom, closed cup mushroom, mushroom cap]
+  aliases: [white mushroom, closed cup mushroom, mushroom cap, fungi]
   aisle: produce
   usda: '11260'
   fdcId: 169251
@@ -123,7 +123,7 @@ shimeji-mushroom:
 maitake-mushroom:
   name: maitake mushroom
   plural: maitake mushrooms
-  aliases: [maitake, hen of the woods]
+  aliases: [maitake, hen of the woods, chicken of the woods]
   aisle: produce
   links: [mushroom]
   usda: '11993'

@@ -1,20 +1,38 @@
 tree-nuts:
   name: tree nuts
   aisle: nuts
+  links: [nuts]
+  family: true
+
+nuts:
+  name: nuts
+  aisle: nuts
   family: true
 
 sesame:
   name: sesame
   aisle: nuts
+  links: [seeds]
   family: true
 
 mixed-nuts:
   name: mixed nuts
-  aliases: [nuts, chopped nuts, chopped mixed nuts]
+  aliases: [chopped nuts, chopped mixed nuts]
   aisle: nuts
   links: [almond, cashew, hazelnut, walnut, pecan, brazil-nuts, peanut]
   usda: '12135'
   fdcId: 170585
+  footprint: nuts
+  density: 0.56
+  weights: { handful: 30 }
+  unit: g
+
+trail-mix:
+  name: trail mix
+  aisle: nuts
+  links: [mixed-nuts, raisins, sunflower-seeds, coconut, sulphites]
+  usda: '19059'
+  fdcId: 167561
   footprint: nuts
   density: 0.56
   weights: { handful: 30 }
@@ -90,6 +108,17 @@ marzipan:
   animal: [product]
   usda: '12071'
   fdcId: 170160
+  footprint: nuts
+  density: 0.96
+  weights: { block: 500 }
+  unit: g
+
+frangipane:
+  name: frangipane
+  aisle: baking
+  links: [almond, butter, egg, wheat, sugar]
+  animal: [product]
+  estimate: { '12071': 1 }
   footprint: nuts
   density: 0.96
   weights: { block: 500 }
@@ -306,6 +335,7 @@ peanut:
   name: peanuts
   aliases: [groundnuts, raw peanuts, monkey nuts, unsalted peanuts]
   aisle: nuts
+  links: [nuts, legumes]
   usda: '16087'
   fdcId: 172430
   footprint: groundnuts
@@ -342,7 +372,7 @@ salted-peanuts:
 
 peanut-butter:
   name: peanut butter
-  aliases: [smooth peanut butter, creamy peanut butter, natural peanut butter]
+  aliases: [smooth peanut butter, creamy peanut butter, natural peanut butter, PB, Skippy]
   aisle: nuts
   links: [peanut]
   usda: '16098'
@@ -368,7 +398,7 @@ crunchy-peanut-butter:
 
 peanut-flour:
   name: peanut flour
-  aliases: [peanut butter powder, powdered peanut butter]
+  aliases: [peanut butter powder, powdered peanut butter, PB2]
   aisle: nuts
   links: [peanut]
   usda: '16100'
@@ -380,11 +410,23 @@ peanut-flour:
 
 sesame-seeds:
   name: sesame seeds
-  aliases: [white sesame seeds, toasted sesame seeds]
+  aliases: [white sesame seeds, toasted sesame seeds, benne seeds]
   aisle: nuts
   links: [sesame]
   usda: '12201'
   fdcId: 169412
+  footprint: nuts
+  plant: sesame
+  density: 0.6
+  weights: { handful: 20 }
+  unit: tbsp
+
+gomasio:
+  name: gomasio
+  aliases: [gomashio, sesame salt]
+  aisle: spices
+  links: [sesame-seeds, salt]
+  estimate: { '12023': 0.92, '02047': 0.08 }
   footprint: nuts
   plant: sesame
   density: 0.6
@@ -405,9 +447,9 @@ black-sesame-seeds:
 
 tahini:
   name: tahini
-  aliases: [tahina, sesame paste, tahini paste, raw tahini, sesame butter]
+  aliases: [tahina, sesame paste, tahini paste, raw tahini, sesame butter, tehina]
   aisle: sauces
-  links: [sesame]
+  links: [sesame-seeds]
   usda: '12166'
   fdcId: 170189
   footprint: nuts
@@ -420,7 +462,7 @@ chinese-sesame-paste:
   name: Chinese sesame paste
   aliases: [toasted sesame paste, neri goma]
   aisle: sauces
-  links: [sesame, peanut]
+  links: [sesame-seeds, peanut]
   usda: '12169'
   fdcId: 170191
   footprint: nuts
@@ -432,6 +474,7 @@ sunflower-seeds:
   name: sunflower seeds
   aliases: [sunflower kernels]
   aisle: nuts
+  links: [seeds]
   usda: '12036'
   fdcId: 170562
   footprint: nuts
@@ -456,6 +499,7 @@ pumpkin-seeds:
   name: pumpkin seeds
   aliases: [pepitas]
   aisle: nuts
+  links: [seeds]
   usda: '12014'
   fdcId: 170556
   footprint: nuts
@@ -478,6 +522,7 @@ chia-seeds:
   name: chia seeds
   aliases: [chia]
   aisle: nuts
+  links: [seeds]
   usda: '12006'
   fdcId: 170554
   footprint: nuts
@@ -489,6 +534,7 @@ flaxseed:
   name: flaxseed
   aliases: [linseed, flax seeds, whole flaxseed, golden linseed]
   aisle: nuts
+  links: [seeds]
   usda: '12220'
   fdcId: 169414
   footprint: nuts
@@ -512,6 +558,7 @@ hemp-seeds:
   name: hemp seeds
   aliases: [hemp hearts, shelled hemp seeds, hulled hemp seeds]
   aisle: nuts
+  links: [seeds]
   usda: '12012'
   fdcId: 170148
   footprint: nuts
@@ -523,6 +570,7 @@ poppy-seeds:
   name: poppy seeds
   aliases: [poppyseed]
   aisle: nuts
+  links: [seeds]
   usda: '02033'
   fdcId: 171330
   footprint: nuts
@@ -542,10 +590,16 @@ mixed-seeds:
   weights: { handful: 25 }
   unit: tbsp
 
+seeds:
+  name: all seeds
+  aisle: nuts
+  family: true
+
 egusi:
   name: egusi seeds
   aliases: [egusi, melon seeds, ground egusi, watermelon seeds]
   aisle: nuts
+  links: [seeds]
   usda: '12174'
   fdcId: 169407
   footprint: nuts
@@ -608,8 +662,7 @@ coconut-milk:
   aliases: [canned coconut milk, tinned coconut milk, full-fat coconut milk]
   aisle: tins
   links: [coconut]
-  usda: '12118'
-  fdcId: 170173
+  estimate: { '12117': 0.85 }
   footprint: other-fruit
   plant: coconut
   density: 0.96
@@ -621,7 +674,7 @@ light-coconut-milk:
   aliases: [reduced-fat coconut milk, lite coconut milk]
   aisle: tins
   links: [coconut-milk]
-  estimate: { '12118': 0.36 }
+  estimate: { '12117': 0.31 }
   footprint: other-fruit
   plant: coconut
   density: 0.99

@@ -48,7 +48,7 @@ sunflower-oil:
   name: sunflower oil
   aliases: [sunflower seed oil]
   aisle: sauces
-  links: [vegetable-oil]
+  links: [vegetable-oil, sunflower-seeds]
   usda: '04506'
   fdcId: 171025
   footprint: sunflower-oil
@@ -93,7 +93,7 @@ sesame-oil:
   name: sesame oil
   aliases: [toasted sesame oil, dark sesame oil, gingelly oil, sesame seed oil]
   aisle: sauces
-  links: [sesame]
+  links: [sesame-seeds]
   usda: '04058'
   fdcId: 171016
   footprint: sunflower-oil
@@ -184,6 +184,7 @@ flaxseed-oil:
   name: flaxseed oil
   aliases: [linseed oil, flax oil]
   aisle: sauces
+  links: [flaxseed]
   usda: '42231'
   fdcId: 167702
   footprint: rapeseed-oil
@@ -193,6 +194,7 @@ flaxseed-oil:
 pumpkin-seed-oil:
   name: pumpkin seed oil
   aisle: sauces
+  links: [pumpkin-seeds]
   estimate: { '04518': 1 }
   footprint: rapeseed-oil
   density: 0.92
@@ -222,7 +224,7 @@ chilli-oil:
   name: chilli oil
   aliases: [chili oil, chile oil]
   aisle: sauces
-  links: [chilli]
+  links: [chilli, sesame-seeds]
   estimate: { '04582': 1 }
   footprint: rapeseed-oil
   density: 0.92
@@ -292,7 +294,7 @@ vegetable-suet:
 
 lard:
   name: lard
-  aliases: [pork fat, manteca]
+  aliases: [pork fat, manteca, rendered fat, animal fat]
   aisle: chilled
   links: [pork]
   animal: [meat]
@@ -323,6 +325,17 @@ beef-dripping:
   animal: [meat]
   usda: '04001'
   fdcId: 171400
+  footprint: dairy-beef
+  density: 0.87
+  unit: g
+
+bone-marrow:
+  name: bone marrow
+  aliases: [marrow bones, beef bones, veal bones]
+  aisle: meat-and-fish
+  links: [beef]
+  animal: [meat]
+  estimate: { '35021': 1 }
   footprint: dairy-beef
   density: 0.87
   unit: g
@@ -441,8 +454,7 @@ balsamic-vinegar:
   aliases: [balsamic, aceto balsamico]
   aisle: sauces
   links: [vinegar, sulphites, grape]
-  usda: '02069'
-  fdcId: 172241
+  estimate: { '02048': 0.83, '19335': 0.17 }
   footprint: wine
   density: 1.07
   unit: tbsp

@@ -49,7 +49,7 @@ bucatini:
 
 tagliatelle:
   name: tagliatelle
-  aliases: [egg tagliatelle]
+  aliases: [egg tagliatelle, spinach tagliatelle, spinach pasta, spinach spaghetti, spinach linguine]
   aisle: grains
   links: [pasta, egg]
   animal: [product]
@@ -326,7 +326,7 @@ cooked-pasta:
 
 fresh-egg-pasta:
   name: fresh egg pasta
-  aliases: [fresh pasta, pasta dough, fresh tagliatelle, fresh lasagne sheets, egg pasta]
+  aliases: [fresh pasta, pasta dough, fresh tagliatelle, fresh lasagne sheets, egg pasta, fresh linguine, fresh spaghetti, fresh penne, fresh fusilli, fresh rigatoni, fresh fettuccine, fresh pappardelle, spaetzle]
   aisle: chilled
   links: [pasta, egg]
   animal: [product]
@@ -427,9 +427,9 @@ chickpea-pasta:
 
 egg-noodles:
   name: egg noodles
-  aliases: [noodles, dried egg noodles, medium egg noodles, fine egg noodles, chow mein noodles, lo mein noodles]
+  aliases: [dried egg noodles, medium egg noodles, fine egg noodles, chow mein noodles, lo mein noodles]
   aisle: grains
-  links: [wheat, egg]
+  links: [wheat, egg, noodles]
   animal: [product]
   usda: '20409'
   fdcId: 169755
@@ -438,6 +438,11 @@ egg-noodles:
   density: 0.16
   weights: { package: 250, block: 62 }
   unit: g
+
+noodles:
+  name: noodles
+  aisle: grains
+  family: true
 
 fresh-egg-noodles:
   name: fresh egg noodles
@@ -457,7 +462,7 @@ wheat-noodles:
   name: wheat noodles
   aliases: [dried wheat noodles, egg-free noodles, Chinese wheat noodles]
   aisle: grains
-  links: [wheat]
+  links: [wheat, noodles]
   estimate: { '20420': 0.99, '02047': 0.005 }
   footprint: wheat-and-rye
   plant: wheat
@@ -468,7 +473,7 @@ ramen-noodles:
   name: ramen noodles
   aliases: [dried ramen noodles, ramen]
   aisle: grains
-  links: [wheat]
+  links: [wheat, noodles]
   estimate: { '20420': 0.99, '02047': 0.008 }
   footprint: wheat-and-rye
   plant: wheat
@@ -479,7 +484,7 @@ instant-noodles:
   name: instant noodles
   aliases: [instant ramen, instant ramen noodles]
   aisle: grains
-  links: [wheat, soy, egg]
+  links: [wheat, soy, egg, noodles]
   animal: [product]
   estimate: { '20481': 0.8, '04055': 0.17, '02047': 0.015 }
   footprint: wheat-and-rye
@@ -491,7 +496,7 @@ udon-noodles:
   name: udon noodles
   aliases: [udon, fresh udon noodles, cooked udon noodles]
   aisle: grains
-  links: [wheat]
+  links: [wheat, noodles]
   estimate: { '20481': 0.37, '02047': 0.003 }
   footprint: wheat-and-rye
   plant: wheat
@@ -514,9 +519,8 @@ soba-noodles:
   name: soba noodles
   aliases: [soba, buckwheat noodles]
   aisle: grains
-  links: [buckwheat, wheat]
-  usda: '20114'
-  fdcId: 168906
+  links: [buckwheat, wheat, noodles]
+  estimate: { '20011': 0.4, '20481': 0.55, '02047': 0.015 }
   footprint: wheat-and-rye
   plant: buckwheat
   weights: { package: 250 }
@@ -526,7 +530,7 @@ somen-noodles:
   name: somen noodles
   aliases: [somen, somyeon]
   aisle: grains
-  links: [wheat]
+  links: [wheat, noodles]
   usda: '20116'
   fdcId: 168908
   footprint: wheat-and-rye
@@ -538,7 +542,7 @@ rice-noodles:
   name: rice noodles
   aliases: [flat rice noodles, rice sticks, pad thai noodles, dried rice noodles, rice stick noodles]
   aisle: grains
-  links: [rice]
+  links: [rice, noodles]
   usda: '20133'
   fdcId: 169742
   footprint: rice
@@ -577,7 +581,7 @@ glass-noodles:
   name: glass noodles
   aliases: [cellophane noodles, bean thread noodles, mung bean noodles]
   aisle: grains
-  links: [mung-beans]
+  links: [mung-beans, noodles]
   usda: '16082'
   fdcId: 174258
   footprint: other-pulses
@@ -589,7 +593,7 @@ sweet-potato-noodles:
   name: sweet potato noodles
   aliases: [dangmyeon, sweet potato glass noodles]
   aisle: grains
-  links: [sweet-potato]
+  links: [sweet-potato, noodles]
   estimate: { '16082': 1 }
   footprint: root-vegetables
   unit: g
@@ -610,7 +614,7 @@ rice-paper:
   plural: rice paper wrappers
   aliases: [rice paper, rice paper sheets, summer roll wrappers, banh trang]
   aisle: grains
-  links: [rice]
+  links: [rice, cassava]
   estimate: { '20061': 0.5, '20068': 0.45, '02047': 0.01 }
   footprint: rice
   plant: rice
@@ -620,7 +624,7 @@ rice-paper:
 wonton-wrappers:
   name: wonton wrapper
   plural: wonton wrappers
-  aliases: [wonton skins, egg roll wrappers]
+  aliases: [wonton skins, egg roll wrappers, wonton strips]
   aisle: chilled
   links: [wheat, egg]
   animal: [product]

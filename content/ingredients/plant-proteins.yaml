@@ -1,7 +1,8 @@
 soy:
   name: soy
-  aliases: [soya]
+  aliases: [soya, soybeans, soya beans]
   aisle: chilled
+  links: [legumes]
   family: true
 
 tofu:
@@ -19,11 +20,10 @@ tofu:
 
 firm-tofu:
   name: firm tofu
-  aliases: [extra-firm tofu, pressed tofu, super-firm tofu, calcium-set tofu]
+  aliases: [extra-firm tofu, pressed tofu, super-firm tofu, calcium-set tofu, Tofoo]
   aisle: chilled
   links: [tofu]
-  usda: '16426'
-  fdcId: 172475
+  estimate: { '16126': 1.8 }
   footprint: tofu
   plant: soy
   density: 1.05
@@ -47,7 +47,7 @@ smoked-tofu:
   name: smoked tofu
   aisle: chilled
   links: [tofu, wheat]
-  estimate: { '16426': 0.98, '02047': 0.01 }
+  estimate: { '16126': 1.8, '02047': 0.01 }
   footprint: tofu
   plant: soy
   density: 1.05
@@ -67,13 +67,23 @@ tofu-puffs:
   weights: { each: 13, piece: 13 }
   unit: g
 
+tofu-skin:
+  name: tofu skin
+  aliases: [yuba, bean curd skin, bean curd sheets]
+  aisle: chilled
+  links: [tofu]
+  estimate: { '16129': 1 }
+  footprint: tofu
+  plant: soy
+  density: 0.3
+  unit: g
+
 tempeh:
   name: tempeh
   aliases: [tempe]
   aisle: chilled
   links: [soy]
-  usda: '16114'
-  fdcId: 174272
+  estimate: { '16111': 0.32, '16109': 0.35 }
   footprint: tofu
   plant: soy
   density: 0.7
@@ -83,7 +93,7 @@ tempeh:
 natto:
   name: natto
   aisle: chilled
-  links: [soy]
+  links: [soy, beans]
   usda: '16113'
   fdcId: 172443
   footprint: tofu
@@ -96,7 +106,7 @@ edamame:
   name: edamame
   aliases: [edamame beans, shelled edamame, frozen edamame, green soya beans]
   aisle: frozen
-  links: [soy]
+  links: [soy, beans]
   usda: '11212'
   fdcId: 168411
   footprint: other-pulses
@@ -107,9 +117,9 @@ edamame:
 
 dried-soya-beans:
   name: dried soya beans
-  aliases: [soybeans, soya beans, dried soybeans]
+  aliases: [dried soybeans]
   aisle: grains
-  links: [soy]
+  links: [soy, beans]
   usda: '16108'
   fdcId: 174270
   footprint: other-pulses
@@ -141,7 +151,7 @@ soya-chunks:
 
 soya-mince:
   name: soya mince
-  aliases: [vegan mince, plant-based mince, soy mince, meatless crumbles, soy crumbles, plant-based ground beef, vegan ground beef]
+  aliases: [vegan mince, plant-based mince, soy mince, meatless crumbles, soy crumbles, plant-based ground beef, vegan ground beef, vegan beef, Beyond beef, Impossible beef]
   aisle: frozen
   links: [soy, barley, wheat, onion]
   estimate: { '16117': 0.33, '04582': 0.045, '02047': 0.007 }
@@ -165,7 +175,7 @@ mycoprotein-mince:
 
 seitan:
   name: seitan
-  aliases: [wheat meat]
+  aliases: [wheat meat, mock duck]
   aisle: chilled
   links: [wheat, soy]
   estimate: { '48052': 0.32, '20481': 0.05, '16123': 0.05, '04582': 0.01 }
@@ -205,7 +215,7 @@ vegetarian-sausage:
 vegan-burger:
   name: vegan burger
   plural: vegan burgers
-  aliases: [plant-based burger, vegan burger patty]
+  aliases: [plant-based burger, vegan burger patty, Beyond burger, Impossible burger]
   aisle: chilled
   links: [soy, wheat, barley, onion]
   usda: '16147'
@@ -231,7 +241,7 @@ veggie-burger:
 
 vegan-bacon:
   name: vegan bacon
-  aliases: [meatless bacon, plant-based bacon]
+  aliases: [meatless bacon, plant-based bacon, tempeh bacon]
   aisle: chilled
   links: [soy, wheat]
   usda: '16104'
@@ -270,7 +280,7 @@ vegan-chorizo:
   name: vegan chorizo
   aliases: [soy chorizo, soyrizo]
   aisle: chilled
-  links: [soy, wheat, garlic, chilli]
+  links: [soy, wheat, garlic, chilli, paprika]
   estimate: { '16107': 1 }
   footprint: tofu
   plant: soy

@@ -105,7 +105,7 @@ sultanas:
   name: sultanas
   aliases: [golden raisin]
   aisle: nuts
-  links: [grape, sulphites]
+  links: [grape, sulphites, raisins]
   usda: '09297'
   fdcId: 168164
   footprint: berries-and-grapes
@@ -118,7 +118,7 @@ currants:
   name: currants
   aliases: [dried currant, zante currant]
   aisle: nuts
-  links: [grape]
+  links: [grape, raisins]
   usda: '09085'
   fdcId: 171724
   footprint: berries-and-grapes
@@ -131,7 +131,7 @@ mixed-dried-fruit:
   name: mixed dried fruit
   aliases: [dried fruit, dried mixed fruit]
   aisle: nuts
-  links: [grape, orange, lemon, sulphites]
+  links: [grape, orange, lemon, sulphites, raisins]
   estimate: { '09297': 0.5, '09298': 0.25, '09085': 0.15, '09426': 0.1 }
   footprint: berries-and-grapes
   plant: grape
@@ -283,7 +283,7 @@ goji-berries:
   name: goji berries
   aliases: [goji berry, dried goji berry, wolfberry]
   aisle: nuts
-  links: [sulphites]
+  links: [sulphites, berries, nightshades]
   usda: '09110'
   fdcId: 173032
   footprint: berries-and-grapes
@@ -296,6 +296,7 @@ barberries:
   name: barberries
   aliases: [dried barberry, barberry, zereshk]
   aisle: nuts
+  links: [berries]
   estimate: { '09085': 1 }
   footprint: berries-and-grapes
   plant: barberry

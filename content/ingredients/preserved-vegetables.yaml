@@ -2,7 +2,7 @@ tinned-sweetcorn:
   name: tinned sweetcorn
   aliases: [canned sweetcorn, canned corn, whole kernel corn]
   aisle: tins
-  links: [corn]
+  links: [corn, sweetcorn]
   usda: '11172'
   fdcId: 169214
   footprint: maize
@@ -15,7 +15,7 @@ creamed-corn:
   name: creamed corn
   aliases: [cream style corn, creamed sweetcorn]
   aisle: tins
-  links: [corn]
+  links: [corn, sweetcorn]
   usda: '11174'
   fdcId: 169215
   footprint: maize
@@ -53,7 +53,7 @@ black-olive:
 green-olive:
   name: green olive
   plural: green olives
-  aliases: [pitted green olive, castelvetrano olive, nocellara olive, manzanilla olive]
+  aliases: [pitted green olive, castelvetrano olive, nocellara olive, manzanilla olive, pimento-stuffed olives]
   aisle: tins
   links: [olive]
   usda: '09195'
@@ -227,6 +227,18 @@ pickled-ginger:
   weights: { slice: 2 }
   unit: g
 
+umeboshi:
+  name: umeboshi
+  aliases: [umeboshi paste]
+  aisle: tins
+  links: [plum]
+  estimate: { '09279': 0.8, '02047': 0.18 }
+  footprint: root-vegetables
+  plant: plum
+  density: 0.8
+  weights: { slice: 2 }
+  unit: g
+
 pickled-radish:
   name: pickled radish
   aliases: [takuan, danmuji, pickled daikon]
@@ -374,8 +386,8 @@ water-chestnuts:
   unit: g
 
 young-jackfruit:
-  name: tinned young jackfruit
-  aliases: [jackfruit, young jackfruit, green jackfruit, young green jackfruit, canned jackfruit, tinned jackfruit]
+  name: young jackfruit
+  aliases: [tinned young jackfruit, jackfruit, green jackfruit, young green jackfruit, canned jackfruit, tinned jackfruit]
   aisle: tins
   estimate: { '11961': 0.5, '11008': 0.4 }
   footprint: other-fruit

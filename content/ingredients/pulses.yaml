@@ -1,18 +1,32 @@
 beans:
   name: beans
   aisle: tins
+  links: [pulses]
+  family: true
+
+legumes:
+  name: legumes
+  aisle: tins
+  family: true
+
+pulses:
+  name: pulses
+  aisle: tins
+  links: [legumes]
   family: true
 
 lupin:
   name: lupin
   aliases: [lupine]
   aisle: tins
+  links: [legumes]
   family: true
 
 chickpea:
   name: chickpeas
   aliases: [garbanzo beans, garbanzos, chick peas, canned chickpeas, tinned chickpeas]
   aisle: tins
+  links: [pulses]
   usda: '16359'
   fdcId: 173801
   footprint: other-pulses
@@ -156,8 +170,8 @@ mixed-beans:
   unit: can
 
 tinned-fava-beans:
-  name: tinned fava beans
-  aliases: [canned fava beans, ful medames beans, foul medames]
+  name: ful medames beans
+  aliases: [tinned fava beans, canned fava beans, foul medames]
   aisle: tins
   links: [beans]
   estimate: { '16053': 0.99, '02047': 0.005 }
@@ -180,8 +194,8 @@ gungo-peas:
   unit: can
 
 tinned-lentils:
-  name: tinned lentils
-  aliases: [canned lentils, tinned green lentils, canned green lentils, canned brown lentils, tinned brown lentils]
+  name: lentils in water
+  aliases: [tinned lentils, canned lentils, tinned green lentils, canned green lentils, canned brown lentils, tinned brown lentils]
   aisle: tins
   links: [lentil]
   estimate: { '16070': 0.9, '02047': 0.003 }
@@ -279,9 +293,22 @@ cooked-chickpeas:
 
 cooked-lentils:
   name: cooked lentils
-  aliases: [cooked green lentils, cooked brown lentils, cooked Puy lentils, ready-cooked lentils]
+  aliases: [cooked green lentils, cooked brown lentils, ready-cooked lentils]
   aisle: tins
   links: [lentil]
+  usda: '16070'
+  fdcId: 172421
+  footprint: other-pulses
+  plant: lentil
+  density: 0.84
+  weights: { package: 250, can: 240 }
+  unit: g
+
+cooked-puy-lentils:
+  name: cooked Puy lentils
+  aliases: [ready-cooked Puy lentils, ready-to-eat Puy lentils]
+  aisle: tins
+  links: [puy-lentils]
   usda: '16070'
   fdcId: 172421
   footprint: other-pulses
@@ -343,6 +370,7 @@ lentil:
   name: lentils
   aliases: [dried lentils]
   aisle: grains
+  links: [pulses]
   usda: '16069'
   fdcId: 172420
   footprint: other-pulses

@@ -1,6 +1,6 @@
 soy-sauce:
   name: soy sauce
-  aliases: [soya sauce, light soy sauce, shoyu, nama shoyu]
+  aliases: [soya sauce, light soy sauce, shoyu, nama shoyu, regular soy, light soy]
   aisle: sauces
   links: [soy, wheat]
   usda: '16123'
@@ -12,7 +12,7 @@ soy-sauce:
 
 dark-soy-sauce:
   name: dark soy sauce
-  aliases: [dark soya sauce]
+  aliases: [dark soya sauce, dark soy]
   aisle: sauces
   links: [soy-sauce]
   estimate: { '16123': 0.88, '19304': 0.12 }
@@ -72,7 +72,7 @@ kecap-manis:
 
 teriyaki-sauce:
   name: teriyaki sauce
-  aliases: [teriyaki marinade]
+  aliases: [teriyaki marinade, teriyaki]
   aisle: sauces
   links: [soy-sauce, garlic, ginger, alcohol]
   usda: '06112'
@@ -85,7 +85,18 @@ ponzu:
   name: ponzu
   aliases: [ponzu sauce]
   aisle: sauces
-  links: [soy-sauce, fish, lemon]
+  links: [soy-sauce, fish, lemon, kombu]
+  animal: [fish]
+  estimate: { '16123': 0.45, '09152': 0.3, '19335': 0.1 }
+  footprint: tofu
+  density: 1.1
+  unit: tbsp
+
+noodle-soup-base:
+  name: tsuyu
+  aliases: [mentsuyu, noodle soup base]
+  aisle: sauces
+  links: [soy-sauce, dashi, mirin]
   animal: [fish]
   estimate: { '16123': 0.45, '09152': 0.3, '19335': 0.1 }
   footprint: tofu
@@ -96,7 +107,7 @@ hoisin-sauce:
   name: hoisin sauce
   aliases: [hoisin]
   aisle: sauces
-  links: [soy, wheat, sesame, garlic, chilli]
+  links: [soy, wheat, sesame-seeds, garlic, chilli]
   usda: '06175'
   fdcId: 172886
   footprint: tofu
@@ -126,7 +137,7 @@ vegan-oyster-sauce:
 
 fish-sauce:
   name: fish sauce
-  aliases: [Thai fish sauce, nam pla, nuoc mam, patis]
+  aliases: [Thai fish sauce, nam pla, nuoc mam, patis, garum, colatura, colatura di alici]
   aisle: sauces
   links: [anchovy]
   animal: [fish]
@@ -140,7 +151,7 @@ vegan-fish-sauce:
   name: vegan fish sauce
   aliases: [vegetarian fish sauce, fish-free sauce]
   aisle: sauces
-  links: [soy, wheat, mushroom]
+  links: [soy, wheat, mushroom, seaweed]
   estimate: { '16124': 0.5, '19335': 0.08, '02047': 0.08 }
   footprint: tofu
   density: 1.15
@@ -150,10 +161,20 @@ black-bean-sauce:
   name: black bean sauce
   aliases: [black bean garlic sauce]
   aisle: sauces
-  links: [soy, wheat, garlic]
+  links: [soy, wheat, garlic, beans]
   estimate: { '16112': 0.4, '16123': 0.15, '19335': 0.1, '04582': 0.05, '11215': 0.05 }
   footprint: tofu
   density: 1.1
+  unit: tbsp
+
+fermented-black-beans:
+  name: fermented black beans
+  aliases: [salted black beans, preserved black beans, douchi]
+  aisle: sauces
+  links: [soy, beans, wheat]
+  estimate: { '16112': 1 }
+  footprint: tofu
+  density: 0.6
   unit: tbsp
 
 doubanjiang:
@@ -204,7 +225,7 @@ red-miso:
 
 doenjang:
   name: doenjang
-  aliases: [Korean soybean paste, fermented soybean paste]
+  aliases: [Korean soybean paste, fermented soybean paste, ssamjang, yellow bean sauce, yellow bean paste]
   aisle: sauces
   links: [soy, wheat]
   estimate: { '16112': 1 }
@@ -224,6 +245,7 @@ gochujang:
 
 xo-sauce:
   name: XO sauce
+  aliases: [XO]
   aisle: sauces
   links: [scallop, prawn, ham, chilli, garlic, onion, soy-sauce]
   animal: [meat, fish]
@@ -234,7 +256,7 @@ xo-sauce:
 
 shrimp-paste:
   name: shrimp paste
-  aliases: [belacan, terasi, kapi, prawn paste]
+  aliases: [belacan, terasi, kapi, prawn paste, saeujeot, bagoong]
   aisle: sauces
   links: [prawn]
   animal: [fish]
@@ -245,6 +267,7 @@ shrimp-paste:
 
 anchovy-paste:
   name: anchovy paste
+  aliases: [Gentleman's Relish]
   aisle: sauces
   links: [anchovy]
   animal: [fish]
@@ -255,7 +278,7 @@ anchovy-paste:
 
 peanut-sauce:
   name: peanut sauce
-  aliases: [satay sauce]
+  aliases: [satay sauce, satay]
   aisle: sauces
   links: [peanut, soy-sauce, coconut, chilli, garlic]
   usda: '27059'
@@ -276,7 +299,7 @@ mustard:
 
 dijon-mustard:
   name: Dijon mustard
-  aliases: [Dijon, French mustard]
+  aliases: [Dijon, French mustard, Grey Poupon]
   aisle: sauces
   links: [mustard, sulphites]
   estimate: { '02046': 0.83, '02024': 0.14, '02047': 0.03 }
@@ -321,7 +344,7 @@ brown-sauce:
   name: brown sauce
   aliases: [HP sauce]
   aisle: sauces
-  links: [tomato, barley, rye, tamarind]
+  links: [tomato, barley, rye, tamarind, date]
   estimate: { '27048': 1 }
   footprint: tomatoes
   density: 1.15
@@ -350,7 +373,7 @@ barbecue-sauce:
 
 worcestershire-sauce:
   name: Worcestershire sauce
-  aliases: [Worcestershire, Worcester sauce]
+  aliases: [Worcestershire, Worcester sauce, Lea and Perrins]
   aisle: sauces
   links: [anchovy, barley, tamarind, onion, garlic]
   animal: [fish]
@@ -362,7 +385,7 @@ worcestershire-sauce:
 
 vegan-worcestershire-sauce:
   name: vegan Worcestershire sauce
-  aliases: [vegetarian Worcestershire sauce]
+  aliases: [vegetarian Worcestershire sauce, Henderson's Relish]
   aisle: sauces
   links: [barley, soy, wheat, tamarind, onion, garlic]
   estimate: { '06971': 1 }
@@ -389,7 +412,7 @@ hot-sauce:
   fdcId: 174527
   footprint: other-vegetables
   density: 1
-  unit: tsp
+  unit: tbsp
 
 tabasco:
   name: Tabasco
@@ -447,7 +470,7 @@ chilli-crisp:
   name: chilli crisp
   aliases: [chili crisp, crispy chilli oil, chili crunch]
   aisle: sauces
-  links: [chilli, onion, garlic, soy, peanut, sesame]
+  links: [chilli, onion, garlic, soy, peanut, sesame-seeds]
   estimate: { '04044': 0.62, '11962': 0.2, '11284': 0.1, '02047': 0.035 }
   footprint: soybean-oil
   density: 0.95
@@ -467,7 +490,7 @@ plum-sauce:
   name: plum sauce
   aliases: [duck sauce]
   aisle: sauces
-  links: [ginger, chilli]
+  links: [ginger, chilli, plum]
   usda: '06151'
   fdcId: 172879
   footprint: other-vegetables
@@ -489,7 +512,7 @@ harissa:
   name: harissa
   aliases: [harissa paste, rose harissa, rose harissa paste]
   aisle: sauces
-  links: [chilli, garlic, bell-pepper]
+  links: [chilli, garlic, bell-pepper, ground-cumin, ground-coriander]
   estimate: { '11821': 0.45, '11962': 0.14, '04506': 0.12, '11215': 0.05, '02014': 0.015, '02047': 0.025 }
   footprint: other-vegetables
   density: 1.05
@@ -531,7 +554,7 @@ jerk-paste:
   name: jerk paste
   aliases: [jerk marinade, jerk sauce]
   aisle: sauces
-  links: [chilli, onion, garlic, ginger, soy-sauce]
+  links: [chilli, onion, garlic, ginger, soy-sauce, ground-cinnamon]
   estimate: { '11291': 0.4, '11819': 0.2, '02001': 0.06, '19334': 0.08, '02047': 0.07 }
   footprint: other-vegetables
   density: 1.1
@@ -541,7 +564,7 @@ thai-red-curry-paste:
   name: Thai red curry paste
   aliases: [red curry paste, Thai curry paste]
   aisle: sauces
-  links: [shrimp-paste, fish, chilli, garlic, onion, coriander]
+  links: [shrimp-paste, fish, chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime]
   animal: [fish]
   estimate: { '11962': 0.14, '11215': 0.16, '11677': 0.15, '11216': 0.15, '02047': 0.08 }
   footprint: other-vegetables
@@ -552,7 +575,7 @@ thai-green-curry-paste:
   name: Thai green curry paste
   aliases: [green curry paste]
   aisle: sauces
-  links: [shrimp-paste, fish, chilli, garlic, onion, coriander]
+  links: [shrimp-paste, fish, chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime]
   animal: [fish]
   estimate: { '11670': 0.4, '11215': 0.16, '11677': 0.15, '11216': 0.18, '02047': 0.08 }
   footprint: other-vegetables
@@ -563,7 +586,7 @@ thai-yellow-curry-paste:
   name: Thai yellow curry paste
   aliases: [yellow curry paste]
   aisle: sauces
-  links: [shrimp-paste, chilli, garlic, onion, coriander, mustard]
+  links: [shrimp-paste, chilli, garlic, onion, coriander, mustard, ground-turmeric, lemongrass, galangal, ground-cumin, ground-coriander]
   animal: [fish]
   estimate: { '11962': 0.08, '02015': 0.07, '11215': 0.16, '11677': 0.15, '11216': 0.15, '02047': 0.08 }
   footprint: other-vegetables
@@ -574,7 +597,7 @@ massaman-curry-paste:
   name: massaman curry paste
   aliases: [massaman paste]
   aisle: sauces
-  links: [shrimp-paste, peanut, chilli, garlic, onion]
+  links: [shrimp-paste, peanut, chilli, garlic, onion, lemongrass, galangal, ground-cumin, ground-coriander, ground-cinnamon]
   animal: [fish]
   estimate: { '11962': 0.1, '02015': 0.07, '11215': 0.16, '11677': 0.15, '04582': 0.06, '02047': 0.08 }
   footprint: other-vegetables
@@ -585,7 +608,7 @@ panang-curry-paste:
   name: panang curry paste
   aliases: [panang paste]
   aisle: sauces
-  links: [shrimp-paste, peanut, chilli, garlic, onion, coriander]
+  links: [shrimp-paste, peanut, chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime]
   animal: [fish]
   estimate: { '11962': 0.14, '11215': 0.16, '11677': 0.15, '11216': 0.15, '02047': 0.08 }
   footprint: other-vegetables
@@ -595,7 +618,7 @@ panang-curry-paste:
 laksa-paste:
   name: laksa paste
   aisle: sauces
-  links: [shrimp-paste, fish, tree-nuts, chilli, garlic, onion]
+  links: [shrimp-paste, fish, tree-nuts, chilli, garlic, onion, ground-turmeric, lemongrass, galangal]
   animal: [fish]
   estimate: { '11962': 0.08, '11215': 0.1, '11677': 0.25, '04582': 0.18, '02047': 0.07 }
   footprint: other-vegetables
@@ -604,8 +627,9 @@ laksa-paste:
 
 tom-yum-paste:
   name: tom yum paste
+  aliases: [nam prik pao, Thai chilli paste]
   aisle: sauces
-  links: [shrimp-paste, fish, soy, chilli, garlic, onion, lime]
+  links: [shrimp-paste, fish, soy, chilli, garlic, onion, lime, lemongrass, galangal]
   animal: [fish]
   estimate: { '11962': 0.06, '19335': 0.1, '11677': 0.2, '04044': 0.2, '02047': 0.1 }
   footprint: other-vegetables
@@ -616,7 +640,7 @@ vegan-thai-red-curry-paste:
   name: vegan Thai red curry paste
   aliases: [vegan red curry paste, vegetarian red curry paste]
   aisle: sauces
-  links: [chilli, garlic, onion, coriander]
+  links: [chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime]
   estimate: { '11962': 0.14, '11215': 0.16, '11677': 0.15, '11216': 0.15, '02047': 0.07 }
   footprint: other-vegetables
   density: 1.05
@@ -626,7 +650,7 @@ vegan-thai-green-curry-paste:
   name: vegan Thai green curry paste
   aliases: [vegan green curry paste, vegetarian green curry paste]
   aisle: sauces
-  links: [chilli, garlic, onion, coriander]
+  links: [chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime]
   estimate: { '11670': 0.4, '11215': 0.16, '11677': 0.15, '11216': 0.18, '02047': 0.07 }
   footprint: other-vegetables
   density: 1.05
@@ -636,7 +660,7 @@ vegan-thai-yellow-curry-paste:
   name: vegan Thai yellow curry paste
   aliases: [vegan yellow curry paste]
   aisle: sauces
-  links: [chilli, garlic, onion, coriander, mustard]
+  links: [chilli, garlic, onion, coriander, mustard, ground-turmeric, lemongrass, galangal, ground-cumin, ground-coriander]
   estimate: { '11962': 0.08, '02015': 0.07, '11215': 0.16, '11677': 0.15, '11216': 0.15, '02047': 0.07 }
   footprint: other-vegetables
   density: 1.05
@@ -646,7 +670,7 @@ vegan-massaman-curry-paste:
   name: vegan massaman curry paste
   aliases: [vegan massaman paste]
   aisle: sauces
-  links: [chilli, garlic, onion, peanut]
+  links: [chilli, garlic, onion, peanut, lemongrass, galangal, ground-cumin, ground-coriander, ground-cinnamon]
   estimate: { '11962': 0.1, '02015': 0.07, '11215': 0.16, '11677': 0.15, '04582': 0.06, '02047': 0.07 }
   footprint: other-vegetables
   density: 1.05
@@ -656,7 +680,7 @@ curry-paste:
   name: curry paste
   aliases: [Indian curry paste, madras paste, madras curry paste, balti paste, rogan josh paste]
   aisle: sauces
-  links: [chilli, garlic, ginger, onion, mustard, tomato, tamarind]
+  links: [chilli, garlic, ginger, onion, mustard, tomato, tamarind, ground-turmeric, ground-cumin, ground-coriander]
   estimate: { '02015': 0.22, '04582': 0.24, '11546': 0.1, '02047': 0.045 }
   footprint: other-vegetables
   density: 1.05
@@ -686,7 +710,7 @@ japanese-curry-roux:
   name: Japanese curry roux
   aliases: [curry roux, Japanese curry cubes]
   aisle: sauces
-  links: [wheat, soy, milk, mustard, celery, onion, garlic, chilli]
+  links: [wheat, soy, milk, mustard, celery, onion, garlic, chilli, ground-turmeric, ground-cumin, ground-coriander]
   animal: [product]
   estimate: { '04615': 0.34, '20481': 0.33, '02015': 0.12, '19335': 0.1, '02047': 0.1 }
   footprint: palm-oil
@@ -697,6 +721,7 @@ pomegranate-molasses:
   name: pomegranate molasses
   aliases: [pomegranate syrup]
   aisle: sauces
+  links: [pomegranate]
   estimate: { '09442': 0.45, '19335': 0.55 }
   footprint: other-fruit
   density: 1.35
@@ -705,7 +730,7 @@ pomegranate-molasses:
 mango-chutney:
   name: mango chutney
   aisle: sauces
-  links: [garlic, chilli, ginger, mustard]
+  links: [garlic, chilli, ginger, mustard, mango]
   estimate: { '09176': 0.45, '19335': 0.48, '02047': 0.02 }
   footprint: other-fruit
   density: 1.3
@@ -717,6 +742,16 @@ chutney:
   aisle: sauces
   links: [onion, apple, barley, mustard, sulphites]
   estimate: { '09003': 0.35, '11282': 0.2, '19335': 0.3, '02047': 0.02 }
+  footprint: other-fruit
+  density: 1.2
+  unit: tbsp
+
+piccalilli:
+  name: piccalilli
+  aliases: [mustard pickle]
+  aisle: sauces
+  links: [mustard, cauliflower, onion, gherkin, wheat, barley, sulphites]
+  estimate: { '11945': 0.7 }
   footprint: other-fruit
   density: 1.2
   unit: tbsp
@@ -733,7 +768,9 @@ onion-chutney:
 
 cranberry-sauce:
   name: cranberry sauce
+  aliases: [whole berry cranberry sauce]
   aisle: sauces
+  links: [cranberry]
   usda: '09081'
   fdcId: 173961
   footprint: berries-and-grapes
@@ -757,7 +794,7 @@ prepared-horseradish:
   name: prepared horseradish
   aliases: [jarred horseradish, horseradish]
   aisle: sauces
-  links: [sulphites]
+  links: [sulphites, horseradish-root]
   usda: '02055'
   fdcId: 173472
   footprint: other-vegetables
@@ -766,7 +803,7 @@ prepared-horseradish:
 
 wasabi:
   name: wasabi
-  aliases: [wasabi paste]
+  aliases: [wasabi paste, wasabi powder]
   aisle: sauces
   links: [mustard, prepared-horseradish]
   usda: '27064'
@@ -778,7 +815,7 @@ wasabi:
 mint-sauce:
   name: mint sauce
   aisle: sauces
-  links: [barley]
+  links: [barley, mint]
   estimate: { '02065': 0.25, '02053': 0.45, '19335': 0.2, '02047': 0.012 }
   footprint: other-vegetables
   density: 1.05
@@ -828,7 +865,7 @@ tomatillo-salsa:
   name: tomatillo salsa
   aliases: [green salsa, Mexican salsa verde]
   aisle: sauces
-  links: [onion, chilli, garlic, coriander]
+  links: [onion, chilli, garlic, coriander, tomatillo]
   usda: '27047'
   fdcId: 171824
   footprint: other-vegetables
@@ -855,6 +892,18 @@ tomato-pasta-sauce:
   links: [tomato, onion, garlic, basil, celery]
   usda: '06931'
   fdcId: 171192
+  footprint: tomatoes
+  density: 1.09
+  weights: { jar: 500 }
+  unit: g
+
+meat-ragu:
+  name: meat ragù
+  aliases: [ragù, bolognese, bolognese sauce, meat sauce]
+  aisle: sauces
+  links: [beef, pork, tomato-pasta-sauce, wine, milk]
+  animal: [meat, product]
+  estimate: { '06931': 0.7, '23572': 0.3 }
   footprint: tomatoes
   density: 1.09
   weights: { jar: 500 }
@@ -901,7 +950,7 @@ vegan-pesto:
   name: vegan pesto
   aliases: [dairy-free pesto, vegan basil pesto]
   aisle: sauces
-  links: [basil, pine-nuts, cashew, garlic, soy]
+  links: [basil, pine-nuts, cashew, garlic, soy, tofu]
   estimate: { '02044': 0.36, '04053': 0.36, '12087': 0.1, '12147': 0.02, '02047': 0.02 }
   footprint: olive-oil
   density: 1.05
@@ -912,7 +961,7 @@ tapenade:
   name: tapenade
   aliases: [olive tapenade, black olive tapenade]
   aisle: sauces
-  links: [olive, anchovy, garlic]
+  links: [olive, anchovy, garlic, capers]
   animal: [fish]
   estimate: { '09193': 0.7, '04053': 0.17, '02054': 0.08, '15002': 0.05 }
   footprint: olive-oil
@@ -923,7 +972,7 @@ chimichurri:
   name: chimichurri
   aliases: [chimichurri sauce]
   aisle: sauces
-  links: [garlic, chilli, red-wine-vinegar]
+  links: [garlic, chilli, red-wine-vinegar, parsley]
   estimate: { '11297': 0.35, '04053': 0.42, '02048': 0.16, '11215': 0.05, '02047': 0.015 }
   footprint: olive-oil
   density: 0.95
@@ -938,6 +987,16 @@ ajvar:
   density: 1.05
   unit: tbsp
 
+romesco:
+  name: romesco sauce
+  aliases: [romesco]
+  aisle: sauces
+  links: [almond, hazelnut, bell-pepper, tomato, garlic, bread, sherry-vinegar]
+  estimate: { '11821': 0.6, '12061': 0.2, '04053': 0.15 }
+  footprint: other-vegetables
+  density: 1.05
+  unit: tbsp
+
 white-sauce:
   name: white sauce
   aliases: [béchamel, béchamel sauce]
@@ -946,6 +1005,17 @@ white-sauce:
   animal: [product]
   usda: '06166'
   fdcId: 174525
+  footprint: milk
+  density: 1.05
+  unit: g
+
+roux:
+  name: roux
+  aliases: [beurre manié]
+  aisle: sauces
+  links: [butter, wheat]
+  animal: [product]
+  estimate: { '01001': 0.5, '20481': 0.5 }
   footprint: milk
   density: 1.05
   unit: g
@@ -963,7 +1033,7 @@ cheese-sauce:
 
 hollandaise:
   name: hollandaise
-  aliases: [hollandaise sauce]
+  aliases: [hollandaise sauce, béarnaise, béarnaise sauce]
   aisle: sauces
   links: [butter, egg, lemon]
   animal: [product]
@@ -984,6 +1054,17 @@ hummus:
   weights: { tub: 200 }
   unit: g
 
+taramasalata:
+  name: taramasalata
+  aisle: chilled
+  links: [fish-roe, bread, egg, lemon]
+  animal: [fish, product]
+  estimate: { '15072': 0.1, '04582': 0.48, '20481': 0.08 }
+  footprint: rapeseed-oil
+  density: 1.04
+  weights: { tub: 200 }
+  unit: g
+
 guacamole:
   name: guacamole
   aisle: chilled
@@ -997,7 +1078,7 @@ guacamole:
 
 tzatziki:
   name: tzatziki
-  aliases: [cacik]
+  aliases: [cacik, raita]
   aisle: chilled
   links: [yoghurt, cucumber, garlic]
   animal: [product]
@@ -1021,7 +1102,7 @@ baba-ganoush:
 
 mayonnaise:
   name: mayonnaise
-  aliases: [mayo, mayonaise]
+  aliases: [mayo, mayonaise, Hellmann's]
   aisle: sauces
   links: [egg, mustard]
   animal: [product]
@@ -1045,7 +1126,7 @@ light-mayonnaise:
 
 japanese-mayonnaise:
   name: Japanese mayonnaise
-  aliases: [Kewpie mayonnaise, Kewpie mayo]
+  aliases: [Kewpie mayonnaise, Kewpie mayo, Kewpie]
   aisle: sauces
   links: [mayonnaise, soy]
   animal: [product]
@@ -1079,7 +1160,7 @@ tartare-sauce:
   name: tartare sauce
   aliases: [tartar sauce]
   aisle: sauces
-  links: [mayonnaise, cucumber, onion]
+  links: [mayonnaise, cucumber, onion, capers, gherkin]
   animal: [product]
   usda: '27049'
   fdcId: 171826
@@ -1090,7 +1171,7 @@ tartare-sauce:
 remoulade:
   name: remoulade
   aisle: sauces
-  links: [mayonnaise, cucumber, onion, anchovy]
+  links: [mayonnaise, cucumber, onion, anchovy, capers, gherkin]
   animal: [fish, product]
   estimate: { '04025': 0.7, '11945': 0.25, '02046': 0.05 }
   footprint: rapeseed-oil
@@ -1099,6 +1180,7 @@ remoulade:
 
 salad-cream:
   name: salad cream
+  aliases: [Miracle Whip]
   aisle: sauces
   links: [egg, mustard]
   animal: [product]
@@ -1109,7 +1191,7 @@ salad-cream:
 
 vinaigrette:
   name: vinaigrette
-  aliases: [French dressing, salad dressing, vinaigrette dressing]
+  aliases: [French dressing, salad dressing, vinaigrette dressing, sherry vinaigrette]
   aisle: sauces
   links: [mustard, sulphites, garlic]
   usda: '04135'
@@ -1166,7 +1248,7 @@ blue-cheese-dressing:
 thousand-island-dressing:
   name: Thousand Island dressing
   aisle: sauces
-  links: [mayonnaise, ketchup, cucumber]
+  links: [mayonnaise, ketchup, cucumber, gherkin]
   animal: [product]
   usda: '04017'
   fdcId: 171402

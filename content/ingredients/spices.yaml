@@ -118,7 +118,7 @@ msg:
 
 black-pepper:
   name: black pepper
-  aliases: [pepper, ground black pepper, freshly ground black pepper, cracked black pepper, ground pepper, coarse black pepper, cracked pepper, freshly ground pepper]
+  aliases: [ground black pepper, freshly ground black pepper, cracked black pepper, ground pepper, coarse black pepper, cracked pepper, freshly ground pepper]
   aisle: spices
   usda: '02030'
   fdcId: 170931
@@ -213,6 +213,7 @@ ground-coriander:
   name: ground coriander
   aliases: [coriander powder, dhania powder]
   aisle: spices
+  links: [coriander-plant]
   usda: '02013'
   fdcId: 170922
   footprint: other-vegetables
@@ -299,6 +300,7 @@ mace:
   name: mace
   aliases: [ground mace, blade mace]
   aisle: spices
+  links: [nutmeg]
   usda: '02022'
   fdcId: 170927
   footprint: other-vegetables
@@ -387,6 +389,7 @@ black-cardamom:
   plural: black cardamom pods
   aliases: [black cardamom]
   aisle: spices
+  links: [ground-cardamom]
   estimate: { '02006': 1 }
   footprint: other-vegetables
   plant: black cardamom
@@ -598,6 +601,7 @@ paprika:
   name: paprika
   aliases: [sweet paprika, hungarian paprika, mild paprika, ground paprika]
   aisle: spices
+  links: [nightshades]
   usda: '02028'
   fdcId: 171329
   footprint: other-vegetables
@@ -853,21 +857,21 @@ tandoori-masala:
   name: tandoori masala
   aliases: [tandoori spice mix, tandoori seasoning, tikka seasoning]
   aisle: spices
-  links: [chilli, garlic, onion, ginger, mustard, celery, ground-cumin, ground-coriander]
+  links: [chilli, garlic, onion, ginger, mustard, celery, ground-cumin, ground-coriander, ground-turmeric]
   estimate: { '02013': 0.3, '02014': 0.2, '02028': 0.2, '02020': 0.1, '02021': 0.1, '02047': 0.1 }
   footprint: other-vegetables
   density: 0.48
-  unit: tsp
+  unit: tbsp
 
 sambar-powder:
   name: sambar powder
   aliases: [sambar masala, sambhar masala]
   aisle: spices
-  links: [chilli, mustard, asafoetida, chickpea, lentil, ground-coriander, ground-cumin, fenugreek-seeds]
+  links: [chilli, mustard, asafoetida, chickpea, lentil, ground-coriander, ground-cumin, fenugreek-seeds, ground-turmeric]
   estimate: { '02013': 0.4, '02031': 0.2, '16056': 0.2, '02014': 0.1, '02019': 0.05, '02043': 0.05 }
   footprint: other-vegetables
   density: 0.48
-  unit: tsp
+  unit: tbsp
 
 panch-phoron:
   name: panch phoron
@@ -903,7 +907,7 @@ shichimi-togarashi:
   name: shichimi togarashi
   aliases: [togarashi, shichimi, japanese seven spice]
   aisle: spices
-  links: [chilli, sesame, orange, seaweed, ginger]
+  links: [chilli, sesame-seeds, orange, seaweed, ginger, nori]
   estimate: { '02031': 0.55, '12023': 0.25, '02030': 0.1, '02021': 0.1 }
   footprint: other-vegetables
   density: 0.45
@@ -912,7 +916,7 @@ shichimi-togarashi:
 furikake:
   name: furikake
   aisle: spices
-  links: [sesame, seaweed, fish, soy, wheat, egg]
+  links: [sesame-seeds, seaweed, fish, soy, wheat, egg, nori]
   animal: [fish, product]
   estimate: { '12023': 0.55, '11446': 0.6, '19335': 0.15, '02047': 0.1 }
   footprint: other-vegetables
@@ -934,7 +938,7 @@ ras-el-hanout:
   name: ras el hanout
   aliases: [ras el hanout spice mix]
   aisle: spices
-  links: [ground-cumin, ground-coriander, ground-cinnamon, ginger, chilli, black-pepper]
+  links: [ground-cumin, ground-coriander, ground-cinnamon, ginger, chilli, black-pepper, ground-turmeric, ground-cardamom]
   estimate: { '02013': 0.25, '02014': 0.25, '02010': 0.15, '02021': 0.15, '02028': 0.1, '02043': 0.1 }
   footprint: other-vegetables
   density: 0.45
@@ -944,7 +948,7 @@ baharat:
   name: baharat
   aliases: [lebanese seven spice, seven spice]
   aisle: spices
-  links: [black-pepper, ground-cumin, ground-coriander, ground-cinnamon, ground-allspice, paprika]
+  links: [black-pepper, ground-cumin, ground-coriander, ground-cinnamon, ground-allspice, paprika, ground-cardamom]
   estimate: { '02030': 0.2, '02014': 0.2, '02013': 0.15, '02010': 0.15, '02001': 0.15, '02028': 0.15 }
   footprint: other-vegetables
   density: 0.45
@@ -954,7 +958,7 @@ zaatar:
   name: za'atar
   aliases: [zatar, zahtar]
   aisle: spices
-  links: [sesame, sumac, thyme, oregano, wheat]
+  links: [sesame-seeds, sumac, thyme, oregano, wheat]
   estimate: { '02042': 0.35, '12023': 0.3, '02028': 0.2, '02027': 0.1, '02047': 0.05 }
   footprint: other-vegetables
   density: 0.45
@@ -964,7 +968,7 @@ dukkah:
   name: dukkah
   aliases: [dukka, duqqa]
   aisle: spices
-  links: [hazelnut, almond, sesame, ground-cumin, ground-coriander]
+  links: [hazelnut, almond, sesame-seeds, ground-cumin, ground-coriander]
   estimate: { '12120': 0.45, '12023': 0.3, '02013': 0.13, '02014': 0.1, '02047': 0.02 }
   footprint: nuts
   density: 0.52
@@ -974,11 +978,11 @@ berbere:
   name: berbere
   aliases: [berbere spice, berbere spice mix]
   aisle: spices
-  links: [chilli, garlic, onion, ginger, fenugreek-seeds, paprika]
+  links: [chilli, garlic, onion, ginger, fenugreek-seeds, paprika, ground-cardamom, ground-cumin, ground-coriander, ground-cinnamon]
   estimate: { '02028': 0.45, '02031': 0.2, '02013': 0.1, '02021': 0.08, '02019': 0.06, '02020': 0.06, '02047': 0.05 }
   footprint: other-vegetables
   density: 0.48
-  unit: tsp
+  unit: tbsp
 
 cajun-seasoning:
   name: Cajun seasoning
@@ -994,7 +998,7 @@ jerk-seasoning:
   name: jerk seasoning
   aliases: [jerk spice, jamaican jerk seasoning]
   aisle: spices
-  links: [chilli, garlic, onion, ginger, ground-allspice, thyme, mustard, celery]
+  links: [chilli, garlic, onion, ginger, ground-allspice, thyme, mustard, celery, ground-cinnamon]
   estimate: { '02001': 0.25, '02026': 0.15, '02020': 0.1, '02031': 0.1, '02042': 0.1, '19335': 0.15, '02047': 0.15 }
   footprint: other-vegetables
   density: 0.55
@@ -1044,9 +1048,9 @@ poultry-seasoning:
 
 everything-bagel-seasoning:
   name: everything bagel seasoning
-  aliases: [everything seasoning]
+  aliases: [everything seasoning, everything but the bagel seasoning]
   aisle: spices
-  links: [sesame, garlic, onion]
+  links: [sesame-seeds, garlic, onion, poppy-seeds]
   estimate: { '12023': 0.45, '02033': 0.15, '11284': 0.15, '02020': 0.15, '02047': 0.1 }
   footprint: other-vegetables
   density: 0.6

@@ -2,9 +2,31 @@ vegetable-stock:
   name: vegetable stock
   aliases: [vegetable broth, veg stock, veggie stock, veggie broth]
   aisle: tins
-  links: [celery, onion, carrot, garlic]
+  links: [celery, onion, carrot, garlic, wheat, barley, yeast]
   usda: '06700'
   fdcId: 171583
+  footprint: other-vegetables
+  staple: true
+  density: 1
+  weights: { can: 411, carton: 946 }
+  unit: ml
+
+vegan-chicken-stock:
+  name: vegan chicken-style stock
+  aliases: [vegan chicken stock]
+  aisle: tins
+  links: [vegetable-stock, soy]
+  estimate: { '06700': 1 }
+  footprint: other-vegetables
+  density: 1
+  weights: { can: 411, carton: 946 }
+  unit: ml
+
+gluten-free-vegetable-stock:
+  name: gluten-free vegetable stock
+  aisle: tins
+  links: [celery, onion, carrot, garlic, yeast]
+  estimate: { '06700': 1 }
   footprint: other-vegetables
   staple: true
   density: 1
@@ -23,11 +45,22 @@ low-salt-vegetable-stock:
   weights: { carton: 946 }
   unit: ml
 
+low-salt-gluten-free-vegetable-stock:
+  name: low-salt gluten-free vegetable stock
+  aisle: tins
+  links: [gluten-free-vegetable-stock]
+  estimate: { '06700': 0.4 }
+  footprint: other-vegetables
+  staple: true
+  density: 1
+  weights: { carton: 946 }
+  unit: ml
+
 mushroom-stock:
   name: mushroom stock
   aliases: [mushroom broth]
   aisle: tins
-  links: [celery, onion, mushroom]
+  links: [celery, onion, mushroom, garlic, wheat]
   estimate: { '06700': 1 }
   footprint: other-vegetables
   density: 1
@@ -35,12 +68,23 @@ mushroom-stock:
 
 chicken-stock:
   name: chicken stock
-  aliases: [chicken broth, light chicken stock, chicken bone broth]
+  aliases: [chicken broth, light chicken stock, chicken bone broth, caldo de pollo]
   aisle: tins
-  links: [celery, onion, chicken, carrot]
+  links: [celery, onion, chicken, carrot, garlic, wheat, barley, yeast]
   animal: [meat]
   usda: '06194'
   fdcId: 174536
+  footprint: other-vegetables
+  density: 1
+  weights: { can: 411, carton: 946 }
+  unit: ml
+
+gluten-free-chicken-stock:
+  name: gluten-free chicken stock
+  aisle: tins
+  links: [celery, onion, carrot, garlic, yeast, chicken]
+  animal: [meat]
+  estimate: { '06194': 1 }
   footprint: other-vegetables
   density: 1
   weights: { can: 411, carton: 946 }
@@ -61,9 +105,9 @@ low-salt-chicken-stock:
 
 beef-stock:
   name: beef stock
-  aliases: [beef broth, bone broth, beef consommé]
+  aliases: [beef broth, bone broth, beef consommé, consommé, meat stock, meat juices, roasting juices]
   aisle: tins
-  links: [celery, onion, beef, carrot]
+  links: [celery, onion, beef, carrot, garlic, wheat, barley, yeast]
   animal: [meat]
   usda: '06008'
   fdcId: 171538
@@ -75,7 +119,7 @@ beef-stock:
 veal-stock:
   name: veal stock
   aisle: tins
-  links: [celery, onion, veal, carrot]
+  links: [celery, onion, veal, carrot, wheat]
   animal: [meat]
   estimate: { '06170': 1 }
   footprint: other-vegetables
@@ -86,7 +130,7 @@ lamb-stock:
   name: lamb stock
   aliases: [lamb broth]
   aisle: tins
-  links: [celery, onion, lamb, carrot]
+  links: [celery, onion, lamb, carrot, wheat]
   animal: [meat]
   estimate: { '06170': 1 }
   footprint: other-vegetables
@@ -97,7 +141,7 @@ ham-stock:
   name: ham stock
   aliases: [pork stock, pork broth]
   aisle: tins
-  links: [celery, onion, pork, carrot]
+  links: [celery, onion, pork, carrot, wheat]
   animal: [meat]
   estimate: { '06008': 1 }
   footprint: other-vegetables
@@ -108,7 +152,7 @@ turkey-stock:
   name: turkey stock
   aliases: [turkey broth]
   aisle: tins
-  links: [celery, onion, turkey, carrot]
+  links: [celery, onion, turkey, carrot, wheat]
   animal: [meat]
   estimate: { '06194': 1 }
   footprint: other-vegetables
@@ -119,10 +163,20 @@ fish-stock:
   name: fish stock
   aliases: [fish broth, fish fumet]
   aisle: tins
-  links: [celery, onion, fish]
+  links: [celery, onion, fish, wheat]
   animal: [fish]
   usda: '06174'
   fdcId: 172885
+  footprint: other-vegetables
+  density: 1
+  unit: ml
+
+gluten-free-fish-stock:
+  name: gluten-free fish stock
+  aisle: tins
+  links: [celery, onion, fish]
+  animal: [fish]
+  estimate: { '06174': 1 }
   footprint: other-vegetables
   density: 1
   unit: ml
@@ -131,7 +185,7 @@ shellfish-stock:
   name: shellfish stock
   aliases: [seafood stock, shrimp stock, prawn stock]
   aisle: tins
-  links: [celery, onion, fish, crustaceans, molluscs]
+  links: [celery, onion, fish, crustaceans, molluscs, wheat]
   animal: [fish]
   estimate: { '06174': 1 }
   footprint: other-vegetables
@@ -140,7 +194,7 @@ shellfish-stock:
 
 clam-juice:
   name: clam juice
-  aliases: [bottled clam juice]
+  aliases: [bottled clam juice, Clamato, Clamato juice]
   aisle: tins
   links: [clam]
   animal: [fish]
@@ -155,7 +209,7 @@ dashi:
   name: dashi
   aliases: [dashi stock]
   aisle: tins
-  links: [tuna]
+  links: [tuna, kombu]
   animal: [fish]
   estimate: { '06963': 1 }
   footprint: other-vegetables
@@ -166,6 +220,7 @@ kombu-dashi:
   name: kombu dashi
   aliases: [vegan dashi, kelp stock, kombu stock]
   aisle: tins
+  links: [kombu]
   estimate: { '11445': 0.02, '02047': 0.001 }
   footprint: other-vegetables
   density: 1
@@ -173,9 +228,9 @@ kombu-dashi:
 
 dashi-powder:
   name: dashi powder
-  aliases: [instant dashi, hondashi, dashi granules]
+  aliases: [instant dashi, hondashi, dashi granules, dashi no moto]
   aisle: tins
-  links: [tuna, milk]
+  links: [tuna, milk, kombu]
   animal: [fish, product]
   estimate: { '15018': 0.25, '19335': 0.3, '02047': 0.36 }
   footprint: fish
@@ -195,9 +250,20 @@ vegetable-stock-cube:
   weights: { each: 10, cube: 10 }
   unit: each
 
+gluten-free-vegetable-stock-cube:
+  name: gluten-free vegetable stock cube
+  plural: gluten-free vegetable stock cubes
+  aisle: tins
+  links: [gluten-free-vegetable-stock]
+  estimate: { '02047': 0.45, '20027': 0.2, '04615': 0.18, '11284': 0.12 }
+  footprint: other-vegetables
+  staple: true
+  weights: { each: 10, cube: 10 }
+  unit: each
+
 vegetable-bouillon-powder:
   name: vegetable bouillon powder
-  aliases: [bouillon powder, vegetable bouillon, vegetable stock powder]
+  aliases: [vegetable bouillon, vegetable stock powder, Marigold bouillon, Marigold bouillon powder, Swiss bouillon powder]
   aisle: tins
   links: [celery, onion, vegetable-stock]
   estimate: { '02047': 0.44, '20027': 0.28, '04615': 0.06, '11284': 0.18 }
@@ -208,9 +274,9 @@ vegetable-bouillon-powder:
 chicken-stock-cube:
   name: chicken stock cube
   plural: chicken stock cubes
-  aliases: [chicken bouillon cube, chicken bouillon, chicken stock powder, chicken bouillon powder, chicken stock pot, chicken base]
+  aliases: [chicken bouillon cube, chicken bouillon, chicken stock powder, chicken bouillon powder, chicken stock pot, chicken base, Maggi cube]
   aisle: tins
-  links: [celery, onion, chicken, wheat, soy]
+  links: [celery, onion, chicken, wheat, soy, garlic, barley, yeast]
   animal: [meat]
   usda: '06080'
   fdcId: 171562
@@ -222,9 +288,9 @@ chicken-stock-cube:
 beef-stock-cube:
   name: beef stock cube
   plural: beef stock cubes
-  aliases: [beef bouillon cube, beef bouillon, beef bouillon powder, beef stock pot]
+  aliases: [beef bouillon cube, beef bouillon, beef bouillon powder, beef stock pot, Oxo cube, Bovril]
   aisle: tins
-  links: [celery, onion, beef, wheat, soy]
+  links: [celery, onion, beef, wheat, soy, barley, yeast]
   animal: [meat]
   usda: '06076'
   fdcId: 171561
@@ -235,7 +301,7 @@ beef-stock-cube:
 
 gravy-granules:
   name: gravy granules
-  aliases: [instant gravy, gravy mix]
+  aliases: [instant gravy, gravy mix, Bisto]
   aisle: tins
   links: [celery, onion, beef, wheat, barley, soy, milk]
   animal: [meat, product]

@@ -62,7 +62,7 @@ brown-sugar:
   footprint: cane-sugar
   staple: true
   density: 0.93
-  unit: tsp
+  unit: tbsp
 
 dark-brown-sugar:
   name: dark brown sugar
@@ -73,7 +73,7 @@ dark-brown-sugar:
   fdcId: 168833
   footprint: cane-sugar
   density: 0.93
-  unit: tsp
+  unit: tbsp
 
 demerara-sugar:
   name: demerara sugar
@@ -104,7 +104,7 @@ palm-sugar:
   estimate: { '19334': 1 }
   footprint: cane-sugar
   density: 0.9
-  unit: tsp
+  unit: g
 
 jaggery:
   name: jaggery
@@ -114,17 +114,29 @@ jaggery:
   estimate: { '19334': 1 }
   footprint: cane-sugar
   density: 0.9
-  unit: tsp
+  unit: g
 
 honey:
   name: honey
-  aliases: [runny honey, clear honey, raw honey, set honey]
+  aliases: [runny honey, clear honey, raw honey, set honey, manuka, manuka honey]
   aisle: baking
   animal: [product]
   usda: '19296'
   fdcId: 169640
   footprint: cane-sugar
   density: 1.42
+  weights: { jar: 340 }
+  unit: tbsp
+
+bee-pollen:
+  name: bee pollen
+  aliases: [royal jelly]
+  aisle: baking
+  links: [honey]
+  animal: [product]
+  estimate: { '19296': 1 }
+  footprint: cane-sugar
+  density: 0.6
   weights: { jar: 340 }
   unit: tbsp
 
@@ -222,7 +234,7 @@ rice-syrup:
 
 malt-extract:
   name: malt extract
-  aliases: [barley malt syrup, malt syrup]
+  aliases: [barley malt syrup, malt syrup, malt]
   aisle: baking
   links: [barley]
   usda: '19352'
@@ -245,6 +257,16 @@ vanilla-syrup:
   name: vanilla syrup
   aisle: baking
   links: [sugar, vanilla]
+  estimate: { '19335': 0.62, '02050': 0.01 }
+  footprint: cane-sugar
+  density: 1.3
+  unit: tbsp
+
+orgeat:
+  name: orgeat
+  aliases: [orgeat syrup, almond syrup]
+  aisle: baking
+  links: [sugar, almond]
   estimate: { '19335': 0.62, '02050': 0.01 }
   footprint: cane-sugar
   density: 1.3
@@ -358,7 +380,7 @@ lingonberry-jam:
   name: lingonberry jam
   aliases: [lingonberry preserves, lingonberry sauce]
   aisle: tins
-  links: [jam]
+  links: [jam, lingonberry]
   estimate: { '19297': 0.75 }
   footprint: berries-and-grapes
   density: 1.3
@@ -369,7 +391,7 @@ redcurrant-jelly:
   name: redcurrant jelly
   aliases: [red currant jelly]
   aisle: tins
-  links: [jam]
+  links: [jam, redcurrant]
   usda: '19300'
   fdcId: 169642
   footprint: berries-and-grapes
@@ -391,6 +413,7 @@ marmalade:
 
 lemon-curd:
   name: lemon curd
+  aliases: [lime curd]
   aisle: tins
   links: [sugar, lemon, egg, butter]
   animal: [product]
@@ -404,7 +427,7 @@ quince-paste:
   name: quince paste
   aliases: [membrillo]
   aisle: tins
-  links: [sugar]
+  links: [sugar, quince]
   estimate: { '19297': 1 }
   footprint: other-fruit
   density: 1.35
@@ -412,12 +435,13 @@ quince-paste:
 
 chocolate:
   name: chocolate and cocoa
+  aliases: [chocolate, cocoa, cacao]
   aisle: baking
   family: true
 
 dark-chocolate:
   name: dark chocolate
-  aliases: [chocolate, plain chocolate, bittersweet chocolate, cooking chocolate]
+  aliases: [plain chocolate, bittersweet chocolate, cooking chocolate]
   aisle: baking
   links: [chocolate, soy, milk, sugar]
   animal: [product]
@@ -479,6 +503,17 @@ milk-chocolate:
   weights: { bar: 100 }
   unit: g
 
+filled-chocolate-bar:
+  name: filled chocolate bar
+  aliases: [Mars bar, Maltesers, Twix, KitKat]
+  aisle: baking
+  links: [milk-chocolate, barley, wheat, egg]
+  animal: [product]
+  estimate: { '19135': 1 }
+  footprint: dark-chocolate
+  density: 0.71
+  unit: g
+
 white-chocolate:
   name: white chocolate
   aliases: [white chocolate chips]
@@ -506,7 +541,7 @@ unsweetened-chocolate:
 
 cocoa-powder:
   name: cocoa powder
-  aliases: [cocoa, unsweetened cocoa powder, cacao powder, unsweetened cocoa, raw cacao powder]
+  aliases: [unsweetened cocoa powder, cacao powder, unsweetened cocoa, raw cacao powder]
   aisle: baking
   links: [chocolate]
   usda: '19165'
@@ -547,6 +582,18 @@ chocolate-hazelnut-spread:
   animal: [product]
   usda: '19125'
   fdcId: 168000
+  footprint: palm-oil
+  density: 1.25
+  weights: { jar: 350 }
+  unit: tbsp
+
+praline:
+  name: praline
+  aliases: [praline paste, gianduja]
+  aisle: baking
+  links: [hazelnut, almond, pecan, sugar, milk]
+  animal: [product]
+  estimate: { '19125': 1 }
   footprint: palm-oil
   density: 1.25
   weights: { jar: 350 }
@@ -627,6 +674,28 @@ marshmallows:
   weights: { each: 7, bag: 280 }
   unit: g
 
+gummy-sweets:
+  name: gummy sweets
+  aliases: [gummy bears, gummies, Haribo, jelly babies, wine gums]
+  aisle: baking
+  links: [sugar, gelatine]
+  animal: [meat]
+  estimate: { '19106': 1 }
+  footprint: cane-sugar
+  density: 0.21
+  unit: g
+
+vegan-marshmallows:
+  name: vegan marshmallows
+  aliases: [vegetarian marshmallows]
+  aisle: baking
+  links: [sugar, soy]
+  estimate: { '19116': 1 }
+  footprint: cane-sugar
+  density: 0.21
+  weights: { each: 7, bag: 280 }
+  unit: g
+
 marshmallow-fluff:
   name: marshmallow fluff
   aliases: [marshmallow creme]
@@ -654,10 +723,21 @@ halva:
   name: halva
   aliases: [halvah, halawa]
   aisle: baking
-  links: [tahini, sugar, tree-nuts, egg]
+  links: [tahini, sugar, tree-nuts, egg, pistachio]
   animal: [product]
   usda: '19117'
   fdcId: 167996
+  footprint: cane-sugar
+  density: 0.9
+  unit: g
+
+nougat:
+  name: nougat
+  aliases: [turrón]
+  aisle: baking
+  links: [almond, pistachio, hazelnut, peanut, egg, honey, sugar]
+  animal: [product]
+  estimate: { '19117': 1 }
   footprint: cane-sugar
   density: 0.9
   unit: g

@@ -3,6 +3,7 @@ tomato:
   plural: tomatoes
   aliases: [vine tomato, red tomato, salad tomato, vine ripened tomato, heirloom tomato, heritage tomato, Campari tomato]
   aisle: produce
+  links: [nightshades]
   usda: '11529'
   fdcId: 170457
   footprint: tomatoes
@@ -67,8 +68,8 @@ green-tomato:
   unit: each
 
 tinned-tomatoes:
-  name: tinned chopped tomatoes
-  aliases: [tinned tomato, canned tomato, canned chopped tomato, canned diced tomato, diced tomato, fire roasted tomato]
+  name: chopped tomatoes
+  aliases: [tinned chopped tomatoes, tinned tomato, canned tomato, canned chopped tomato, canned diced tomato, diced tomato, fire roasted tomato]
   aisle: tins
   links: [tomato]
   usda: '11531'

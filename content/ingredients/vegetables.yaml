@@ -3,6 +3,7 @@ onion:
   plural: onions
   aliases: [brown onion, yellow onion, white onion, spanish onion, cooking onion]
   aisle: produce
+  links: [alliums]
   usda: '11282'
   fdcId: 170000
   footprint: onions-and-leeks
@@ -10,6 +11,11 @@ onion:
   density: 0.68
   weights: { each: 110, slice: 14, wedge: 18 }
   unit: each
+
+alliums:
+  name: alliums
+  aisle: produce
+  family: true
 
 red-onion:
   name: red onion
@@ -99,6 +105,7 @@ leek:
   name: leek
   plural: leeks
   aisle: produce
+  links: [alliums]
   usda: '11246'
   fdcId: 169246
   footprint: onions-and-leeks
@@ -124,6 +131,7 @@ garlic:
   name: garlic
   aliases: [garlic clove, clove of garlic, clove garlic, garlic bulb, garlic head, raw garlic]
   aisle: produce
+  links: [alliums]
   usda: '11215'
   fdcId: 169230
   footprint: onions-and-leeks
@@ -173,6 +181,7 @@ potato:
   plural: potatoes
   aliases: [white potato, yellow potato, yukon gold potato, yukon gold]
   aisle: produce
+  links: [nightshades]
   usda: '11352'
   fdcId: 170026
   footprint: potatoes
@@ -249,6 +258,32 @@ cooked-potato:
   plant: potato
   density: 0.66
   weights: { each: 136 }
+  unit: g
+
+potato-gratin:
+  name: potato gratin
+  aliases: [dauphinoise, dauphinoise potatoes, scalloped potatoes, au gratin potatoes]
+  aisle: chilled
+  links: [potato, cream, cheese, garlic, wheat]
+  animal: [product]
+  usda: '11373'
+  fdcId: 170442
+  footprint: potatoes
+  plant: potato
+  density: 1.03
+  unit: g
+
+mashed-potato:
+  name: mashed potato
+  aliases: [creamed potatoes]
+  aisle: chilled
+  links: [potato, butter]
+  animal: [product]
+  usda: '11934'
+  fdcId: 168555
+  footprint: potatoes
+  plant: potato
+  density: 0.89
   unit: g
 
 sweet-potato:
@@ -454,7 +489,6 @@ burdock-root:
 
 yam:
   name: yam
-  plural: yams
   aliases: [white yam, african yam]
   aisle: produce
   usda: '11601'
@@ -515,6 +549,7 @@ fresh-turmeric:
   name: fresh turmeric
   aliases: [turmeric root, fresh turmeric root]
   aisle: produce
+  links: [ground-turmeric]
   estimate: { '02043': 0.2 }
   footprint: root-vegetables
   plant: turmeric
@@ -649,6 +684,7 @@ chinese-broccoli:
   name: Chinese broccoli
   aliases: [gai lan, kai lan]
   aisle: produce
+  links: [broccoli]
   usda: '11994'
   fdcId: 169404
   footprint: brassicas
@@ -1002,7 +1038,6 @@ lettuce:
 
 romaine-lettuce:
   name: romaine lettuce
-  plural: romaine lettuces
   aliases: [romaine, cos lettuce, cos, romaine heart]
   aisle: produce
   links: [lettuce]
@@ -1085,8 +1120,7 @@ lambs-lettuce:
   name: lamb's lettuce
   aliases: [mache]
   aisle: produce
-  usda: '11190'
-  fdcId: 169219
+  estimate: { '11253': 0.6, '11457': 0.4 }
   footprint: other-vegetables
   plant: lamb's lettuce
   density: 0.15
@@ -1119,7 +1153,7 @@ frisee:
 
 radicchio:
   name: radicchio
-  aliases: [treviso]
+  aliases: [treviso, Treviso chicory]
   aisle: produce
   usda: '11952'
   fdcId: 168564
@@ -1157,10 +1191,24 @@ beansprouts:
   name: beansprouts
   aliases: [bean sprouts, mung bean sprouts]
   aisle: produce
+  links: [pulses]
   usda: '11043'
   fdcId: 169957
   footprint: other-vegetables
   plant: mung bean
+  density: 0.44
+  weights: { handful: 50, bag: 300 }
+  unit: g
+
+soya-beansprouts:
+  name: soya beansprouts
+  aliases: [soybean sprouts]
+  aisle: produce
+  links: [soy, beansprouts]
+  usda: '11452'
+  fdcId: 169284
+  footprint: other-vegetables
+  plant: soy
   density: 0.44
   weights: { handful: 50, bag: 300 }
   unit: g
@@ -1256,6 +1304,7 @@ aubergine:
   plural: aubergines
   aliases: [eggplant, brinjal, globe eggplant]
   aisle: produce
+  links: [nightshades]
   usda: '11209'
   fdcId: 169228
   footprint: other-vegetables
@@ -1263,6 +1312,11 @@ aubergine:
   density: 0.35
   weights: { each: 300, slice: 30 }
   unit: each
+
+nightshades:
+  name: nightshades
+  aisle: produce
+  family: true
 
 baby-aubergine:
   name: baby aubergine
@@ -1336,7 +1390,7 @@ yellow-squash:
   name: yellow squash
   aliases: [summer squash, yellow courgette, crookneck squash]
   aisle: produce
-  links: [courgette]
+  links: [courgette, squash]
   usda: '11467'
   fdcId: 168464
   footprint: other-vegetables
@@ -1349,6 +1403,7 @@ patty-pan-squash:
   name: patty pan squash
   aliases: [pattypan, patty pan]
   aisle: produce
+  links: [squash]
   usda: '11475'
   fdcId: 169289
   footprint: other-vegetables
@@ -1361,7 +1416,7 @@ marrow:
   name: marrow
   aliases: [vegetable marrow]
   aisle: produce
-  links: [courgette]
+  links: [courgette, squash]
   usda: '11641'
   fdcId: 170487
   footprint: other-vegetables
@@ -1374,6 +1429,7 @@ butternut-squash:
   name: butternut squash
   aliases: [butternut]
   aisle: produce
+  links: [winter-squash]
   usda: '11485'
   fdcId: 169295
   footprint: other-vegetables
@@ -1384,8 +1440,9 @@ butternut-squash:
 
 winter-squash:
   name: winter squash
-  aliases: [squash, kabocha squash, kabocha, delicata squash, onion squash, crown prince squash]
+  aliases: [kabocha squash, kabocha, delicata squash, onion squash, crown prince squash]
   aisle: produce
+  links: [squash]
   usda: '11643'
   fdcId: 170489
   footprint: other-vegetables
@@ -1394,9 +1451,15 @@ winter-squash:
   weights: { each: 900 }
   unit: g
 
+squash:
+  name: squash
+  aisle: produce
+  family: true
+
 acorn-squash:
   name: acorn squash
   aisle: produce
+  links: [winter-squash]
   usda: '11482'
   fdcId: 168472
   footprint: other-vegetables
@@ -1408,6 +1471,7 @@ acorn-squash:
 spaghetti-squash:
   name: spaghetti squash
   aisle: produce
+  links: [winter-squash]
   usda: '11492'
   fdcId: 169298
   footprint: other-vegetables
@@ -1420,6 +1484,7 @@ pumpkin:
   name: pumpkin
   aliases: [sugar pumpkin]
   aisle: produce
+  links: [winter-squash]
   usda: '11422'
   fdcId: 168448
   footprint: other-vegetables
@@ -1559,6 +1624,7 @@ peas:
   name: peas
   aliases: [garden peas, green peas, fresh peas, podded peas, shelled peas, english peas, sweet peas]
   aisle: produce
+  links: [pulses]
   usda: '11304'
   fdcId: 170419
   footprint: peas
@@ -1617,7 +1683,7 @@ corn-on-the-cob:
   plural: corn cobs
   aliases: [corn on the cob, ear of corn, ears of corn, ear corn, ears corn, sweetcorn cob, fresh corn, corn ear]
   aisle: produce
-  links: [corn]
+  links: [corn, sweetcorn]
   usda: '11167'
   fdcId: 169998
   footprint: maize
@@ -1630,7 +1696,7 @@ baby-corn:
   name: baby corn
   aliases: [baby sweetcorn, babycorn]
   aisle: produce
-  links: [corn]
+  links: [corn, sweetcorn]
   estimate: { '11167': 0.2, '11052': 0.4 }
   footprint: maize
   plant: maize
@@ -1686,8 +1752,9 @@ soffritto:
 bell-pepper:
   name: bell pepper
   plural: bell peppers
-  aliases: [sweet pepper, capsicum, mixed peppers]
+  aliases: [sweet pepper, capsicum, mixed peppers, peppers]
   aisle: produce
+  links: [nightshades]
   usda: '11821'
   fdcId: 170108
   footprint: other-vegetables
@@ -1795,8 +1862,9 @@ padron-pepper:
 chilli:
   name: chilli
   plural: chillies
-  aliases: [chili, chile, chilies, chilli pepper, chili pepper, chile pepper, hot pepper, hot chili, fresh chilli]
+  aliases: [chili, chile, chilies, chilli pepper, chili pepper, chile pepper, hot pepper, hot chili, fresh chilli, spicy food]
   aisle: produce
+  links: [nightshades]
   usda: '11819'
   fdcId: 170106
   footprint: other-vegetables
@@ -1919,6 +1987,7 @@ tomatillo:
   name: tomatillo
   plural: tomatillos
   aisle: produce
+  links: [nightshades]
   usda: '11954'
   fdcId: 168566
   footprint: other-vegetables

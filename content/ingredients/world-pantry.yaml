@@ -298,7 +298,7 @@ oven-chips:
 falafel:
   name: falafel
   aisle: chilled
-  links: [chickpea, onion, garlic, parsley, wheat]
+  links: [chickpea, onion, garlic, parsley, wheat, coriander]
   usda: '16138'
   fdcId: 172455
   footprint: other-pulses
@@ -314,6 +314,28 @@ coleslaw:
   fdcId: 170300
   footprint: brassicas
   density: 0.8
+
+spanish-omelette:
+  name: Spanish omelette
+  aliases: [Spanish tortilla]
+  aisle: chilled
+  links: [egg, potato, onion]
+  animal: [product]
+  estimate: { '01123': 0.4, '11365': 0.5, '04053': 0.07 }
+  footprint: eggs
+  plant: potato
+  weights: { each: 500 }
+
+potato-salad:
+  name: potato salad
+  aisle: chilled
+  links: [potato, mayonnaise, onion, celery]
+  animal: [product]
+  usda: '11414'
+  fdcId: 169269
+  footprint: potatoes
+  plant: potato
+  density: 1.05
 
 vanilla-pudding-mix:
   name: vanilla pudding mix
@@ -383,7 +405,7 @@ blueberry-pie-filling:
 
 apple-butter:
   name: apple butter
-  aisle: baking
+  aisle: tins
   links: [apple, sugar]
   usda: '19294'
   fdcId: 168816
@@ -675,8 +697,19 @@ buffalo-sauce:
 alfredo-sauce:
   name: Alfredo sauce
   aisle: sauces
-  links: [parmesan, garlic, egg]
+  links: [parmesan, garlic, egg, cream]
   animal: [meat]
+  estimate: { '01053': 0.3, '01033': 0.08 }
+  footprint: milk
+  density: 1.03
+  weights: { jar: 425 }
+
+creamy-curry-sauce:
+  name: creamy curry sauce
+  aliases: [korma sauce, tikka masala sauce, makhani sauce]
+  aisle: sauces
+  links: [cream, curry-paste, coconut, almond, cashew]
+  animal: [product]
   estimate: { '01053': 0.3, '01033': 0.08 }
   footprint: milk
   density: 1.03
@@ -744,6 +777,18 @@ chilli-beans:
   links: [pinto-beans, chilli, onion, garlic, tomato]
   usda: '43112'
   fdcId: 169065
+  footprint: other-pulses
+  density: 1.07
+  weights: { can: 439 }
+
+chilli-con-carne:
+  name: chilli con carne
+  aliases: [chili with beans]
+  aisle: tins
+  links: [beef, kidney-beans, chilli, tomato, onion, garlic, wheat, soy]
+  animal: [meat]
+  usda: '22904'
+  fdcId: 172097
   footprint: other-pulses
   density: 1.07
   weights: { can: 439 }
@@ -820,7 +865,7 @@ fruit-liqueur:
 
 mint-liqueur:
   name: mint liqueur
-  aliases: [creme de menthe, peppermint schnapps]
+  aliases: [creme de menthe, peppermint schnapps, creme de menthe liqueur]
   aisle: drinks
   links: [alcohol, mint]
   usda: '14034'
@@ -832,7 +877,7 @@ chicken-sausage:
   name: chicken sausage
   aliases: [turkey sausage]
   aisle: meat-and-fish
-  links: [chicken, turkey, wheat, sulphites]
+  links: [chicken, turkey, wheat, sulphites, pork]
   animal: [meat]
   estimate: { '07919': 1 }
   footprint: poultry
@@ -842,7 +887,7 @@ chicken-sausage:
 beef-sausage:
   name: beef sausage
   aisle: meat-and-fish
-  links: [beef, wheat, sulphites]
+  links: [beef, wheat, sulphites, pork]
   animal: [meat]
   usda: '07956'
   fdcId: 174618
@@ -862,6 +907,7 @@ bratwurst:
 
 meatballs:
   name: meatballs
+  aliases: [faggots]
   aisle: meat-and-fish
   links: [beef, pork, wheat, egg, milk, onion]
   animal: [meat]
@@ -872,6 +918,7 @@ meatballs:
 
 pulled-pork:
   name: pulled pork
+  aliases: [carnitas]
   aisle: meat-and-fish
   links: [pork, barbecue-sauce]
   animal: [meat]
@@ -915,7 +962,7 @@ poussin:
 guinea-fowl:
   name: guinea fowl
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, poultry]
   animal: [meat]
   usda: '05151'
   fdcId: 172416
@@ -925,7 +972,7 @@ guinea-fowl:
 pigeon:
   name: pigeon
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, poultry]
   animal: [meat]
   usda: '05160'
   fdcId: 174475
@@ -935,7 +982,7 @@ pigeon:
 partridge:
   name: partridge
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, poultry]
   animal: [meat]
   estimate: { '05153': 1 }
   footprint: poultry
@@ -944,7 +991,7 @@ partridge:
 grouse:
   name: grouse
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, poultry]
   animal: [meat]
   estimate: { '05153': 1 }
   footprint: poultry
@@ -953,7 +1000,7 @@ grouse:
 elk:
   name: elk
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, red-meat]
   animal: [meat]
   usda: '17166'
   fdcId: 175301
@@ -962,7 +1009,7 @@ elk:
 bison:
   name: bison
   aisle: meat-and-fish
-  links: [meat]
+  links: [meat, red-meat]
   animal: [meat]
   usda: '17330'
   fdcId: 174421

@@ -8,7 +8,7 @@ ingredients:
   - 2 tbsp olive-oil
   - 3 clove garlic, chopped
   - 80 ml white-wine
-  - 300 ml fish-stock
+  - 300 ml gluten-free-fish-stock
   - 350 g new-potato, thinly sliced
   - 300 g hake, boneless fillets
   - 0.25 tsp salt
@@ -19,7 +19,7 @@ steps:
   - text: Warm the garlic in the oil in a wide pan over a medium heat for 1 minute. Add the wine and boil for 1 minute.
     uses: [garlic, olive-oil, white-wine]
   - text: Add the stock and potatoes. Cover and simmer for 10 minutes, until nearly tender.
-    uses: [fish-stock, new-potato]
+    uses: [gluten-free-fish-stock, new-potato]
     timer: { minutes: 10, label: Potatoes }
   - text: Season the hake with the salt and add with the asparagus and peas. Cover and simmer for 7 minutes, until the fish is opaque and flakes.
     uses: [hake, salt, asparagus, frozen-peas]

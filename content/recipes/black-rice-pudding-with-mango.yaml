@@ -7,7 +7,7 @@ published: 2026-04-09
 ingredients:
   - 240 g black-rice, rinsed
   - 1200 ml water
-  - 10 tsp palm-sugar
+  - 45 g palm-sugar
   - 240 ml coconut-milk
   - 0.25 tsp salt
   - 2 mango, diced

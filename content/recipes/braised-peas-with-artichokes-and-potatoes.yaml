@@ -9,7 +9,7 @@ ingredients:
   - 5 spring-onion, sliced
   - 1 carrot, thinly sliced
   - 350 g new-potato, quartered
-  - 350 ml low-salt-vegetable-stock, hot
+  - 350 ml low-salt-gluten-free-vegetable-stock, hot
   - 350 g frozen-peas
   - 200 g artichoke-hearts, drained and halved
   - 15 g dill, chopped
@@ -19,7 +19,7 @@ steps:
     uses: [extra-virgin-olive-oil, spring-onion, carrot]
     timer: { minutes: 3, label: Vegetables }
   - text: Add the potatoes and stock. Cover and simmer for 12 minutes, until almost tender.
-    uses: [new-potato, low-salt-vegetable-stock]
+    uses: [new-potato, low-salt-gluten-free-vegetable-stock]
     timer: { minutes: 12, label: Potatoes }
   - text: Add the peas and artichokes. Simmer uncovered for 7 minutes, until the broth has reduced to a light sauce.
     uses: [frozen-peas, artichoke-hearts]

@@ -12,7 +12,7 @@ ingredients:
   - 5 g chives, snipped
   - 0.25 tsp garlic-powder
   - 10 g unsalted-butter
-  - 6 tsp hot-sauce
+  - 2 tbsp hot-sauce
   - 2 wholemeal-tortilla
   - 60 g romaine-lettuce, shredded
   - 1 carrot, grated

@@ -9,7 +9,7 @@ ingredients:
   - 400 ml water
   - 300 ml fortified-coconut-drink
   - 3 tbsp cocoa-powder
-  - 5 tsp dark-brown-sugar
+  - 1.5 tbsp dark-brown-sugar
   - 60 ml coconut-milk
   - 1 banana, sliced
 steps:

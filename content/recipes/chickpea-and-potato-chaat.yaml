@@ -7,7 +7,7 @@ published: 2027-01-06
 ingredients:
   - 300 g new-potato, in 2 cm pieces
   - 1.5 tbsp tamarind-paste
-  - 3 tsp brown-sugar
+  - 1 tbsp brown-sugar
   - 15 ml water
   - 1 can chickpea, drained
   - 0.5 red-onion, finely chopped

@@ -9,7 +9,7 @@ ingredients:
   - 2 shallot, finely chopped
   - 1 carrot, finely diced
   - 350 g cooked-lentils
-  - 100 ml vegetable-stock
+  - 100 ml gluten-free-vegetable-stock
   - 100 g spinach
   - 3 tsp wholegrain-mustard
   - 220 g salmon, skin-on fillets
@@ -17,7 +17,7 @@ ingredients:
   - 0.5 lemon
 steps:
   - text: Soften the shallots and carrot in half the oil over a medium heat for 5 minutes. Add the lentils and stock and leave to simmer gently.
-    uses: [shallot, carrot, olive-oil, cooked-lentils, vegetable-stock]
+    uses: [shallot, carrot, olive-oil, cooked-lentils, gluten-free-vegetable-stock]
     timer: { minutes: 5, label: Vegetables }
   - text: Dry the salmon and season with the salt. Fry skin side down in the remaining oil over a medium-high heat for 5 minutes, until crisp.
     uses: [salmon, salt, olive-oil]

@@ -12,7 +12,7 @@ ingredients:
   - 2 tsp ground-cumin
   - 1 tsp dried-oregano
   - 2 can black-beans, drained and rinsed
-  - 450 ml low-salt-vegetable-stock, hot
+  - 450 ml low-salt-gluten-free-vegetable-stock, hot
   - 1 tbsp red-wine-vinegar
   - 250 g cooked-rice, from a pouch
   - 5 g coriander
@@ -21,7 +21,7 @@ steps:
     uses: [olive-oil, green-pepper, red-onion, garlic, ground-cumin, dried-oregano]
     timer: { minutes: 5, label: Vegetables }
   - text: Add the beans and stock and simmer for 8 minutes. Mash until the soup turns creamy, then stir in the vinegar.
-    uses: [black-beans, low-salt-vegetable-stock, red-wine-vinegar]
+    uses: [black-beans, low-salt-gluten-free-vegetable-stock, red-wine-vinegar]
     timer: { minutes: 8, label: Soup }
   - text: Heat the rice until steaming, following the packet. Spoon it into the soup and top with the coriander and remaining onion.
     uses: [cooked-rice, coriander, red-onion]

@@ -10,7 +10,7 @@ ingredients:
   - 2 clove garlic, chopped
   - 3 g thyme, leaves picked
   - 15 g plain-flour
-  - 150 ml white-wine
+  - 150 ml vegan-white-wine
   - 1200 ml low-salt-vegetable-stock
   - 0.5 baguette, sliced
   - 140 g cheddar, grated
@@ -21,7 +21,7 @@ steps:
   - text: Uncover and cook over a medium-low heat for 30 minutes, scraping the base often, until deep brown.
     timer: { minutes: 30, label: Caramelise }
   - text: Stir in the garlic, thyme and flour, then the wine. Add the stock and simmer for 15 minutes.
-    uses: [garlic, thyme, plain-flour, white-wine, low-salt-vegetable-stock]
+    uses: [garlic, thyme, plain-flour, vegan-white-wine, low-salt-vegetable-stock]
     timer: { minutes: 15, label: Soup }
   - text: Toast the baguette slices under a hot grill. Turn, heap with the Cheddar and grill for 2 minutes, until bubbling. Float them on the soup.
     uses: [baguette, cheddar]

@@ -8,7 +8,7 @@ ingredients:
   - 320 g firm-tofu, thinly sliced
   - 1.5 tbsp tamari
   - 1 tbsp rice-vinegar
-  - 3 tsp brown-sugar
+  - 1 tbsp brown-sugar
   - 0.5 tsp black-pepper
   - 1.5 tbsp vegetable-oil
   - 5 clove garlic, chopped

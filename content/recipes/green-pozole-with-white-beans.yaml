@@ -12,7 +12,7 @@ ingredients:
   - 8 tbsp pumpkin-seeds
   - 3 clove garlic
   - 30 g coriander
-  - 900 ml low-salt-vegetable-stock
+  - 900 ml low-salt-gluten-free-vegetable-stock
   - 1 tbsp vegetable-oil
   - 500 g hominy, drained and rinsed
   - 2 can cannellini-beans, drained and rinsed
@@ -24,12 +24,12 @@ steps:
     uses: [tomatillo, green-pepper, jalapeno, onion]
     timer: { minutes: 10, label: Grill }
   - text: Toast the pumpkin seeds in a large dry pan over a medium heat for 2 minutes, until they pop. Blend with the grilled vegetables, garlic, coriander and a ladle of the stock.
-    uses: [pumpkin-seeds, garlic, coriander, low-salt-vegetable-stock]
+    uses: [pumpkin-seeds, garlic, coriander, low-salt-gluten-free-vegetable-stock]
   - text: Heat the oil in the pan and fry the purée for 4 minutes, until darker.
     uses: [vegetable-oil]
     timer: { minutes: 4, label: Purée }
   - text: Add the hominy, beans and remaining stock. Simmer for 12 minutes, until slightly thickened.
-    uses: [hominy, cannellini-beans, low-salt-vegetable-stock]
+    uses: [hominy, cannellini-beans, low-salt-gluten-free-vegetable-stock]
     timer: { minutes: 12, label: Soup }
   - text: Top with the radishes and avocado and serve with the lime.
     uses: [radish, avocado, lime]

@@ -8,7 +8,7 @@ ingredients:
   - 600 g butternut-squash, peeled and cubed
   - 600 ml water
   - 40 g glutinous-rice-flour
-  - 4 tsp brown-sugar
+  - 1.5 tbsp brown-sugar
   - 0.25 tsp salt
   - 0.5 can adzuki-beans, drained
   - 3 tbsp pumpkin-seeds

@@ -13,15 +13,15 @@ ingredients:
   - 1 tsp dried-thyme
   - 130 g long-grain-rice, rinsed
   - 1 can black-eyed-beans, drained and rinsed
-  - 330 ml vegetable-stock, hot
+  - 330 ml gluten-free-vegetable-stock, hot
   - 150 g spring-greens, finely shredded
-  - 1 tsp hot-sauce
+  - 0.5 tbsp hot-sauce
 steps:
   - text: Heat the oil in a saucepan over a medium heat. Fry the onion, celery and red pepper for 5 minutes, until softening.
     uses: [olive-oil, onion, celery, red-pepper]
     timer: { minutes: 5, label: Vegetables }
   - text: Stir in the paprika, thyme, rice, beans and stock. Cover and cook over a low heat for 12 minutes.
-    uses: [smoked-paprika, dried-thyme, long-grain-rice, black-eyed-beans, vegetable-stock]
+    uses: [smoked-paprika, dried-thyme, long-grain-rice, black-eyed-beans, gluten-free-vegetable-stock]
     timer: { minutes: 12, label: Rice }
   - text: Pile the greens on top, cover again and cook for 5 minutes, until they and the rice are tender. Fork together and add the hot sauce.
     uses: [spring-greens, hot-sauce]

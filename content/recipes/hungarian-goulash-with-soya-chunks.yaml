@@ -12,7 +12,7 @@ ingredients:
   - 1 tsp caraway-seeds
   - 8 tsp paprika
   - 2 tbsp tomato-puree
-  - 1100 ml low-salt-vegetable-stock
+  - 1100 ml low-salt-gluten-free-vegetable-stock
   - 2 red-pepper, chopped
   - 2 carrot, sliced
   - 600 g potato, peeled and cubed
@@ -26,7 +26,7 @@ steps:
     uses: [garlic, caraway-seeds]
     timer: { minutes: 4, label: Soya }
   - text: Off the heat, stir in the paprika, which turns bitter if it scorches. Add the tomato purée, stock, peppers, carrots, potatoes and salt.
-    uses: [paprika, tomato-puree, low-salt-vegetable-stock, red-pepper, carrot, potato, salt]
+    uses: [paprika, tomato-puree, low-salt-gluten-free-vegetable-stock, red-pepper, carrot, potato, salt]
   - text: Simmer, half covered, for 28 minutes, until the potatoes are tender and have thickened the sauce. Scatter with the parsley.
     uses: [parsley]
     timer: { minutes: 28, label: Goulash }

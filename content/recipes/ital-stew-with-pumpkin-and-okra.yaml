@@ -13,7 +13,7 @@ ingredients:
   - 600 g pumpkin, peeled and cubed
   - 600 g yam, peeled and cubed
   - 400 ml coconut-milk
-  - 500 ml vegetable-stock
+  - 500 ml gluten-free-vegetable-stock
   - 4 g thyme
   - 1 scotch-bonnet, left whole
   - 2 can kidney-beans, drained and rinsed
@@ -24,7 +24,7 @@ steps:
     uses: [coconut-oil, spring-onion, garlic, ginger, ground-allspice]
     timer: { minutes: 2, label: Aromatics }
   - text: Add the pumpkin, yam, coconut milk, stock, thyme and whole Scotch bonnet. Cover and simmer for 20 minutes, until the yam is almost tender.
-    uses: [pumpkin, yam, coconut-milk, vegetable-stock, thyme, scotch-bonnet]
+    uses: [pumpkin, yam, coconut-milk, gluten-free-vegetable-stock, thyme, scotch-bonnet]
     timer: { minutes: 20, label: Stew }
   - text: Add the beans and okra. Simmer uncovered for 10 minutes, until the yam is soft and the pumpkin has thickened the sauce.
     uses: [kidney-beans, okra]

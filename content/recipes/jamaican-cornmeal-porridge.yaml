@@ -10,7 +10,7 @@ ingredients:
   - 200 ml light-coconut-milk
   - 0.5 tsp ground-cinnamon
   - 0.25 tsp nutmeg
-  - 4 tsp brown-sugar
+  - 1.5 tbsp brown-sugar
   - 1 tsp vanilla-extract
   - 1 banana, sliced
   - 0.5 mango, diced

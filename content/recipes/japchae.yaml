@@ -8,7 +8,7 @@ ingredients:
   - 150 g sweet-potato-noodles
   - 150 g spinach
   - 2 tbsp tamari
-  - 4 tsp brown-sugar
+  - 1.5 tbsp brown-sugar
   - 1 tbsp sesame-oil
   - 2 clove garlic, grated
   - 1 tbsp vegetable-oil

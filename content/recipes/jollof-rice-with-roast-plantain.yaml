@@ -16,7 +16,7 @@ ingredients:
   - 1 tsp dried-thyme
   - 300 g easy-cook-rice, rinsed
   - 1 can black-eyed-beans, drained and rinsed
-  - 500 ml vegetable-stock
+  - 500 ml gluten-free-vegetable-stock
   - 0.5 tsp salt
   - 2 plantain, ripe, sliced
 steps:
@@ -26,7 +26,7 @@ steps:
     uses: [onion, vegetable-oil, tomato-puree, curry-powder, dried-thyme]
     timer: { minutes: 12, label: Sauce }
   - text: Stir in the rice, beans, stock and salt. Seal with foil and a lid and cook over a low heat for 28 minutes, until the rice is tender.
-    uses: [easy-cook-rice, black-eyed-beans, vegetable-stock, salt]
+    uses: [easy-cook-rice, black-eyed-beans, gluten-free-vegetable-stock, salt]
     timer: { minutes: 28, label: Rice }
   - text: Meanwhile, toss the plantains with the remaining oil and roast for 20 minutes, turning once, until caramelised. Fluff the rice and serve together.
     uses: [plantain, vegetable-oil]

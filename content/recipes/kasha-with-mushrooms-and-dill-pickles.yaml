@@ -6,7 +6,7 @@ servings: 2
 published: 2026-02-25
 ingredients:
   - 140 g roasted-buckwheat
-  - 300 ml vegetable-stock, hot
+  - 300 ml gluten-free-vegetable-stock, hot
   - 2 tbsp rapeseed-oil
   - 1 onion, sliced
   - 350 g chestnut-mushroom, sliced
@@ -17,7 +17,7 @@ ingredients:
   - 2 tbsp sunflower-seeds
 steps:
   - text: Bring the buckwheat and stock to the boil. Cover and cook over a low heat for 13 minutes, until the liquid is absorbed.
-    uses: [roasted-buckwheat, vegetable-stock]
+    uses: [roasted-buckwheat, gluten-free-vegetable-stock]
     timer: { minutes: 13, label: Buckwheat }
   - text: Meanwhile, fry the onion and mushrooms in the oil over a medium-high heat for about 9 minutes, until deep brown.
     uses: [onion, chestnut-mushroom, rapeseed-oil]

@@ -10,7 +10,7 @@ ingredients:
   - 300 ml coconut-milk
   - 0.5 tsp salt
   - 3 banana, sliced
-  - 8 tsp jaggery, grated
+  - 35 g jaggery, grated
 steps:
   - text: Bring the rice and water to the boil. Cover and cook over a low heat for 13 minutes, until the water is absorbed.
     uses: [pudding-rice, water]

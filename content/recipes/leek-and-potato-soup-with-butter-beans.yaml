@@ -8,7 +8,7 @@ ingredients:
   - 1.5 tbsp olive-oil
   - 2 leek, sliced
   - 300 g floury-potato, peeled and diced
-  - 750 ml low-salt-vegetable-stock
+  - 750 ml low-salt-gluten-free-vegetable-stock
   - 1 can butter-beans, drained and rinsed
   - 2 tbsp pumpkin-seeds
   - 5 g chives, snipped
@@ -18,7 +18,7 @@ steps:
     uses: [leek, olive-oil]
     timer: { minutes: 7, label: Leeks }
   - text: Add the potatoes, stock and beans and simmer for 13 minutes, until the potato falls apart.
-    uses: [floury-potato, low-salt-vegetable-stock, butter-beans]
+    uses: [floury-potato, low-salt-gluten-free-vegetable-stock, butter-beans]
     timer: { minutes: 13, label: Soup }
   - text: Meanwhile, toast the pumpkin seeds in a dry pan over a medium heat for 2 minutes, until they pop.
     uses: [pumpkin-seeds]

@@ -8,7 +8,7 @@ ingredients:
   - 3 tbsp olive-oil
   - 1 onion, chopped
   - 280 g green-lentils, rinsed
-  - 1600 ml low-salt-vegetable-stock
+  - 1600 ml low-salt-gluten-free-vegetable-stock
   - 450 g potato, diced
   - 350 g chard, shredded
   - 0.25 tsp salt
@@ -20,7 +20,7 @@ steps:
     uses: [olive-oil, onion]
     timer: { minutes: 5, label: Onion }
   - text: Add the lentils and stock and simmer, half covered, for 15 minutes.
-    uses: [green-lentils, low-salt-vegetable-stock]
+    uses: [green-lentils, low-salt-gluten-free-vegetable-stock]
     timer: { minutes: 15, label: Lentils }
   - text: Add the potatoes, chard and salt. Simmer for 14 minutes more, until the lentils and potatoes are tender.
     uses: [potato, chard, salt]

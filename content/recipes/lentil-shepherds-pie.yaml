@@ -12,7 +12,7 @@ ingredients:
   - 3 carrot, diced
   - 2 tbsp tomato-puree
   - 5 g thyme, leaves picked
-  - 800 ml low-salt-vegetable-stock
+  - 800 ml low-salt-gluten-free-vegetable-stock
   - 150 g frozen-peas
   - 1 tbsp balsamic-vinegar
   - 1 tsp salt
@@ -21,7 +21,7 @@ steps:
     uses: [onion, carrot, olive-oil, tomato-puree, thyme]
     timer: { minutes: 6, label: Vegetables }
   - text: Add the lentils and stock. Simmer, half covered, for 28 minutes, until tender and still saucy.
-    uses: [green-lentils, low-salt-vegetable-stock]
+    uses: [green-lentils, low-salt-gluten-free-vegetable-stock]
     timer: { minutes: 28, label: Lentils }
   - text: Meanwhile, heat the oven to 220°C (200°C fan). Boil the potatoes for about 15 minutes, until soft. Drain, keeping a splash of the water, and mash with that, the remaining oil and half the salt.
     uses: [floury-potato, olive-oil, salt]

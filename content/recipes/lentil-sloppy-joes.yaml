@@ -10,7 +10,7 @@ ingredients:
   - 0.5 green-pepper, finely chopped
   - 1.5 can tinned-lentils, drained
   - 220 g passata
-  - 2 tsp brown-sugar
+  - 0.5 tbsp brown-sugar
   - 0.5 tbsp cider-vinegar
   - 2 tsp mustard
   - 1.5 tsp smoked-paprika

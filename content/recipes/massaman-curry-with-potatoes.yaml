@@ -17,7 +17,7 @@ ingredients:
   - 50 g roasted-peanuts
   - 1.5 tbsp tamarind-paste
   - 1.5 tbsp tamari
-  - 3 tsp palm-sugar
+  - 15 g palm-sugar
 steps:
   - text: Fry the curry paste and cinnamon in a quarter of the coconut milk over a medium heat for 4 minutes, until the oil separates.
     uses: [vegan-massaman-curry-paste, cinnamon-stick, coconut-milk]

@@ -7,7 +7,7 @@ published: 2026-12-03
 ingredients:
   - 4 tbsp vegetable-oil
   - 2 red-onion, finely chopped
-  - 6 tsp berbere
+  - 2 tbsp berbere
   - 2 tbsp tomato-puree
   - 6 clove garlic, crushed
   - 30 g ginger, grated

@@ -11,7 +11,7 @@ ingredients:
   - 350 g mushroom, thickly sliced
   - 4 tsp paprika
   - 1 tbsp tomato-puree
-  - 200 ml vegetable-stock
+  - 200 ml gluten-free-vegetable-stock
   - 0.5 can chickpea, drained and rinsed
   - 90 ml soy-cream
   - 0.25 tsp salt
@@ -24,7 +24,7 @@ steps:
     uses: [onion, mushroom, sunflower-oil]
     timer: { minutes: 7, label: Mushrooms }
   - text: Turn the heat to low and stir in the paprika and tomato purée. Add the stock, chickpeas and salt and simmer for 5 minutes.
-    uses: [paprika, tomato-puree, vegetable-stock, chickpea, salt]
+    uses: [paprika, tomato-puree, gluten-free-vegetable-stock, chickpea, salt]
     timer: { minutes: 5, label: Sauce }
   - text: Stir in the soya cream and warm through. Serve on the rice with the dill.
     uses: [soy-cream, dill]

@@ -11,7 +11,7 @@ ingredients:
   - 250 g new-potato, quartered
   - 2 tbsp soy-sauce
   - 3 tbsp cider-vinegar
-  - 2 tsp brown-sugar
+  - 0.5 tbsp brown-sugar
   - 3 bay-leaf
   - 1 tsp black-peppercorns, cracked
   - 200 ml water

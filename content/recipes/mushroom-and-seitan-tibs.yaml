@@ -13,7 +13,7 @@ ingredients:
   - 2 g rosemary
   - 2 tomato, cut into wedges
   - 2 clove garlic, crushed
-  - 2 tsp berbere
+  - 0.5 tbsp berbere
   - 0.25 tsp salt
   - 2 injera
 steps:

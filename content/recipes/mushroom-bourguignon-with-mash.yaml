@@ -12,8 +12,8 @@ ingredients:
   - 3 clove garlic, chopped
   - 2 tbsp tomato-puree
   - 5 g thyme
-  - 300 ml red-wine, labelled vegan
-  - 400 ml vegetable-stock
+  - 300 ml vegan-red-wine
+  - 400 ml gluten-free-vegetable-stock
   - 1 can tinned-lentils, drained
   - 900 g floury-potato, peeled and cut into chunks
   - 0.5 tsp salt
@@ -27,7 +27,7 @@ steps:
     uses: [olive-oil, shallot, carrot, garlic, tomato-puree, thyme]
     timer: { minutes: 6, label: Shallots }
   - text: Add the wine and boil for 2 minutes. Add the stock, lentils and mushrooms and simmer for 22 minutes, until the carrots are tender.
-    uses: [red-wine, vegetable-stock, tinned-lentils]
+    uses: [vegan-red-wine, gluten-free-vegetable-stock, tinned-lentils]
     timer: { minutes: 22, label: Stew }
   - text: Meanwhile, boil the potatoes for about 15 minutes, until soft. Drain, keeping a splash of the water, and mash with that, the salt and the remaining oil.
     uses: [floury-potato, salt, olive-oil]

@@ -10,7 +10,7 @@ ingredients:
   - 2 onion, chopped
   - 3 carrot, sliced
   - 25 g plain-flour
-  - 250 ml stout, labelled vegan
+  - 250 ml vegan-stout
   - 250 ml vegetable-stock
   - 2 tsp yeast-extract
   - 5 g thyme, leaves picked
@@ -22,7 +22,7 @@ steps:
     uses: [chestnut-mushroom, rapeseed-oil, onion, carrot]
     timer: { minutes: 12, label: Vegetables }
   - text: Stir in the flour, then the stout, stock, yeast extract, thyme and chestnuts. Simmer for 12 minutes, until thick.
-    uses: [plain-flour, stout, vegetable-stock, yeast-extract, thyme, chestnut]
+    uses: [plain-flour, vegan-stout, vegetable-stock, yeast-extract, thyme, chestnut]
     timer: { minutes: 12, label: Filling }
   - text: Spoon into a pie dish and cool for 10 minutes while the oven heats to 210°C (190°C fan).
     timer: { minutes: 10, label: Cool }

@@ -6,7 +6,7 @@ servings: 2
 published: 2026-12-26
 ingredients:
   - 220 g paneer, cut into fingers
-  - 2 tsp tandoori-masala
+  - 0.5 tbsp tandoori-masala
   - 0.25 tsp salt
   - 120 g low-fat-greek-yoghurt
   - 10 g mint, finely chopped

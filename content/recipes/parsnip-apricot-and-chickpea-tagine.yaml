@@ -13,7 +13,7 @@ ingredients:
   - 2 tbsp tomato-puree
   - 2 can chickpea, drained and rinsed
   - 100 g dried-apricots, halved
-  - 650 ml vegetable-stock
+  - 650 ml gluten-free-vegetable-stock
   - 200 g millet, rinsed
   - 450 ml water
   - 30 g flaked-almonds
@@ -23,7 +23,7 @@ steps:
     uses: [olive-oil, onion, parsnip]
     timer: { minutes: 7, label: Vegetables }
   - text: Stir in the ginger, ras el hanout and tomato purée for 1 minute. Add the chickpeas, apricots and stock.
-    uses: [ginger, ras-el-hanout, tomato-puree, chickpea, dried-apricots, vegetable-stock]
+    uses: [ginger, ras-el-hanout, tomato-puree, chickpea, dried-apricots, gluten-free-vegetable-stock]
   - text: Simmer, half covered, over a low heat for 22 minutes, until the parsnips are tender and the sauce is syrupy.
     timer: { minutes: 22, label: Tagine }
   - text: Meanwhile, simmer the millet in the water, covered, for 16 minutes, until absorbed. Leave covered off the heat, then fluff.

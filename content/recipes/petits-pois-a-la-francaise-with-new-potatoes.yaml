@@ -8,7 +8,7 @@ ingredients:
   - 2 tbsp olive-oil
   - 6 spring-onion, cut into short lengths
   - 300 g new-potato, thinly sliced
-  - 300 ml vegetable-stock, hot
+  - 300 ml gluten-free-vegetable-stock, hot
   - 250 g frozen-peas
   - 1 can flageolet-beans, drained and rinsed
   - 2 little-gem-lettuce, quartered
@@ -18,7 +18,7 @@ steps:
   - text: Soften the spring onions in half the oil in a wide pan over a medium heat for 1 minute.
     uses: [spring-onion, olive-oil]
   - text: Add the potatoes and stock. Cover and boil gently for 9 minutes, until almost tender.
-    uses: [new-potato, vegetable-stock]
+    uses: [new-potato, gluten-free-vegetable-stock]
     timer: { minutes: 9, label: Potatoes }
   - text: Add the peas and beans and lay the lettuce on top. Cover and cook for 4 minutes, until the leaves wilt.
     uses: [frozen-peas, flageolet-beans, little-gem-lettuce]

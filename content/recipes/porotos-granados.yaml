@@ -10,7 +10,7 @@ ingredients:
   - 2 tsp paprika
   - 350 g butternut-squash, peeled and finely diced
   - 1 can borlotti-beans, drained and rinsed
-  - 450 ml low-salt-vegetable-stock, hot
+  - 450 ml low-salt-gluten-free-vegetable-stock, hot
   - 250 g sweetcorn, thawed
   - 0.25 tsp salt
   - 15 g basil
@@ -19,7 +19,7 @@ steps:
     uses: [olive-oil, onion, paprika]
     timer: { minutes: 4, label: Onion }
   - text: Add the squash, beans and stock. Cover and simmer for 12 minutes, until the squash is soft.
-    uses: [butternut-squash, borlotti-beans, low-salt-vegetable-stock]
+    uses: [butternut-squash, borlotti-beans, low-salt-gluten-free-vegetable-stock]
     timer: { minutes: 12, label: Squash }
   - text: Blend half the sweetcorn with a ladle of the broth. Stir it in with the whole kernels and salt and simmer for 5 minutes, until creamy.
     uses: [sweetcorn, salt]

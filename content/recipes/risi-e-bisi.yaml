@@ -8,7 +8,7 @@ ingredients:
   - 25 g butter
   - 1 onion, finely chopped
   - 150 g risotto-rice
-  - 800 ml low-salt-vegetable-stock, hot
+  - 800 ml low-salt-gluten-free-vegetable-stock, hot
   - 300 g frozen-peas
   - 40 g vegetarian-hard-cheese, grated
   - 10 g parsley, chopped
@@ -18,7 +18,7 @@ steps:
     uses: [onion, butter]
     timer: { minutes: 5, label: Onion }
   - text: Stir in the rice, add all the stock and simmer for 12 minutes, stirring now and then.
-    uses: [risotto-rice, low-salt-vegetable-stock]
+    uses: [risotto-rice, low-salt-gluten-free-vegetable-stock]
     timer: { minutes: 12, label: Rice }
   - text: Add the peas and simmer for 5 minutes, until the rice is tender and the whole is still a little soupy.
     uses: [frozen-peas]

@@ -11,7 +11,7 @@ ingredients:
   - 10 g sage, leaves picked
   - 1 onion, finely chopped
   - 300 g risotto-rice
-  - 1300 ml low-salt-vegetable-stock, hot
+  - 1300 ml low-salt-gluten-free-vegetable-stock, hot
   - 80 g vegetarian-hard-cheese, grated
   - 0.25 tsp salt
 steps:
@@ -22,7 +22,7 @@ steps:
     uses: [sage, butter, onion]
     timer: { minutes: 5, label: Onion }
   - text: Stir in the rice. Add the stock a ladle at a time, stirring, for 18 minutes, until creamy with a slight bite.
-    uses: [risotto-rice, low-salt-vegetable-stock]
+    uses: [risotto-rice, low-salt-gluten-free-vegetable-stock]
     timer: { minutes: 18, label: Rice }
   - text: Mash half the squash and beat it in with the cheese and remaining butter. Top with the rest of the squash and the sage.
     uses: [vegetarian-hard-cheese, butter]

@@ -8,7 +8,7 @@ ingredients:
   - 2 tbsp vegetable-oil
   - 1 red-onion, very finely chopped
   - 3 clove garlic, crushed
-  - 3 tsp berbere
+  - 1 tbsp berbere
   - 1 tbsp tomato-puree
   - 500 ml water, hot
   - 90 g chickpea-flour

@@ -13,7 +13,7 @@ ingredients:
   - 1 tsp dried-oregano
   - 100 g dried-soya-mince
   - 250 g passata
-  - 300 ml vegetable-stock, hot
+  - 300 ml gluten-free-vegetable-stock, hot
   - 35 g green-olive, sliced
   - 25 g raisins
   - 110 g long-grain-rice
@@ -22,7 +22,7 @@ steps:
     uses: [olive-oil, onion, green-pepper, garlic, ground-cumin, dried-oregano]
     timer: { minutes: 5, label: Vegetables }
   - text: Add the soya mince, passata, stock, olives and raisins. Simmer for 13 minutes, until the mince is tender and the sauce is thick.
-    uses: [dried-soya-mince, passata, vegetable-stock, green-olive, raisins]
+    uses: [dried-soya-mince, passata, gluten-free-vegetable-stock, green-olive, raisins]
     timer: { minutes: 13, label: Picadillo }
   - text: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender. Drain and serve with the picadillo.
     uses: [long-grain-rice]

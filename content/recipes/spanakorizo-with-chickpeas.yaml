@@ -10,7 +10,7 @@ ingredients:
   - 350 g spinach, roughly chopped
   - 110 g risotto-rice
   - 0.5 can chickpea, drained and rinsed
-  - 350 ml vegetable-stock, hot
+  - 350 ml gluten-free-vegetable-stock, hot
   - 15 g dill, chopped
   - 0.25 tsp black-pepper
   - 1 lemon
@@ -18,7 +18,7 @@ steps:
   - text: Heat half the oil in a large pan over a medium heat. Fry the spring onions for 2 minutes, then add the spinach by the handful until wilted.
     uses: [extra-virgin-olive-oil, spring-onion, spinach]
   - text: Stir in the rice, chickpeas and stock. Cover and simmer over a low heat for 18 minutes, stirring twice, until the rice is tender and still moist.
-    uses: [risotto-rice, chickpea, vegetable-stock]
+    uses: [risotto-rice, chickpea, gluten-free-vegetable-stock]
     timer: { minutes: 18, label: Rice }
   - text: Stir in the dill, black pepper and the juice of the lemon. Pour over the remaining oil to serve.
     uses: [dill, black-pepper, lemon, extra-virgin-olive-oil]

@@ -12,7 +12,7 @@ ingredients:
   - 4 clove garlic, finely chopped
   - 1 red-chilli, finely chopped
   - 1 tbsp fish-sauce
-  - 3 tsp palm-sugar
+  - 15 g palm-sugar
   - 60 ml water, hot
   - 1.5 lime, juiced
   - 10 g coriander, chopped

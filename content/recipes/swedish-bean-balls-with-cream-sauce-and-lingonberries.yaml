@@ -13,7 +13,7 @@ ingredients:
   - 1 tsp ground-allspice
   - 0.5 tsp salt
   - 700 g new-potato
-  - 300 ml vegetable-stock
+  - 300 ml gluten-free-vegetable-stock
   - 150 ml soy-cream
   - 1 tbsp cornflour
   - 2 tsp dijon-mustard
@@ -32,7 +32,7 @@ steps:
     uses: [new-potato]
     timer: { minutes: 18, label: Potatoes }
   - text: Whisk the cornflour into the soya cream in a pan. Add the stock and mustard and simmer for 3 minutes, until the sauce coats a spoon.
-    uses: [cornflour, soy-cream, vegetable-stock, dijon-mustard]
+    uses: [cornflour, soy-cream, gluten-free-vegetable-stock, dijon-mustard]
     timer: { minutes: 3, label: Sauce }
   - text: Serve the balls with the sauce, potatoes, jam and dill.
     uses: [lingonberry-jam, dill]

@@ -12,7 +12,7 @@ ingredients:
   - 5 tbsp ketchup
   - 4 tbsp rice-vinegar
   - 2 tbsp tamari
-  - 6 tsp brown-sugar
+  - 2 tbsp brown-sugar
   - 180 ml water
   - 1 green-pepper, in chunks
   - 1 red-pepper, in chunks

@@ -12,7 +12,7 @@ ingredients:
   - 1 red-chilli, sliced
   - 1 can tinned-tomatoes
   - 6 tbsp peanut-butter
-  - 600 ml vegetable-stock
+  - 600 ml gluten-free-vegetable-stock
   - 600 g sweet-potato, peeled and cut into 2 cm cubes
   - 200 g long-grain-rice
   - 1 can kidney-beans, drained and rinsed
@@ -24,7 +24,7 @@ steps:
     uses: [vegetable-oil, onion, garlic, ginger, red-chilli]
     timer: { minutes: 5, label: Onion }
   - text: Stir in the tomatoes, peanut butter and stock until smooth. Add the sweet potato, cover and simmer for 18 minutes, stirring now and then, until tender.
-    uses: [tinned-tomatoes, peanut-butter, vegetable-stock, sweet-potato]
+    uses: [tinned-tomatoes, peanut-butter, gluten-free-vegetable-stock, sweet-potato]
     timer: { minutes: 18, label: Stew }
   - text: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender, then drain.
     uses: [long-grain-rice]

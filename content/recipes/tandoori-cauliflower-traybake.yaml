@@ -6,7 +6,7 @@ servings: 4
 published: 2026-05-23
 ingredients:
   - 400 g greek-yoghurt
-  - 6 tsp tandoori-masala
+  - 2 tbsp tandoori-masala
   - 3 clove garlic, crushed
   - 0.5 tsp salt
   - 2 tbsp vegetable-oil

@@ -10,7 +10,7 @@ ingredients:
   - 0.5 tsp ground-turmeric
   - 1 tsp ground-cumin
   - 1.5 tbsp tamari
-  - 3 tsp brown-sugar
+  - 1 tbsp brown-sugar
   - 150 ml light-coconut-milk
   - 1 red-pepper, cut into squares
   - 100 g jasmine-rice, rinsed

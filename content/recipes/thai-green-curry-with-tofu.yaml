@@ -15,7 +15,7 @@ ingredients:
   - 400 g firm-tofu, cubed
   - 200 g sugar-snap-peas
   - 1.5 tbsp tamari
-  - 2 tsp brown-sugar
+  - 0.5 tbsp brown-sugar
   - 15 g thai-basil
   - 1 red-chilli, sliced
 steps:

@@ -9,7 +9,7 @@ ingredients:
   - 300 g firm-tofu, cut into slabs
   - 1 tbsp olive-oil
   - 2 shallot, finely chopped
-  - 150 ml vegetable-stock
+  - 150 ml gluten-free-vegetable-stock
   - 80 ml soy-cream
   - 4 tsp dijon-mustard
   - 5 g tarragon, chopped
@@ -22,7 +22,7 @@ steps:
     uses: [firm-tofu, olive-oil]
     timer: { minutes: 4, label: Each side }
   - text: Turn the heat to medium and soften the shallots in the same pan for 3 minutes. Add the stock and boil until reduced by half.
-    uses: [shallot, vegetable-stock]
+    uses: [shallot, gluten-free-vegetable-stock]
     timer: { minutes: 3, label: Shallots }
   - text: Stir in the soya cream, mustard and tarragon. Return the tofu and warm through over a low heat for 2 minutes.
     uses: [soy-cream, dijon-mustard, tarragon]

@@ -8,7 +8,7 @@ ingredients:
   - 140 g rice-noodles, flat
   - 2 tbsp tamarind-paste
   - 1.5 tbsp tamari
-  - 5 tsp brown-sugar
+  - 1.5 tbsp brown-sugar
   - 45 ml water
   - 1.5 tbsp vegetable-oil
   - 200 g firm-tofu, cut into small batons

@@ -7,7 +7,7 @@ published: 2026-08-09
 ingredients:
   - 600 g firm-tofu, torn into chunks
   - 120 g soy-yoghurt, unsweetened
-  - 6 tsp tandoori-masala
+  - 2 tbsp tandoori-masala
   - 1 green-pepper, cut into squares
   - 1.5 tbsp vegetable-oil
   - 1 onion, chopped

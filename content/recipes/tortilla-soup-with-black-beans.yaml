@@ -11,7 +11,7 @@ ingredients:
   - 2 clove garlic, sliced
   - 0.5 ancho-chilli, deseeded and torn
   - 1 can tinned-tomatoes
-  - 500 ml low-salt-vegetable-stock, hot
+  - 500 ml low-salt-gluten-free-vegetable-stock, hot
   - 1 can black-beans, drained and rinsed
   - 1 avocado, diced
   - 10 g coriander
@@ -21,7 +21,7 @@ steps:
     uses: [vegetable-oil, corn-tortilla]
     timer: { minutes: 4, label: Tortillas }
   - text: Add the onion, garlic and ancho to the pan and fry for 3 minutes, until fragrant. Add the tomatoes and stock.
-    uses: [onion, garlic, ancho-chilli, tinned-tomatoes, low-salt-vegetable-stock]
+    uses: [onion, garlic, ancho-chilli, tinned-tomatoes, low-salt-gluten-free-vegetable-stock]
     timer: { minutes: 3, label: Onion }
   - text: Simmer for 10 minutes, until the chilli is soft. Blend until smooth, add the beans and heat through.
     uses: [black-beans]

@@ -14,7 +14,7 @@ ingredients:
   - 2 tsp smoked-paprika
   - 2 pinch saffron
   - 300 g paella-rice
-  - 1000 ml low-salt-vegetable-stock, hot
+  - 1000 ml low-salt-gluten-free-vegetable-stock, hot
   - 1 can butter-beans, drained and rinsed
   - 240 g artichoke-hearts, drained and halved
   - 0.25 tsp salt
@@ -27,7 +27,7 @@ steps:
     uses: [garlic, tomato, smoked-paprika, paella-rice]
     timer: { minutes: 3, label: Tomatoes }
   - text: Add the stock, saffron, salt and butter beans and shake level. Boil for 8 minutes without stirring.
-    uses: [low-salt-vegetable-stock, saffron, salt, butter-beans]
+    uses: [low-salt-gluten-free-vegetable-stock, saffron, salt, butter-beans]
     timer: { minutes: 8, label: Rice }
   - text: Lay the artichokes on top. Cook over a low heat for 10 minutes, until the rice is tender and crackles underneath.
     uses: [artichoke-hearts]

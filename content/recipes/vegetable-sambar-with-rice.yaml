@@ -12,7 +12,7 @@ ingredients:
   - 2 carrot, thickly sliced
   - 1 aubergine, cubed
   - 2 tomato, chopped
-  - 6 tsp sambar-powder
+  - 2 tbsp sambar-powder
   - 2 tbsp tamarind-paste
   - 1.25 tsp salt
   - 240 g basmati-rice, rinsed

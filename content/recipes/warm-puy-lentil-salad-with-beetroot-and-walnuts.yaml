@@ -5,7 +5,7 @@ minutes: 15
 servings: 2
 published: 2026-03-10
 ingredients:
-  - 400 g cooked-lentils, preferably Puy
+  - 400 g cooked-puy-lentils
   - 200 g cooked-beetroot, cut into wedges
   - 1 apple, thinly sliced
   - 1 shallot, finely chopped
@@ -22,6 +22,6 @@ steps:
     uses: [walnut]
     timer: { minutes: 3, label: Walnuts }
   - text: Warm the lentils in the same pan for 2 minutes, until steaming, and stir them into the dressing.
-    uses: [cooked-lentils]
+    uses: [cooked-puy-lentils]
   - text: Fold in the beetroot, apple and watercress and scatter with the walnuts.
     uses: [cooked-beetroot, apple, watercress]

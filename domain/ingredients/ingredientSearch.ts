@@ -1,7 +1,8 @@
-import { listUnique } from '../collections';
+import { indexById, listUnique } from '../collections';
 import { tokenizeText } from '../text/tokenize';
 import { findCorrections } from '../text/typos';
 import { ALLERGEN_IDS } from './allergens';
+import { expandLinks } from './links';
 import type { IngredientSummary } from './types';
 
 export interface IngredientSearch<Entry> {
@@ -14,17 +15,12 @@ export interface IngredientSearch<Entry> {
 const NO_MATCH = Infinity;
 
 /** A lower rank is a better match. */
-function rankPhrase(
-  phrase: string,
-  queryWords: string[],
-  isFamily: boolean,
-): number {
+function rankPhrase(phrase: string, queryWords: string[]): number {
   const query = queryWords.join(' ');
-  // "Oats" must offer the family "oat products" before one of its members.
-  if (phrase === query || (isFamily && phrase.startsWith(`${query} `))) {
+  if (phrase === query) {
     return 0;
   }
-  if (phrase.startsWith(query)) {
+  if (phrase.startsWith(query) || phrase.endsWith(` ${query}`)) {
     return 1;
   }
   return queryWords.every(word => ` ${phrase}`.includes(` ${word}`))
@@ -38,7 +34,11 @@ function sortWidestFirst<Entry extends IngredientSummary>(
   const linkCounts = new Map<string, number>(
     ALLERGEN_IDS.map(id => [id, ingredients.length]),
   );
-  for (const id of ingredients.flatMap(({ linkedIds }) => linkedIds)) {
+  const table = indexById(ingredients);
+  const reachedIds = ingredients.flatMap(({ linkedIds }) =>
+    expandLinks(linkedIds, table),
+  );
+  for (const id of reachedIds) {
     linkCounts.set(id, (linkCounts.get(id) ?? 0) + 1);
   }
   return [...ingredients].sort(
@@ -73,11 +73,7 @@ export function createIngredientSearch<Entry extends IngredientSummary>(
       return entries
         .map(({ ingredient, phrases }) => ({
           ingredient,
-          rank: Math.min(
-            ...phrases.map(text =>
-              rankPhrase(text, queryWords, ingredient.family),
-            ),
-          ),
+          rank: Math.min(...phrases.map(text => rankPhrase(text, queryWords))),
         }))
         .filter(({ rank }) => rank !== NO_MATCH)
         .sort((left, right) => left.rank - right.rank)

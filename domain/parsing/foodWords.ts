@@ -13,6 +13,8 @@ export interface FoodWords {
 }
 
 const MAX_ENDING_COUNT = 3;
+/** "Non-vegan pesto" is pesto. */
+const NEGATED_CLAIM = /\bnon[- ]?veg(?:an|etarian)\b/gi;
 const CLAUSE_SEPARATOR = /[,;:.!?()—]| [-–] /;
 
 /** Returns "vegetable stock" for the note of "chicken, beef or vegetable stock". */
@@ -38,7 +40,7 @@ export function readFoodWords(
   );
   const segments = splitSegments(index, [
     ...(claimClause ?? []),
-    ...tokenizeFood(name),
+    ...tokenizeFood(name.replace(NEGATED_CLAIM, '')),
   ]);
   const endings = [
     ...segments

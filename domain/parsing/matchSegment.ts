@@ -18,6 +18,14 @@ const FLAVOURS = createTokenSet(`
   rosemary sesame salt sugar
 `);
 
+/** Words that make a food a dish with unstated ingredients: "breaded mushrooms". */
+const DISH_WORDS = createTokenSet(`
+  battered breaded crumbed tempura katsu coated crusted covered dipped frosted
+  glazed wrapped stuffed filled loaded creamed devilled deviled scalloped
+  gratin confit dirty malted nutty alfredo amatriciana caesar carbonara makhani
+  puttanesca seppia tonkotsu
+`);
+
 /** Descriptors that name another food when they come last: "lamb fat". */
 const BY_PRODUCTS = createTokenSet('fat bone skin');
 const SPICE_FORMS = createTokenSet('powder seasoning spice mix');
@@ -31,6 +39,14 @@ function isNeutralSuffix(suffix: string[], food: IngredientSummary): boolean {
         isModifier(token) ||
         (food.aisle === 'spices' && SPICE_FORMS.has(token)),
     )
+  );
+}
+
+/** True when `prefix` followed by `food` is a dish made from that food. */
+function isDishPrefix(prefix: string[], food: IngredientSummary): boolean {
+  return prefix.some(
+    token =>
+      DISH_WORDS.has(token) || (token === 'creamy' && food.aisle === 'produce'),
   );
 }
 
@@ -141,6 +157,7 @@ export function matchSegment(
     !head ||
     isNegated(tokens, head) ||
     tokens.length > MAX_TOKEN_COUNT ||
+    isDishPrefix(tokens.slice(0, head.start), head.ingredient) ||
     !isNeutralSuffix(tokens.slice(head.end), head.ingredient)
   ) {
     return null;

@@ -1,5 +1,6 @@
 import { listUnique } from '../collections';
 import type { IngredientSummary } from '../ingredients/types';
+import { hasUnknownFood } from './alternatives';
 import { readFoodWords } from './foodWords';
 import { isFlavourPair, matchSegment } from './matchSegment';
 import { listMentionedIds } from './mentions';
@@ -39,7 +40,7 @@ function listFoodSegments(index: PhraseIndex, segments: Segment[]): Segment[] {
   });
 }
 
-/** An unknown food that is added, not offered instead, may be an animal's. */
+/** True for "rice and wallaby": the unknown food may be meat or an allergen. */
 function hasUnknownAddition(index: PhraseIndex, segments: Segment[]): boolean {
   return segments.some(
     ({ connector, tokens }) =>
@@ -67,7 +68,11 @@ function matchLine(index: PhraseIndex, line: ParsedLine): LineMatch {
   const { noteClauses } = words;
   const [first, ...others] = listFoodSegments(index, words.segments);
   const namedFood = first && matchName(index, first.tokens, noteClauses);
-  if (!namedFood || hasUnknownAddition(index, others)) {
+  if (
+    !namedFood ||
+    hasUnknownAddition(index, others) ||
+    hasUnknownFood(index, words)
+  ) {
     return {
       ingredient: null,
       mentionedIds: listUnique(listMentionedIds(index, words)),

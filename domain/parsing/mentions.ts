@@ -1,4 +1,5 @@
 import { expandLinks } from '../ingredients/links';
+import { listImpliedIds } from './alternatives';
 import { findDietClaims, isNegated } from './dietClaims';
 import type { FoodWords } from './foodWords';
 import { findFoodPhrases } from './matchSegment';
@@ -71,6 +72,7 @@ function completeKind(index: PhraseIndex, tokens: string[], noun: string) {
     phrase.start < tokens.length &&
     phrase.end === completed.length &&
     category.aisle === 'produce' &&
+    !isModifier(tokens[tokens.length - 1] ?? '') &&
     index.reachesId(phrase.ingredient, category.id);
   return isKind ? completed : tokens;
 }
@@ -90,9 +92,10 @@ function omitVerbs(tokens: string[]): string[] {
  */
 export function listMentionedIds(
   index: PhraseIndex,
-  { segments, noteClauses }: FoodWords,
+  words: FoodWords,
   matchedSegment?: Segment,
 ): string[] {
+  const { segments, noteClauses } = words;
   const noun = segments[segments.length - 1]?.tokens.slice(-1)[0] ?? '';
   const nameIds = segments.flatMap(segment =>
     listSegmentIds(index, segment.tokens, segment === matchedSegment),
@@ -102,5 +105,5 @@ export function listMentionedIds(
     .flatMap(({ tokens }) =>
       listSegmentIds(index, completeKind(index, tokens, noun), false),
     );
-  return [...nameIds, ...noteIds];
+  return [...nameIds, ...noteIds, ...listImpliedIds(index, words)];
 }

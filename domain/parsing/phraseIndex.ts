@@ -1,6 +1,7 @@
 import { indexById } from '../collections';
 import { expandLinks } from '../ingredients/links';
 import type { IngredientSummary, IngredientTable } from '../ingredients/types';
+import { listDefaultMembers } from './defaultMembers';
 import { tokenizeFood } from './vocabulary';
 
 /** The tokens from `start` up to `end` that name `ingredient`. */
@@ -45,10 +46,12 @@ function createKeyBuilder(): (name: string) => string {
 export function createPhraseIndex(
   ingredients: readonly IngredientSummary[],
 ): PhraseIndex {
-  const table = indexById(ingredients);
+  // A later entry replaces an earlier one that has the same id or name.
+  const entries = [...ingredients, ...listDefaultMembers(ingredients)];
+  const table = indexById(entries);
   const getKey = createKeyBuilder();
   const ingredientsByKey = new Map<string, IngredientSummary>();
-  for (const ingredient of ingredients) {
+  for (const ingredient of entries) {
     for (const name of listNames(ingredient)) {
       ingredientsByKey.set(getKey(name), ingredient);
     }

@@ -85,8 +85,9 @@ function readUnitSuffix(amount: Amount, text: string): ReadResult<LineAmount> {
     isCountableUnit(unit) && unit !== 'cm' && unit !== 'inch'
       ? null
       : readQualifiedUnit(afterConversions);
-  // In "1 tsp cloves" and "2 cups leaves, torn" the second unit is the food.
-  const hasPack = pack !== null && /^[a-z]/i.test(pack.rest);
+  // In "1 tsp cloves" and "1 cup gram flour" the second unit belongs to the food.
+  const hasPack =
+    pack !== null && pack.value.unit !== 'g' && /^[a-z]/i.test(pack.rest);
   const rest = hasPack ? pack.rest : afterConversions;
   const suffix = getConsumedText(text, rest).replace(ALTERNATIVE_SEPARATOR, '');
   return {

@@ -45,13 +45,13 @@ function findState({ food, tokens }: NameMatch): string | undefined {
   );
 }
 
-/** "Chopped tomatoes" come in a tin, unless they are counted or spooned. */
+/** "Chopped tomatoes" come in a tin, unless they are fresh, counted or spooned. */
 function refineTomato(index: PhraseIndex, { tokens, line }: NameMatch) {
+  const name = tokens.join(' ');
   const isFresh =
-    /^(?:(?:finely|fresh|ripe) )*(?:chopped|diced) tomato$/.test(
-      tokens.join(' '),
-    ) &&
-    [COUNT_UNIT, 'cup', 'tbsp'].includes(line.unit) &&
+    /^(?:(?:finely|roughly|fresh|ripe|chopped|diced) )+tomato$/.test(name) &&
+    (/fresh|ripe/.test(name) ||
+      [COUNT_UNIT, 'cup', 'tbsp'].includes(line.unit)) &&
     !/\b(?:can|tin)|\d/i.test(line.note);
   return isFresh ? index.table.get('tomato') : undefined;
 }
@@ -126,6 +126,14 @@ function refineByState(index: PhraseIndex, match: NameMatch) {
     .find(Boolean);
 }
 
+/** In American lines, tinned or leftover "chili" is a meat stew. */
+function isChilliStew({ food, tokens, line }: NameMatch): boolean {
+  return (
+    food.id === 'chilli' &&
+    (isTinned(line) || tokens.includes('tinned') || tokens.includes('leftover'))
+  );
+}
+
 /** Uses a line's note and amount to tell apart foods that share a name. */
 export function disambiguateFood(
   index: PhraseIndex,
@@ -154,6 +162,6 @@ export function selectFoodForm(
   return (
     refineByState(index, match) ??
     refineByUnit(index, match) ??
-    (isOtherProduct ? null : match.food)
+    (isOtherProduct || isChilliStew(match) ? null : match.food)
   );
 }

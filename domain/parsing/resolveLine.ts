@@ -3,6 +3,19 @@ import type { IngredientLine } from '../recipes/types';
 import { cleanText } from './cleanText';
 import type { IngredientMatcher } from './matcher';
 import { parseIngredientLine } from './parseLine';
+import { listNames } from './phraseIndex';
+
+/** Replaces a family with its default member, which has allergens and nutrients. */
+function getChosenFood(matcher: IngredientMatcher, id: string) {
+  const ingredient = matcher.getIngredient(id);
+  if (!ingredient?.family) {
+    return ingredient;
+  }
+  const defaultMember = listNames(ingredient)
+    .map(name => matcher.findByName(name))
+    .find(food => food && !food.family);
+  return defaultMember ?? ingredient;
+}
 
 /**
  * Parses `text` and matches its food. `chosenIngredientId` is the user's
@@ -18,7 +31,7 @@ export function resolveIngredientLine(
   const ingredient =
     chosenIngredientId === undefined
       ? match.ingredient
-      : matcher.getIngredient(chosenIngredientId ?? '');
+      : getChosenFood(matcher, chosenIngredientId ?? '');
   // A line that is left unmatched keeps every food, so exclusions still apply.
   const rejectedIds =
     !ingredient && match.ingredient ? [match.ingredient.id] : [];

@@ -23,12 +23,19 @@ const CANONICAL_TOKENS = new Map(
     honeyed: 'honey',
     lite: 'light',
     mayo: 'mayonnaise',
+    milky: 'milk',
     phyllo: 'filo',
     pita: 'pitta',
     soya: 'soy',
     veg: 'vegetable',
     whiskey: 'whisky',
     yogurt: 'yoghurt',
+    // These brands make only vegan foods: "Violife cheddar" is vegan cheddar.
+    alpro: 'vegan',
+    daiya: 'vegan',
+    gardein: 'vegan',
+    oatly: 'vegan',
+    violife: 'vegan',
   }),
 );
 

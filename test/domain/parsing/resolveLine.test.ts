@@ -19,6 +19,10 @@ test('keeps the name that the cook wrote', () => {
   });
 });
 
+test('keeps "gram" in the name of gram flour', () => {
+  expect(resolveLine('100 g gram flour').name).toBe('gram flour');
+});
+
 describe('match', () => {
   test.each([
     ['2 tbsp peanut butter', 'peanut-butter'],
@@ -37,6 +41,11 @@ describe('match', () => {
     ['2 peppers', 'bell-pepper'],
     ['½ tsp pepper', 'black-pepper'],
     ['200 g egg-free pasta', 'pasta'],
+    ['30 g Violife butter', 'vegan-butter'],
+    ['30 g non-vegan butter', 'butter'],
+    ['2 tbsp oil, or more as needed', 'oil'],
+    ['1 lemon (or 2 small ones)', 'lemon'],
+    ['2 lemons, such as Amalfi, Meyer, or Eureka', 'lemon'],
   ])('%j names only %s', (text, ingredientId) => {
     expect(resolveLine(text)).toMatchObject({ ingredientId, mentionedIds: [] });
   });
@@ -44,6 +53,7 @@ describe('match', () => {
   test.each([
     ['1 tin tomatoes', 'tinned-tomatoes'],
     ['3 chopped tomatoes', 'tomato'],
+    ['200 g fresh chopped tomatoes', 'tomato'],
     ['300 g tomatoes, chopped', 'tomato'],
     ['200 g dried organic garbanzos', 'dried-chickpeas'],
     ['2 cups cooked penne', 'cooked-pasta'],
@@ -65,6 +75,12 @@ describe('match', () => {
     '1 tbsp beef fat',
     '200 g rice and wallaby',
     '200 g gluten-free penne',
+    '200 g mushrooms or wallaby',
+    '200 g mushrooms (or wallaby)',
+    '200 g mushrooms with wallaby',
+    '200 g rice, cooked in stock',
+    '200 g breaded mushrooms',
+    '200 g creamy mushrooms',
   ])('leaves %j unmatched', text => {
     expect(resolveLine(text).ingredientId).toBeNull();
   });
@@ -94,6 +110,8 @@ describe('mentions', () => {
     ['1 tsp chicken seasoning', 'chicken'],
     ['50 g vegetarian parmesan', 'milk'],
     ['50 g cheesy breadcrumbs', 'cheese'],
+    ['100 ml oat milk (or regular)', 'milk'],
+    ['30 g vegan butter (regular is fine)', 'butter'],
   ])('%j mentions %s', (text, expectedId) => {
     expect(resolveLine(text).mentionedIds).toContain(expectedId);
   });

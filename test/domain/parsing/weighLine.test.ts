@@ -37,7 +37,7 @@ test('does not drain the weight from the table again', () => {
 });
 
 test('ignores the weight of another food in the note', () => {
-  expect(weighText('1 lemon (or 20 g sumac)')).toBe(60);
+  expect(weighText('1 lemon (or 20 g tomato)')).toBe(60);
 });
 
 test('weighs "a lemon" as one', () => {
