@@ -3,7 +3,7 @@ import type { NutrientKey } from '@domain/nutrition/nutrients';
 import { DAY_INDEXES } from '@domain/plans/slots';
 import type { Meal } from '@domain/plans/types';
 import { matchesDiet } from '@domain/recipes/diet';
-import { SEASONS, listPeakSeasons } from '@domain/recipes/tags';
+import { listPeakSeasons, SEASONS } from '@domain/recipes/tags';
 import { readIngredients } from '../../../server/content/readIngredients';
 import { readRecipes } from '../../../server/content/readRecipes';
 import { readThemedPlans } from '../../../server/content/readThemedPlans';
