@@ -1,0 +1,154 @@
+import AxeBuilder from '@axe-core/playwright';
+import { createOwnRecipe, generatePlan, planMeals } from '../support/seedData';
+import { expect, test } from './support/fixtures';
+
+const NARROW_PHONE = { viewport: { width: 320, height: 640 } };
+const LONG_TITLE =
+  'Grandmother’s extraordinarily slow-cooked Sunday casserole with dumplings and far too many words';
+const TOUCH_TARGET = 44;
+const TRANSITION_MS = 600;
+
+function listSmallControls(page) {
+  const selector = ['button', 'tab', 'radio', 'checkbox']
+    .map(role => `[role="${role}"]:not([aria-hidden="true"] *)`)
+    .join();
+  return page
+    .locator(selector)
+    .evaluateAll(
+      (controls, minSize) =>
+        controls
+          .filter(
+            control =>
+              Math.min(control.offsetWidth, control.offsetHeight) < minSize,
+          )
+          .map(control => control.ariaLabel ?? control.textContent),
+      TOUCH_TARGET,
+    );
+}
+
+/** Each step is a button's name, or a name and a role. Audits the screen after each. */
+async function auditSteps(phone, steps) {
+  for (const step of steps) {
+    await phone.tap(...[step].flat());
+    await phone.page.waitForTimeout(TRANSITION_MS);
+    await expect(phone.findByRole('progressbar', 'Loading')).toHaveCount(0);
+    const { violations } = await new AxeBuilder({ page: phone.page })
+      .setLegacyMode()
+      .analyze();
+    const seriousViolations = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(
+        ({ id, nodes }) =>
+          `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`,
+      );
+    expect.soft(seriousViolations, `axe after ${step}`).toEqual([]);
+    expect
+      .soft(await listSmallControls(phone.page), `touch targets after ${step}`)
+      .toEqual([]);
+  }
+}
+
+test("a guest's screens pass axe and have large touch targets", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ ...NARROW_PHONE, isFreshInstall: true });
+
+  await auditSteps(phone, [
+    [/^Vegan/, 'radio'],
+    'Continue',
+    'Continue',
+    'Find recipes',
+    'Filters',
+    /^Apply/,
+    ['Discover', 'tab'],
+    'Articles',
+    /small budget/,
+  ]);
+});
+
+test('the recipe screens pass axe in dark mode', async ({ openPhone }) => {
+  const phone = await openPhone({
+    ...NARROW_PHONE,
+    colorScheme: 'dark',
+    path: '/recipes/chana-masala',
+  });
+
+  await auditSteps(phone, [
+    'Servings: more',
+    ['Nutrients', 'tab'],
+    'Add to week',
+    'Close',
+    'Start cooking',
+    'Close',
+    'Save Chana masala',
+    'Create account',
+  ]);
+});
+
+test("a member's screens pass axe and have large touch targets", async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser();
+  await generatePlan(user);
+  const { id } = await createOwnRecipe(user, { title: LONG_TITLE });
+  await planMeals(user, [{ recipeId: id }]);
+  const phone = await openPhone({ ...NARROW_PHONE, user, path: '/profile' });
+
+  await auditSteps(phone, [
+    'Get Lovage Plus',
+    'Close',
+    /^Nutrient defaults/,
+    ['Planner', 'tab'],
+    /^Monday dinner/,
+    'Swap',
+    'Close',
+    /^Week balance/,
+    ['Shopping', 'tab'],
+    ['My recipes', 'tab'],
+    'Import',
+    'Enter it by hand',
+  ]);
+});
+
+test("an editor's screens pass axe and have large touch targets", async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    ...NARROW_PHONE,
+    user: await server.createUser({ role: 'editor' }),
+    path: '/profile',
+  });
+
+  await auditSteps(phone, [
+    'Editor',
+    ['Plans', 'tab'],
+    /^A lighter week/,
+    'Back',
+    ['Ingredients', 'tab'],
+    /^00 flour/,
+  ]);
+});
+
+test("an agent's screens pass axe and have large touch targets", async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    ...NARROW_PHONE,
+    user: await server.createUser({ role: 'support' }),
+    path: '/profile',
+  });
+  await server.guest.post('/tickets', {
+    message: LONG_TITLE,
+    email: 'guest@example.com',
+  });
+
+  await auditSteps(phone, [
+    /^Contact support/,
+    'Close',
+    'Support inbox',
+    /guest@example.com/,
+  ]);
+});

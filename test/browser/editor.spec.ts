@@ -1,0 +1,227 @@
+import { expect, test } from './support/fixtures';
+
+async function openDocument(server, openPhone, tab, title) {
+  const editor = await server.createUser({ role: 'editor' });
+  const phone = await openPhone({ user: editor, path: '/editor' });
+  await phone.tapTab(tab);
+  await phone.fill('Search by name', title);
+  await phone.tap(`${title} Published`);
+  await expect(phone.findButton('Publish changes')).toBeDisabled();
+  return { editor, phone };
+}
+
+async function saveAsOtherEditor(editor, changes) {
+  const { body } = await editor.get('/editor/recipes/chana-masala');
+  await editor.put('/editor/recipes/chana-masala', {
+    version: body.version,
+    draft: { ...body.draft, ...changes },
+  });
+}
+
+for (const path of ['/editor', '/inbox']) {
+  test(`a member's deep link to ${path} opens Discover`, async ({
+    server,
+    openPhone,
+  }) => {
+    const phone = await openPhone({ user: await server.createUser(), path });
+
+    await expect(phone.findByRole('region', 'New')).toBeVisible();
+  });
+}
+
+test('publishing lists what a recipe lacks', async ({ server, openPhone }) => {
+  const phone = await openPhone({
+    user: await server.createUser({ role: 'editor' }),
+    path: '/editor',
+  });
+  await phone.tap('New recipe');
+  await phone.fill('Title', 'Unfinished');
+  await phone.fill('Ingredients', '100 g zorbles');
+
+  await phone.tap('Publish');
+
+  await expect(
+    phone.findText(/^Before this can be published/).first(),
+  ).toContainText(/“100 g zorbles”.*Add a photo.*Choose a meal/s);
+});
+
+test('a saved edit goes live only on Publish changes', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openDocument(
+    server,
+    openPhone,
+    'Recipes',
+    'Chana masala',
+  );
+  const getLiveTitle = async () =>
+    (await server.guest.get('/recipes/chana-masala')).body.title;
+
+  await phone.fill('Title', 'Chole');
+  await phone.tap('Save draft');
+  await expect(phone.findText('Draft saved')).toBeVisible();
+  expect(await getLiveTitle()).toBe('Chana masala');
+  await phone.tap('Publish changes');
+
+  await expect.poll(getLiveTitle).toBe('Chole');
+});
+
+test("edits of different fields are combined with another editor's", async ({
+  server,
+  openPhone,
+}) => {
+  const { editor, phone } = await openDocument(
+    server,
+    openPhone,
+    'Recipes',
+    'Chana masala',
+  );
+  await saveAsOtherEditor(editor, { prepMinutes: 44 });
+
+  await phone.fill('Title', 'Chole');
+  await phone.tap('Save draft');
+  await phone.tap('Combine both edits');
+  await phone.tap('Save draft');
+
+  await expect
+    .poll(
+      async () => (await editor.get('/editor/recipes/chana-masala')).body.draft,
+    )
+    .toMatchObject({ title: 'Chole', prepMinutes: 44 });
+});
+
+test('edits of the same field are both kept, one as a copy', async ({
+  server,
+  openPhone,
+}) => {
+  const { editor, phone } = await openDocument(
+    server,
+    openPhone,
+    'Recipes',
+    'Chana masala',
+  );
+  await saveAsOtherEditor(editor, { title: 'Chole theirs' });
+
+  await phone.fill('Title', 'Chole ours');
+  await phone.tap('Save draft');
+  await phone.tap('Save mine as a copy');
+
+  await expect
+    .poll(async () =>
+      (await editor.get('/editor/recipes?q=chole')).body.items.map(
+        ({ title }) => title,
+      ),
+    )
+    .toEqual(['Chole ours (copy)', 'Chole theirs']);
+});
+
+test('archiving shows the themed plan that uses a recipe', async ({
+  server,
+  openPhone,
+}) => {
+  const { body: plan } = await server.guest.get('/themed-plans/lighter-week');
+  const { phone } = await openDocument(
+    server,
+    openPhone,
+    'Recipes',
+    plan.recipes[0].title,
+  );
+
+  await phone.tap('More actions');
+  await phone.tap('Archive');
+  await expect(phone.findText(`The themed plan “${plan.title}”`)).toBeVisible();
+  await phone.tap('Archive');
+
+  await expect(phone.findText(/^Archived$/)).toBeVisible();
+});
+
+test('an article is previewed as Markdown and published', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    user: await server.createUser({ role: 'editor' }),
+    path: '/editor',
+  });
+  await phone.tapTab('Articles');
+  await phone.tap('New article');
+  await phone.fill('Title', 'On lovage');
+  await phone.fill('Summary', 'A herb.');
+  await phone.fill('Tags', 'Herbs, cooking ');
+  await phone.fill('Text', '## How it tastes\n\nLike celery.');
+  await phone.tap('Link a recipe');
+  await phone.fill('Search all recipes', 'chana masala');
+  await phone.tap(/^Chana masala/);
+
+  await phone.tapTab('Preview');
+  await expect(phone.findText(/^How it tastes$/)).toBeVisible();
+  await phone.tap('Publish');
+
+  await expect
+    .poll(
+      async () => (await server.guest.get('/articles?tag=herbs')).body.items,
+    )
+    .toMatchObject([{ title: 'On lovage', linkedRecipeIds: ['chana-masala'] }]);
+});
+
+test('a meal of a themed plan is replaced in the week view', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openDocument(
+    server,
+    openPhone,
+    'Plans',
+    'A lighter week',
+  );
+
+  await phone.tap(/^Monday breakfast: /);
+  await phone.fill('Search all recipes', 'banana pancakes');
+  await phone.tap(/^Banana pancakes/);
+  await phone.tap('Publish changes');
+
+  await expect
+    .poll(
+      async () =>
+        (await server.guest.get('/themed-plans/lighter-week')).body.entries[0]
+          .recipeId,
+    )
+    .toBe('banana-pancakes');
+});
+
+test("changing an ingredient's flag changes the diet of its recipes", async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openDocument(
+    server,
+    openPhone,
+    'Ingredients',
+    'Garam masala',
+  );
+
+  await phone.tap(/^Contains fish/, 'checkbox');
+  await phone.tap('Publish changes');
+
+  await expect
+    .poll(
+      async () => (await server.guest.get('/recipes/chana-masala')).body.diet,
+    )
+    .toBe('flexitarian');
+});
+
+test('leaving with unsaved edits asks first', async ({ server, openPhone }) => {
+  const { phone } = await openDocument(
+    server,
+    openPhone,
+    'Recipes',
+    'Chana masala',
+  );
+  await phone.fill('Title', 'Chole');
+
+  await phone.tap('Back');
+  await phone.tap('Keep editing');
+
+  await expect(phone.findField('Title')).toHaveValue('Chole');
+});

@@ -1,0 +1,158 @@
+import { createOwnRecipe, CURRENT_WEEK, planMeals } from '../support/seedData';
+import { expect, test } from './support/fixtures';
+
+async function openList(server, openPhone) {
+  const user = await server.createUser();
+  const { id } = await createOwnRecipe(user, {
+    title: 'Leek pilaf',
+    lines: ['2 leeks', '150 g quinoa', '1 tsp salt', '300 ml water'],
+  });
+  await planMeals(user, [{ recipeId: id }]);
+  const phone = await openPhone({ user, path: '/shopping' });
+  await expect(phone.findByRole('checkbox')).toHaveText([/Leeks/, /Quinoa/]);
+  return { user, phone, recipeId: id };
+}
+
+async function addItem(phone, text) {
+  await phone.fill('Add an item', text);
+  await phone.tap('Add');
+}
+
+test('a tick survives a reload', async ({ server, openPhone }) => {
+  const { phone } = await openList(server, openPhone);
+  await phone.tap(/^Leeks/, 'checkbox');
+
+  await phone.page.reload();
+
+  await expect(phone.findByRole('checkbox', /^Leeks/)).toBeChecked();
+});
+
+test("an open list shows another device's tick", async ({
+  server,
+  openPhone,
+}) => {
+  const { user, phone } = await openList(server, openPhone);
+  const secondPhone = await openPhone({ user, path: '/shopping' });
+
+  await secondPhone.tap(/^Quinoa/, 'checkbox');
+
+  await expect(phone.findByRole('checkbox', /^Quinoa/)).toBeChecked();
+});
+
+test('staples are under "Check your cupboard", and water is not listed', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openList(server, openPhone);
+
+  await phone.tap(/^Check your cupboard/);
+
+  await expect(phone.findByRole('checkbox')).toHaveText([
+    /Leeks/,
+    /Quinoa/,
+    /Salt/,
+  ]);
+});
+
+test('Undo brings back cleared rows as ticked', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openList(server, openPhone);
+  await phone.tap(/^Leeks/, 'checkbox');
+  await phone.tap('Clear checked');
+  await expect(phone.findByRole('checkbox')).toHaveText([/Quinoa/]);
+
+  await phone.tap('Undo');
+
+  await expect(phone.findByRole('checkbox', /^Leeks/)).toBeChecked();
+});
+
+test('a ticked row reopens when the plan needs more', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openList(server, openPhone);
+  await phone.tap(/^Quinoa/, 'checkbox');
+
+  await phone.tapTab('Planner');
+  await phone.tap(/^Monday dinner: /);
+  await phone.tap('Servings: more');
+  await phone.tap('Close');
+  await phone.tapTab('Shopping');
+
+  await expect(
+    phone.findByRole(
+      'checkbox',
+      'Quinoa 75 g more than you ticked Leek pilaf 225 g',
+    ),
+  ).not.toBeChecked();
+});
+
+test('a typed item gets its amount and aisle', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openList(server, openPhone);
+
+  await addItem(phone, '2 lemons');
+
+  await expect(phone.findByRole('checkbox', 'Lemons 2')).toBeVisible();
+  await expect(phone.findButton('Fruit and vegetables 0 of 2')).toBeVisible();
+});
+
+test('the unit and aisle of a manual item can be changed', async ({
+  server,
+  openPhone,
+}) => {
+  const { user, phone } = await openList(server, openPhone);
+  await addItem(phone, '500 g peas');
+
+  await phone.tap('Edit Peas');
+  await phone.fill('Amount', '1,5');
+  await phone.findByRole('combobox', 'Unit').selectOption('kg');
+  await phone.findByRole('combobox', 'Aisle').selectOption('Other');
+  await phone.tap('Save');
+
+  await expect
+    .poll(async () =>
+      (
+        await user.get(`/shopping-items?weekStart=${CURRENT_WEEK}`)
+      ).body.items.filter(({ manual }) => manual),
+    )
+    .toMatchObject([
+      { name: 'peas', quantity: 1.5, unit: 'kg', aisle: 'other' },
+    ]);
+});
+
+test('a manual item that is not bought is still there next week', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openList(server, openPhone);
+  await addItem(phone, 'baking paper');
+
+  await phone.tap('List menu');
+  await phone.tap('Show next week');
+
+  await expect(phone.findByRole('checkbox')).toHaveText(['Baking paper']);
+});
+
+test('the shared text follows the order of the aisles', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openList(server, openPhone);
+  await phone.tap('List menu');
+  await phone.tap('Order of aisles');
+  while (await phone.findButton('Move Grains and pulses up').isEnabled()) {
+    await phone.tap('Move Grains and pulses up');
+  }
+  await phone.tap('Back');
+
+  const text = await phone.readSharedText('Share list');
+
+  expect(text).toContain(
+    'Grains and pulses\n- 150 g quinoa\n\nFruit and vegetables\n- 2 leeks',
+  );
+});

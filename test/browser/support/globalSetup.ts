@@ -1,0 +1,10 @@
+import {
+  createTemplateDatabase,
+  dropTemplateDatabase,
+} from '../../support/templateDatabase';
+import { buildBrowserEntry } from './appServer';
+
+export default async function setUpBrowserTests() {
+  await Promise.all([createTemplateDatabase(), buildBrowserEntry()]);
+  return dropTemplateDatabase;
+}
