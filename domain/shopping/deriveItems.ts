@@ -26,7 +26,8 @@ function getFoodKey(line: IngredientLine): string {
   if (line.ingredientId !== null) {
     return line.ingredientId;
   }
-  const normalizedName = tokenizeText(line.name).join('-');
+  // A name without letters or digits, such as an emoji, has no tokens.
+  const normalizedName = tokenizeText(line.name).join('-') || line.name;
   return `name:${[...normalizedName].slice(0, MAX_NAME_KEY_LENGTH).join('')}`;
 }
 
