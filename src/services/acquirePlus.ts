@@ -1,5 +1,6 @@
 import type { BillingPeriod, Profile } from '@domain/account/types';
 import type { Api } from './createApi';
+import { hasErrorCode } from './requestError';
 import type { Subscriptions } from './subscriptions';
 
 export type PlusAction = 'trial' | 'restore' | BillingPeriod;
@@ -13,45 +14,76 @@ export class PurchaseError extends Error {
   }
 }
 
+async function startTrial(
+  accountApi: Api['account'],
+  subscriptions: Subscriptions | undefined,
+): Promise<Profile> {
+  try {
+    await accountApi.startTrial();
+  } catch (error) {
+    // An attempt whose response was lost may have started the trial.
+    const isGranted =
+      hasErrorCode(error, 'trial_used') &&
+      (await accountApi.getProfile()).entitlement.active;
+    if (!isGranted) {
+      throw error;
+    }
+  }
+  // The server has granted the trial, whatever the store answers.
+  await Promise.allSettled([subscriptions?.startTrial()]);
+  return accountApi.getProfile();
+}
+
 async function purchasePeriod(
   accountApi: Api['account'],
   subscriptions: Subscriptions | undefined,
   period: BillingPeriod,
-) {
+): Promise<Profile> {
+  // Fails before any charge when the server could not take the receipt.
+  const profile = await accountApi.getProfile();
+  if (profile.entitlement.active && profile.entitlement.period === period) {
+    return profile;
+  }
   const receipt = await subscriptions?.purchase(period).catch(() => null);
   if (!receipt) {
     throw new PurchaseError('refused');
   }
-  // The store has charged by now, so the user must restore and not buy again.
-  await accountApi.submitReceipt(receipt).catch(() => {
+  try {
+    await accountApi.submitReceipt(receipt);
+    return await accountApi.getProfile();
+  } catch {
+    // The store has charged by now, so the user must restore and not buy again.
     throw new PurchaseError('unconfirmed');
-  });
+  }
+}
+
+async function restorePurchase(
+  accountApi: Api['account'],
+  subscriptions: Subscriptions | undefined,
+): Promise<Profile> {
+  const receipt = await subscriptions?.restore();
+  if (receipt) {
+    await accountApi.submitReceipt(receipt);
+  }
+  const profile = await accountApi.getProfile();
+  if (!profile.entitlement.active || profile.entitlement.period === 'trial') {
+    throw new PurchaseError('nothingToRestore');
+  }
+  return profile;
 }
 
 /** Resolves to the updated profile once the server reports Plus. */
-export async function acquirePlus(
+export function acquirePlus(
   accountApi: Api['account'],
   subscriptions: Subscriptions | undefined,
   action: PlusAction,
 ): Promise<Profile> {
-  if (action === 'trial') {
-    await accountApi.startTrial();
-    // The server has granted the trial, whatever the store answers.
-    await Promise.allSettled([subscriptions?.startTrial()]);
-  } else if (action === 'restore') {
-    const receipt = await subscriptions?.restore();
-    if (receipt) {
-      await accountApi.submitReceipt(receipt);
-    }
-  } else {
-    // Fails before any charge when the server could not take the receipt.
-    await accountApi.getProfile();
-    await purchasePeriod(accountApi, subscriptions, action);
+  switch (action) {
+    case 'trial':
+      return startTrial(accountApi, subscriptions);
+    case 'restore':
+      return restorePurchase(accountApi, subscriptions);
+    default:
+      return purchasePeriod(accountApi, subscriptions, action);
   }
-  const profile = await accountApi.getProfile();
-  const { active, period } = profile.entitlement;
-  if (action === 'restore' && (!active || period === 'trial')) {
-    throw new PurchaseError('nothingToRestore');
-  }
-  return profile;
 }
