@@ -12,11 +12,14 @@ import {
   uidAtom,
 } from '@/store/atoms/account';
 import { filterOverrideAtom } from '@/store/atoms/filters';
+import { snapshotAtom } from '@/store/atoms/localCopy';
 import {
+  paywallPromptAtom,
   signInPromptAtom,
   supportMessageAtom,
   toastAtom,
 } from '@/store/atoms/overlays';
+import { unfilledWeekAtom, weekOffsetAtom } from '@/store/atoms/weeks';
 import { openPrompt } from '@/store/openPrompt';
 import type { Store } from '@/store/types';
 import { applyProfile } from '@/sync/applyProfile';
@@ -38,7 +41,9 @@ export function createAccountSession(
 
   async function openAccount(profile: Profile) {
     unbindAccount = await bindAccountAtoms(persistence, profile.uid);
-    store.set(profileAtom, storedProfile => storedProfile ?? profile);
+    // The keychain's profile dates from sign-in, so it may lack newer exclusions.
+    const fallbackProfile = store.get(snapshotAtom)?.profile ?? profile;
+    store.set(profileAtom, storedProfile => storedProfile ?? fallbackProfile);
     store.set(isOnboardedAtom, true);
     store.set(guestPreferencesAtom, DEFAULT_PREFERENCES);
     removeUnusedRecipes(store);
@@ -50,10 +55,15 @@ export function createAccountSession(
       unbindAccount?.();
       store.set(filterOverrideAtom, null);
       store.set(supportMessageAtom, '');
-      // Its Undo would edit the next account's data.
+      store.set(weekOffsetAtom, 0);
+      store.set(unfilledWeekAtom, null);
+      // An Undo or a blocked save would edit the next account's data.
       store.set(toastAtom, null);
-      await credentials.set(null);
-      await persistence.removeKeys(getRemovedPrefix(uid));
+      store.get(paywallPromptAtom)?.resolve(false);
+      await Promise.all([
+        credentials.set(null),
+        persistence.removeKeys(getRemovedPrefix(uid)),
+      ]);
     }
   }
 
@@ -62,9 +72,10 @@ export function createAccountSession(
       const stored = await credentials.load();
       if (stored) {
         // The iOS keychain survives uninstalling; a new install starts signed out.
-        await (store.get(isOnboardedAtom)
-          ? openAccount(stored.profile)
-          : credentials.set(null));
+        const isNewInstall = await persistence.isEmpty();
+        await (isNewInstall
+          ? credentials.set(null)
+          : openAccount(stored.profile));
       }
     },
     async signIn(result: SignInResult) {

@@ -9,6 +9,7 @@ import { createTransport } from '@/services/transport';
 import { toastAtom } from '@/store/atoms/overlays';
 import { createPersistence } from '@/sync/persistence';
 import { createSyncScheduler } from '@/sync/scheduler';
+import { deviceClockAtom, type Clock } from '@/sync/serverClock';
 import { bindDeviceAtoms } from '@/sync/storedAtoms';
 import { createSynchronizer } from '@/sync/synchronizer';
 import { createAccountSession } from './accountSession';
@@ -19,20 +20,27 @@ export interface RuntimeOptions {
   device: Device;
   /** Without it, the Paywall offers only the trial. */
   createSubscriptions?: CreateSubscriptions;
+  /** The clock that timestamps edits. Defaults to the system clock. */
+  clock?: Clock;
 }
 
 export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
 
 /** Wires the store, the API and sync together, and loads the stored data. */
 export async function createRuntime(options: RuntimeOptions) {
-  const { apiUrl, device } = options;
+  const { apiUrl, device, clock } = options;
   const store = createStore();
-  const persistence = createPersistence(store, device.storage, () =>
-    store.set(toastAtom, {
-      message: i18n.t('sync.storageFailed'),
-    }),
+  if (clock) {
+    store.set(deviceClockAtom, clock);
+  }
+  const reportWriteError = () =>
+    store.set(toastAtom, { message: i18n.t('sync.storageFailed') });
+  const persistence = createPersistence(
+    store,
+    device.storage,
+    reportWriteError,
   );
-  const credentials = createCredentialStore(device.keychain);
+  const credentials = createCredentialStore(device.keychain, reportWriteError);
   const session = createAccountSession(store, persistence, credentials);
   const sendAnonymous = createTransport(apiUrl, store);
   const sendAuthorized = createAuthorizedTransport(
@@ -40,13 +48,10 @@ export async function createRuntime(options: RuntimeOptions) {
     credentials,
     session.promptToSignInAgain,
   );
-  const synchronize = createSynchronizer(
-    store,
-    sendAuthorized,
-    (changes, error) => {
-      void handleRefusal(store, changes, error);
-    },
-  );
+  const api = createApi(sendAnonymous, sendAuthorized);
+  const synchronize = createSynchronizer(store, api.sync, (changes, error) => {
+    void handleRefusal(store, changes, error);
+  });
 
   await bindDeviceAtoms(persistence);
   await session.restore();
@@ -57,6 +62,6 @@ export async function createRuntime(options: RuntimeOptions) {
     session,
     synchronize,
     scheduler: createSyncScheduler(store, synchronize),
-    api: createApi(sendAnonymous, sendAuthorized),
+    api,
   };
 }

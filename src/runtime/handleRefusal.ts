@@ -6,7 +6,7 @@ import { itemInputAtom } from '@/store/atoms/settings';
 import { openPrompt } from '@/store/openPrompt';
 import type { Store } from '@/store/types';
 import { enqueueEdits } from '@/sync/changeQueue';
-import type { Change } from '@/sync/pushChanges';
+import type { Change } from '@/sync/collections';
 
 /** Tells the user about `changes` that the server refused, which are now undone. */
 export async function handleRefusal(
@@ -34,7 +34,7 @@ export async function handleRefusal(
   store.set(toastAtom, {
     message: i18n.t('sync.refused', {
       count: changes.length,
-      reason: Object.values(error.fields)[0],
+      reason: Object.values(error.fields)[0] ?? error.message,
     }),
   });
 }

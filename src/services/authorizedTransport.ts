@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { SignInResult, TokenPair } from '@domain/account/types';
 import type { CredentialStore } from './credentialStore';
-import { hasErrorCode } from './requestError';
+import { hasErrorCode, RequestError } from './requestError';
 import type { SendRequest } from './transport';
 
 /**
@@ -36,22 +36,34 @@ export function createAuthorizedTransport(
     }
   }
 
-  function sendAs<Body>(
-    account: SignInResult | null,
-    config: AxiosRequestConfig,
-  ) {
-    const headers = account
-      ? { authorization: `Bearer ${account.accessToken}` }
-      : {};
-    return send<Body>({ ...config, headers });
+  function requireCredentials(uid: string): SignInResult {
+    const current = credentials.get();
+    if (current?.profile.uid !== uid) {
+      throw new RequestError('rejected', {
+        code: 'unauthenticated',
+        message: `Account ${uid} signed out during the request`,
+      });
+    }
+    return current;
+  }
+
+  /** Neither a request nor its response or error reaches another account. */
+  function sendAs<Body>(uid: string, config: AxiosRequestConfig) {
+    const authorization = `Bearer ${requireCredentials(uid).accessToken}`;
+    return send<Body>({ ...config, headers: { authorization } }).finally(() =>
+      requireCredentials(uid),
+    );
   }
 
   return async <Body>(config: AxiosRequestConfig) => {
     const used = credentials.get();
+    if (!used) {
+      return send<Body>(config);
+    }
     try {
-      return await sendAs<Body>(used, config);
+      return await sendAs<Body>(used.profile.uid, config);
     } catch (error) {
-      if (!used || !hasErrorCode(error, 'unauthenticated')) {
+      if (!hasErrorCode(error, 'unauthenticated')) {
         throw error;
       }
       if (credentials.get() === used) {
@@ -60,11 +72,7 @@ export function createAuthorizedTransport(
         });
         await renewal;
       }
-      // One account's request is never repeated under another account.
-      if (credentials.get()?.profile.uid !== used.profile.uid) {
-        throw error;
-      }
-      return sendAs<Body>(credentials.get(), config);
+      return sendAs<Body>(used.profile.uid, config);
     }
   };
 }

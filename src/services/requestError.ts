@@ -30,7 +30,8 @@ export function toRequestError(error: unknown): RequestError {
     throw error;
   }
   const { response } = error;
-  if (!response) {
+  // A success status fails only for a body that is not JSON: a Wi-Fi login page.
+  if (!response || response.status < 400) {
     return new RequestError(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
   }
   // A 4xx without our error body comes from a proxy or a Wi-Fi login page.

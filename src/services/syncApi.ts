@@ -14,6 +14,8 @@ export type SyncApi = ReturnType<typeof createSyncApi>;
 /** The versioned reads resolve to null when `version` is current. */
 export function createSyncApi(http: Http) {
   return {
+    /** Like every response, this one corrects the clock offset. */
+    sampleServerTime: () => http.get('/health'),
     getSnapshot: (weeks: string[], version?: string) =>
       http.get<Snapshot | null>('/sync', { weeks, version }),
     getIngredientIndex: (version?: string) =>

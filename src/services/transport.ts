@@ -2,7 +2,7 @@ import axios, { type AxiosRequestConfig } from 'axios';
 import { SERVER_TIME_HEADER } from '@domain/api/types';
 import { isConnectedAtom } from '@/store/atoms/connection';
 import type { Store } from '@/store/types';
-import { observeServerTime } from '@/sync/serverClock';
+import { getDeviceTimeMs, observeServerTime } from '@/sync/serverClock';
 import { RequestError, toRequestError } from './requestError';
 
 const TIMEOUT_MS = 15_000;
@@ -18,14 +18,16 @@ export function createTransport(apiUrl: string, store: Store): SendRequest {
     baseURL: apiUrl,
     timeout: TIMEOUT_MS,
     paramsSerializer: { indexes: null },
-    transitional: { clarifyTimeoutError: true },
+    // A truncated body must fail, not resolve to a string.
+    responseType: 'json',
+    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
   });
 
   return async config => {
     if (!store.get(isConnectedAtom)) {
       throw new RequestError('offline');
     }
-    const sentAtMs = Date.now();
+    const sentAtMs = getDeviceTimeMs(store);
     const response = await client.request(config).catch(error => {
       throw toRequestError(error);
     });
@@ -37,7 +39,7 @@ export function createTransport(apiUrl: string, store: Store): SendRequest {
     observeServerTime(store, {
       serverTimeMs,
       sentAtMs,
-      receivedAtMs: Date.now(),
+      receivedAtMs: getDeviceTimeMs(store),
     });
     return response.status === NO_CONTENT ? null : response.data;
   };

@@ -54,11 +54,13 @@ export function dequeueChanges(
   }));
 }
 
-/** Adds those of `recipes` that are missing or differ from the stored copy. */
+/** Adds those of `recipes` that are missing or newer than the stored copy. */
 export function storeRecipes(store: Store, recipes: readonly Recipe[]): void {
   const stored = store.get(storedRecipesAtom);
   const entries = recipes
-    .filter(({ id, updatedAt }) => updatedAt !== stored.get(id)?.updatedAt)
+    .filter(
+      ({ id, updatedAt }) => updatedAt > (stored.get(id)?.updatedAt ?? ''),
+    )
     .map(recipe => [recipe.id, recipe] as const);
   if (entries.length > 0) {
     store.set(storedRecipesAtom, new Map([...stored, ...entries]));

@@ -8,6 +8,7 @@ export interface RecordTypes {
 
 export type CollectionName = keyof RecordTypes;
 export type Collections = { [Name in CollectionName]: RecordTypes[Name][] };
+export type Change = RecordTypes[CollectionName];
 export type RecordEdit<Name extends CollectionName> = Omit<
   RecordTypes[Name],
   'changedAt'
@@ -32,6 +33,10 @@ export function getRecordKey<Name extends CollectionName>(
   record: RecordEdit<Name>,
 ): string {
   return KEY_GETTERS[name](record);
+}
+
+export function listChanges({ saves, slots, items }: Collections): Change[] {
+  return [...saves, ...slots, ...items];
 }
 
 /** Keeps the record with the latest `changedAt` of each key. */

@@ -1,23 +1,23 @@
-import type { PrimitiveAtom } from 'jotai';
+import { createStore, type PrimitiveAtom } from 'jotai';
 import type { KeyValueStorage, Unsubscribe } from '@/device/types';
 import type { Store } from '@/store/types';
 import { decodeStoredValue, encodeStoredValue } from './storedFormat';
+import { createTaskQueue } from './taskQueue';
 
 export type Persistence = ReturnType<typeof createPersistence>;
 
-/** Mirrors atoms in the device's storage. Unbinding restores an atom's default. */
+/** Mirrors an atom in the device's storage. Unbinding restores its initial value. */
 export function createPersistence(
   store: Store,
   storage: KeyValueStorage,
   onWriteError: () => void,
 ) {
-  let lastWrite = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   // Writes run in order, so the queue never drops a change before the snapshot
   // that includes it is stored.
   function enqueueWrite(write: () => Promise<unknown>): Promise<void> {
-    lastWrite = lastWrite.then(write).then(() => undefined, onWriteError);
-    return lastWrite;
+    return enqueueTask(write).then(() => undefined, onWriteError);
   }
 
   function writeValue(key: string, value: unknown) {
@@ -43,8 +43,9 @@ export function createPersistence(
     storedValue: Value | undefined,
     onChange: (value: Value, previous: Value) => void,
   ): Unsubscribe {
-    const defaultValue = store.get(target);
-    let previous = storedValue ?? defaultValue;
+    // `store` may hold a guest's input, which must not reach the next account.
+    const initialValue = createStore().get(target);
+    let previous = storedValue ?? store.get(target);
     store.set(target, previous);
     const unsubscribe = store.sub(target, () => {
       const value = store.get(target);
@@ -53,7 +54,7 @@ export function createPersistence(
     });
     return () => {
       unsubscribe();
-      store.set(target, defaultValue);
+      store.set(target, initialValue);
     };
   }
 
@@ -69,7 +70,7 @@ export function createPersistence(
       target: PrimitiveAtom<ReadonlyMap<string, Value>>,
     ) {
       const storedMap = new Map<string, Value>();
-      const keys = await listKeys(prefix);
+      const keys = await listKeys(prefix).catch(() => []);
       await Promise.all(
         keys.map(async key => {
           const value = await readValue<Value>(key);
@@ -86,6 +87,12 @@ export function createPersistence(
         }
       });
     },
+    /** False when the storage cannot be read. */
+    isEmpty: () =>
+      storage.getAllKeys().then(
+        keys => keys.length === 0,
+        () => false,
+      ),
     removeKeys: (prefix: string) =>
       enqueueWrite(async () =>
         Promise.all(

@@ -25,30 +25,28 @@ function listSyncedWeeks(store: Store): string[] {
   return listUnique(weekStarts).sort();
 }
 
+/** Sends no request when the snapshot confirms the stored version. */
 export async function pullIngredientIndex(store: Store, api: SyncApi) {
-  const index = await api.getIngredientIndex(
-    store.get(ingredientIndexAtom)?.version,
-  );
+  const version = store.get(ingredientIndexAtom)?.version;
+  if (version && version === store.get(snapshotAtom)?.ingredientVersion) {
+    return;
+  }
+  const index = await api.getIngredientIndex(version);
   if (index) {
     store.set(ingredientIndexAtom, index);
   }
 }
 
-/** Downloads what `snapshot` refers to and the device lacks or has outdated. */
-async function pullReferencedData(
-  store: Store,
-  api: SyncApi,
-  snapshot: Snapshot,
-) {
+/** Downloads the recipes of `snapshot` that the device lacks or has outdated. */
+async function pullRecipes(store: Store, api: SyncApi, snapshot: Snapshot) {
   const storedRecipes = store.get(storedRecipesAtom);
   const staleIds = Object.entries(snapshot.recipeVersions)
-    .filter(([id, updatedAt]) => storedRecipes.get(id)?.updatedAt !== updatedAt)
+    .filter(
+      ([id, updatedAt]) => updatedAt > (storedRecipes.get(id)?.updatedAt ?? ''),
+    )
     .map(([id]) => id);
   for (const ids of splitIntoChunks(staleIds, RECIPES_PER_REQUEST)) {
     storeRecipes(store, (await api.getRecipes(ids)).items);
-  }
-  if (store.get(ingredientIndexAtom)?.version !== snapshot.ingredientVersion) {
-    await pullIngredientIndex(store, api);
   }
 }
 
@@ -59,7 +57,7 @@ export async function pullSnapshot(store: Store, api: SyncApi): Promise<void> {
     previous;
   if (snapshot) {
     applyProfile(store, snapshot.profile);
-    await pullReferencedData(store, api, snapshot);
+    await pullRecipes(store, api, snapshot);
     // Unchanged parts keep their identity, so their rows do not render again.
     store.set(snapshotAtom, replaceEqualDeep(previous, snapshot));
   }

@@ -1,20 +1,18 @@
+import type { ErrorCode } from '@domain/api/errors';
 import { groupBy, splitIntoChunks } from '@domain/collections';
 import { isRejection, type RequestError } from '@/services/requestError';
 import type { SyncApi } from '@/services/syncApi';
-import type { Collections } from './collections';
+import type { Change, Collections } from './collections';
 
 const BATCH_SIZE = 200;
 const ITEM_PATH = /^\w+\[(\d+)\]/;
+const REFUSAL_CODES: ErrorCode[] = ['invalid_input', 'save_limit', 'too_large'];
 
-export type Change = Collections[keyof Collections][number];
 export type OnRefused = (changes: Change[], error: RequestError) => void;
 
 /** True when sending the same change again could never succeed. */
 function isRefusal(error: unknown): error is RequestError {
-  return (
-    isRejection(error) &&
-    (error.code === 'invalid_input' || error.code === 'save_limit')
-  );
+  return isRejection(error) && REFUSAL_CODES.some(code => code === error.code);
 }
 
 /** A PUT is all or nothing, so the rest is sent again without the refused changes. */
@@ -32,9 +30,16 @@ async function sendBatch<Item extends Change>(
     const refusedIndexes = Object.keys(error.fields).map(path =>
       Number(ITEM_PATH.exec(path)?.[1]),
     );
-    const refused = batch.filter((_, index) => refusedIndexes.includes(index));
+    const refused =
+      batch.length === 1
+        ? batch
+        : batch.filter((_, index) => refusedIndexes.includes(index));
     if (refused.length === 0) {
-      throw error;
+      // `error` names no change, so each one is tried alone.
+      for (const change of batch) {
+        await sendBatch([change], send, onRefused);
+      }
+      return;
     }
     onRefused(refused, error);
     await sendChanges(

@@ -22,32 +22,46 @@ export function createSyncScheduler(store: Store, synchronize: Synchronize) {
   let pollerCount = 0;
   let isStarted = false;
 
-  function scheduleSync(delayMs = 0) {
+  function scheduleSync(delayMs: number) {
+    if (!isStarted) {
+      return;
+    }
     clearTimeout(timer);
-    if (isStarted && store.get(isConnectedAtom)) {
-      timer = setTimeout(
-        () => synchronize().then(handleSuccess, handleFailure),
-        delayMs,
-      );
+    if (store.get(isConnectedAtom)) {
+      timer = setTimeout(runSync, delayMs);
     }
   }
 
-  function handleSuccess() {
-    failureCount = 0;
-    if (store.get(pendingChangeCountAtom) > 0) {
-      scheduleSync(EDIT_DELAY_MS);
+  async function runSync() {
+    const ownTimer = timer;
+    const [{ status }] = await Promise.allSettled([synchronize()]);
+    if (status === 'fulfilled') {
+      failureCount = 0;
+    }
+    // A sync that was scheduled meanwhile keeps its delay, and schedules the next.
+    if (timer !== ownTimer) {
+      return;
+    }
+    if (status === 'rejected') {
+      scheduleRetry();
     } else if (pollerCount > 0) {
       scheduleSync(POLL_INTERVAL_MS);
     }
   }
 
-  function handleFailure() {
+  function scheduleRetry() {
     const maxDelayMs =
       pollerCount > 0 ? MAX_POLLING_RETRY_DELAY_MS : MAX_RETRY_DELAY_MS;
     scheduleSync(
       Math.min(maxDelayMs, FIRST_RETRY_DELAY_MS * 2 ** failureCount),
     );
     failureCount += 1;
+  }
+
+  /** Syncs at once and restarts the back-off. */
+  function requestSync() {
+    failureCount = 0;
+    scheduleSync(0);
   }
 
   function handleQueueChange() {
@@ -57,15 +71,15 @@ export function createSyncScheduler(store: Store, synchronize: Synchronize) {
   }
 
   return {
-    requestSync: () => scheduleSync(),
+    requestSync,
     start(): Unsubscribe {
       isStarted = true;
-      scheduleSync();
+      requestSync();
       const subscriptions = [
         store.sub(changeQueueAtom, handleQueueChange),
-        store.sub(isConnectedAtom, scheduleSync),
-        store.sub(uidAtom, scheduleSync),
-        store.sub(selectedWeekAtom, scheduleSync),
+        store.sub(isConnectedAtom, requestSync),
+        store.sub(uidAtom, requestSync),
+        store.sub(selectedWeekAtom, requestSync),
       ];
       return () => {
         // A scheduled sync still runs, so the last tick is sent before suspension.
@@ -76,7 +90,7 @@ export function createSyncScheduler(store: Store, synchronize: Synchronize) {
     /** Fetches other devices' edits every few seconds until stopped. */
     startPolling(): Unsubscribe {
       pollerCount += 1;
-      scheduleSync();
+      requestSync();
       return () => {
         pollerCount -= 1;
       };

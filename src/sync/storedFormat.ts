@@ -17,6 +17,6 @@ export function encodeStoredValue(value: unknown): string {
 export function decodeStoredValue<Value>(
   stored: string | null,
 ): Value | undefined {
-  const [header, json = ''] = (stored ?? '').split('\n');
-  return header === createHeader(json) ? JSON.parse(json) : undefined;
+  const [header, json] = (stored ?? '').split('\n');
+  return json && header === createHeader(json) ? JSON.parse(json) : undefined;
 }

@@ -1,81 +1,77 @@
-import { createHttp } from '@/services/http';
 import { RequestError } from '@/services/requestError';
-import { createSyncApi } from '@/services/syncApi';
-import type { SendRequest } from '@/services/transport';
+import type { SyncApi } from '@/services/syncApi';
 import { uidAtom } from '@/store/atoms/account';
 import { syncFailureAtom } from '@/store/atoms/connection';
-import { changeQueueAtom } from '@/store/atoms/localCopy';
+import {
+  changeQueueAtom,
+  pendingChangeCountAtom,
+} from '@/store/atoms/localCopy';
 import type { Store } from '@/store/types';
 import { dequeueChanges } from './changeQueue';
+import { listChanges } from './collections';
 import { pullIngredientIndex, pullSnapshot } from './pullSnapshot';
 import { pushChanges, type OnRefused } from './pushChanges';
+import { isClockOffsetStale } from './serverClock';
+import { createTaskQueue } from './taskQueue';
 
 /** Resolves after a complete push and pull that started after the call. */
 export type Synchronize = () => Promise<void>;
 
-/** Fails once `uid` has signed out, so no data crosses between accounts. */
-function restrictToAccount(
-  send: SendRequest,
-  store: Store,
-  uid: string,
-): SendRequest {
-  function assertSameAccount() {
-    if (store.get(uidAtom) !== uid) {
-      throw new Error(`Account ${uid} signed out during a sync`);
-    }
-  }
-  return async <Body>(config: Parameters<SendRequest>[0]) => {
-    assertSameAccount();
-    const body = await send<Body>(config);
-    assertSameAccount();
-    return body;
-  };
-}
-
 export function createSynchronizer(
   store: Store,
-  send: SendRequest,
+  api: SyncApi,
   onRefused: OnRefused,
 ): Synchronize {
-  async function synchronizeAccount(uid: string) {
-    const api = createSyncApi(createHttp(restrictToAccount(send, store, uid)));
+  const undoChanges: OnRefused = (refused, error) => {
+    // A newer edit may have replaced a refused change while it was in flight.
+    const queued = listChanges(store.get(changeQueueAtom));
+    const undone = refused.filter(change => queued.includes(change));
+    if (undone.length > 0) {
+      // First, so that typed text is stored before the queue drops it.
+      onRefused(undone, error);
+      dequeueChanges(store, undone);
+    }
+  };
+
+  async function synchronizeAccount() {
+    if (store.get(pendingChangeCountAtom) > 0 && isClockOffsetStale(store)) {
+      await api.sampleServerTime();
+    }
     const queue = store.get(changeQueueAtom);
-    await pushChanges(api, queue, (changes, error) => {
-      dequeueChanges(store, changes);
-      onRefused(changes, error);
-    });
+    await pushChanges(api, queue, undoChanges);
     await pullSnapshot(store, api);
     // A change leaves the queue only once the snapshot includes its outcome.
-    dequeueChanges(store, [...queue.saves, ...queue.slots, ...queue.items]);
+    dequeueChanges(store, listChanges(queue));
   }
 
   async function runOnce() {
     const uid = store.get(uidAtom);
     try {
-      await (uid
-        ? synchronizeAccount(uid)
-        : pullIngredientIndex(store, createSyncApi(createHttp(send))));
+      if (uid) {
+        await synchronizeAccount();
+      }
+      // Last, so that this large download never delays a tick.
+      await pullIngredientIndex(store, api);
       store.set(syncFailureAtom, null);
     } catch (error) {
+      // Signing out aborts the run, which is no failure to report.
+      const isAborted = store.get(uidAtom) !== uid;
       store.set(
         syncFailureAtom,
-        error instanceof RequestError ? error.kind : null,
+        error instanceof RequestError && !isAborted ? error.kind : null,
       );
       throw error;
     }
   }
 
   // Runs never overlap, so an older snapshot cannot arrive after a newer one.
-  let previousRun: Promise<unknown> = Promise.resolve();
+  const enqueueRun = createTaskQueue();
   let queuedRun: Promise<void> | undefined;
   return () => {
-    if (!queuedRun) {
-      queuedRun = previousRun.then(() => {
-        queuedRun = undefined;
-        return runOnce();
-      });
-      previousRun = Promise.allSettled([queuedRun]);
-    }
+    queuedRun ??= enqueueRun(() => {
+      queuedRun = undefined;
+      return runOnce();
+    });
     return queuedRun;
   };
 }
