@@ -29,14 +29,14 @@ export function estimateRecipe(
   const chosenIds = new Map(
     corrections.map(({ text, ingredientId }) => [text, ingredientId]),
   );
-  const ingredients = lines
-    .filter(text => text !== '')
-    .map(text =>
-      resolveIngredientLine(text, catalogue.matcher, chosenIds.get(text)),
-    );
+  const ingredients = lines.map(text =>
+    resolveIngredientLine(text, catalogue.matcher, chosenIds.get(text)),
+  );
+  // A blank line keeps its index in the response, but is not an unmatched food.
+  const nonBlankLines = ingredients.filter(({ text }) => text !== '');
   return {
     ingredients,
-    ...deriveRecipeFacts(ingredients, servings, catalogue.table),
+    ...deriveRecipeFacts(nonBlankLines, servings, catalogue.table),
     unweighedIndexes: ingredients.flatMap((line, index) =>
       isUnweighed(line, catalogue) ? index : [],
     ),
