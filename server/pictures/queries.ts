@@ -38,27 +38,32 @@ export async function findUsablePictureId(
   return rowCount > 0 ? id : null;
 }
 
+export interface Picture {
+  bytes: Buffer;
+  ownerUid: string | null;
+}
+
 export async function readPicture(
   db: Database,
   id: string,
   size: 'full' | 'thumbnail',
-): Promise<Buffer | null> {
+): Promise<Picture | null> {
   const [row] = await db
-    .select({ bytes: pictures[size] })
+    .select({ bytes: pictures[size], ownerUid: pictures.ownerUid })
     .from(pictures)
     .where(eq(pictures.id, id));
-  return row?.bytes ?? null;
+  return row?.bytes ? { bytes: row.bytes, ownerUid: row.ownerUid } : null;
 }
 
 export async function renderThumbnail(
   db: Database,
   id: string,
-): Promise<Buffer | null> {
+): Promise<Picture | null> {
   const full = await readPicture(db, id, 'full');
   if (!full) {
     return null;
   }
-  const thumbnail = await encodeThumbnail(full);
+  const thumbnail = await encodeThumbnail(full.bytes);
   await db.update(pictures).set({ thumbnail }).where(eq(pictures.id, id));
-  return thumbnail;
+  return { ...full, bytes: thumbnail };
 }

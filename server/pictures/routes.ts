@@ -7,15 +7,23 @@ import { createRouter, type RequestContext } from '../http/router';
 import type { Services } from '../services';
 import { decodeDataUri } from './encodePicture';
 import { getPictureUrls } from './pictureUrls';
-import { readPicture, renderThumbnail, storePicture } from './queries';
+import {
+  readPicture,
+  renderThumbnail,
+  storePicture,
+  type Picture,
+} from './queries';
 
 const uploadSchema = object({ image: imageDataField.required() });
 
 /** The bytes of a picture id never change, so they are cached for a year. */
-function sendPicture(context: RequestContext, bytes: Buffer | null) {
-  return context.body(new Uint8Array(requireFound(bytes, 'picture')), 200, {
+function sendPicture(context: RequestContext, picture: Picture | null) {
+  const { bytes, ownerUid } = requireFound(picture, 'picture');
+  // A shared cache would keep a member's photo after the account is deleted.
+  const cacheScope = ownerUid === null ? 'public' : 'private';
+  return context.body(new Uint8Array(bytes), 200, {
     'content-type': 'image/webp',
-    'cache-control': 'public, max-age=31536000, immutable',
+    'cache-control': `${cacheScope}, max-age=31536000, immutable`,
   });
 }
 

@@ -32,15 +32,13 @@ function mergeSteps(
   draftSteps: RecipeDraft['steps'],
   lines: IngredientLine[],
 ): Step[] {
+  const statedSteps = draftSteps.filter(({ text }) => cleanText(text) !== '');
   const parsedSteps = buildSteps(
-    draftSteps.map(({ text }) => text),
+    statedSteps.map(({ text }) => text),
     lines,
   );
-  return parsedSteps.map(parsed => {
-    const stated = draftSteps.find(
-      ({ text }) => cleanText(text) === parsed.text,
-    );
-    const step = { ...parsed, ...stated };
+  return parsedSteps.map((parsed, stepIndex) => {
+    const step = { ...parsed, ...statedSteps[stepIndex] };
     const lineIndexes = step.lineIndexes.filter(index => index < lines.length);
     return { ...step, lineIndexes };
   });

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import {
   estimateSchema,
   recipeDraftSchema,
@@ -17,7 +17,7 @@ import { createRouter } from '../http/router';
 import type { Services } from '../services';
 import { estimateRecipe } from './estimateRecipe';
 import { deleteOwnRecipe, saveOwnRecipe } from './ownRecipes';
-import { isVisibleTo } from './queries';
+import { isObsoleteRecipe, isVisibleTo } from './queries';
 import { toRecipe } from './rows';
 import { buildSearchPage } from './searchPage';
 
@@ -29,6 +29,7 @@ export function createRecipeRoutes({ db, getCatalogue }: Services) {
       and(
         eq(recipes.id, sql.placeholder('id')),
         isVisibleTo(sql.placeholder('uid')),
+        not(isObsoleteRecipe(db)),
       ),
     )
     .prepare('recipe_by_id');

@@ -6,6 +6,7 @@ import type { Database } from '../db/connection';
 import { savedRecipes } from '../db/schema';
 import { listItemErrors } from '../http/errors';
 import { assertRecipesVisible } from '../recipes/assertRecipesVisible';
+import { findRecipeVersions } from '../recipes/queries';
 import { upsertLatest } from '../sync/latestWins';
 import { createSaveLimitError, readLibrary } from './library';
 
@@ -16,7 +17,16 @@ export function applySaveChanges(
   changes: SaveRecord[],
 ): Promise<number> {
   return writeAccountData(db, uid, async (transaction, { tier }) => {
-    await assertRecipesVisible(transaction, uid, 'items', changes);
+    // A removal always passes, also when its recipe no longer exists.
+    const additions = changes.map(({ recipeId, saved }) => ({
+      recipeId: saved ? recipeId : null,
+    }));
+    await assertRecipesVisible(transaction, uid, 'items', additions);
+    const visibleVersions = await findRecipeVersions(
+      transaction,
+      changes.map(({ recipeId }) => recipeId),
+      uid,
+    );
     const idsBefore = new Set(
       listLibraryIds(await readLibrary(transaction, uid)),
     );
@@ -24,7 +34,9 @@ export function applySaveChanges(
       transaction,
       savedRecipes,
       ['uid', 'recipeId'],
-      changes.map(change => ({ ...change, uid })),
+      changes
+        .filter(({ recipeId }) => visibleVersions.has(recipeId))
+        .map(change => ({ ...change, uid })),
     );
     const idsAfter = listLibraryIds(await readLibrary(transaction, uid));
     // Only additions are refused, newest first, so removals always pass.
