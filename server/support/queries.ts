@@ -8,6 +8,10 @@ import type { PageRequest } from '../http/pagination';
 
 const DELETED_AUTHOR = 'Lovage support';
 
+export function getScreenshotUrl(ticketId: string): string {
+  return `/tickets/${ticketId}/screenshot`;
+}
+
 /** Newest first. */
 export async function selectTickets(
   db: Database,
@@ -22,7 +26,7 @@ export async function selectTickets(
     })
     .from(tickets)
     .where(condition)
-    .orderBy(desc(tickets.createdAt));
+    .orderBy(desc(tickets.createdAt), tickets.id);
   const rows = await (page
     ? query.limit(page.limit).offset(page.cursor)
     : query);
@@ -40,7 +44,7 @@ export async function selectTickets(
   const repliesByTicketId = groupBy(replies, ({ reply }) => reply.ticketId);
   return rows.map(({ hasScreenshot, ...ticket }) => ({
     ...ticket,
-    screenshotUrl: hasScreenshot ? `/tickets/${ticket.id}/screenshot` : null,
+    screenshotUrl: hasScreenshot ? getScreenshotUrl(ticket.id) : null,
     replies: (repliesByTicketId.get(ticket.id) ?? []).map(
       ({ reply, author }) => ({
         author: author ?? DELETED_AUTHOR,

@@ -5,6 +5,7 @@ import {
   replySchema,
   ticketQuerySchema,
   ticketStatusSchema,
+  type SupportTicket,
 } from '@domain/support/tickets';
 import {
   findProfile,
@@ -12,13 +13,14 @@ import {
   requireRole,
 } from '../auth/authentication';
 import { tickets } from '../db/schema';
+import { getCurrentTimestamp } from '../db/schema/columns';
 import { requireFound } from '../http/errors';
 import { parseBody, parseQuery, parseUuidParameter } from '../http/input';
 import { createPage } from '../http/pagination';
 import { createRouter } from '../http/router';
 import { decodeDataUri, encodePicture } from '../pictures/encodePicture';
 import type { Services } from '../services';
-import { requireTicket, selectTickets } from './queries';
+import { getScreenshotUrl, requireTicket, selectTickets } from './queries';
 import { sendReply } from './sendReply';
 
 export function createTicketRoutes(services: Services) {
@@ -33,20 +35,30 @@ export function createTicketRoutes(services: Services) {
         newTicketSchema,
       );
       const profile = findProfile(context);
-      const id = ticket.id ?? randomUUID();
+      const fields = {
+        ...ticket,
+        id: ticket.id ?? randomUUID(),
+        uid: profile?.uid ?? null,
+        email: profile?.email ?? (ticket.email || null),
+        status: 'open' as const,
+        createdAt: getCurrentTimestamp(),
+      };
       await db
         .insert(tickets)
         .values({
-          ...ticket,
-          id,
-          uid: profile?.uid,
-          email: profile?.email ?? (ticket.email || null),
+          ...fields,
           screenshot: screenshot
             ? await encodePicture(decodeDataUri(screenshot))
             : null,
         })
         .onConflictDoNothing();
-      return context.json({ id, status: 'open' }, 201);
+      // Built from the request, so that reusing an id reveals no stored ticket.
+      const created: SupportTicket = {
+        ...fields,
+        screenshotUrl: screenshot ? getScreenshotUrl(fields.id) : null,
+        replies: [],
+      };
+      return context.json(created, 201);
     })
     .get('/', requireSupport, async context => {
       const { status, ...page } = parseQuery(context, ticketQuerySchema);
