@@ -4,7 +4,6 @@ import { recipeDraftSchema, type RecipeDraft } from '@domain/recipes/schemas';
 import { hasMealTag } from '@domain/recipes/tags';
 import type { Recipe } from '@domain/recipes/types';
 import type { Catalogue } from '../catalogue/catalogueCache';
-import { loadIngredientCatalogue } from '../catalogue/ingredientCatalogue';
 import { recipes } from '../db/schema';
 import { getCurrentTimestamp } from '../db/schema/columns';
 import { createInputError } from '../http/errors';
@@ -70,7 +69,7 @@ export const recipeResource: EditorResource<RecipeDraft> = {
       noMealTag: !hasMealTag(draft.tags),
     }),
   ],
-  async publish(db, id, draft, revision) {
+  async publish(db, id, draft, revision, catalogue) {
     const isMemberRecipe = and(eq(recipes.id, id), isNotNull(recipes.ownerUid));
     if ((await db.$count(recipes, isMemberRecipe)) > 0) {
       throw createInputError({ id: 'This id is in use' });
@@ -85,7 +84,7 @@ export const recipeResource: EditorResource<RecipeDraft> = {
     const recipe = buildRecipe(
       draft,
       { ...CATALOGUE_OWNERSHIP, id, publishedAt, pictureId },
-      await loadIngredientCatalogue(db),
+      catalogue.ingredients,
     );
     await upsertRecipes(db, [recipe], revision);
   },

@@ -29,6 +29,7 @@ export interface EditorResource<Draft = unknown> {
     id: string,
     draft: Draft,
     revision: number,
+    catalogue: Catalogue,
   ): Promise<void>;
   archive?(transaction: Database, id: string, revision: number): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { EditorDocument } from '@domain/editor/types';
 import type { Catalogue } from '../catalogue/catalogueCache';
+import { loadIngredientCatalogue } from '../catalogue/ingredientCatalogue';
 import { incrementCatalogueRevision } from '../catalogue/revisions';
 import type { Database } from '../db/connection';
 import { catalogueState, editorRecords } from '../db/schema';
@@ -46,6 +47,20 @@ export async function findDocument(
   };
 }
 
+/**
+ * A new record has no row to lock, so editors lock the catalogue's one row.
+ * Returns `cached`, with the ingredients reloaded if they changed meanwhile.
+ */
+async function lockCatalogue(
+  db: Database,
+  cached: Catalogue,
+): Promise<Catalogue> {
+  const [state] = await db.select().from(catalogueState).for('update');
+  return state?.ingredientRevision === cached.ingredientRevision
+    ? cached
+    : { ...cached, ingredients: await loadIngredientCatalogue(db) };
+}
+
 /** Runs `change` if `version` is current, and stores the draft that it returns. */
 function changeDocument(
   target: EditTarget,
@@ -53,8 +68,7 @@ function changeDocument(
   change: (lockedTarget: EditTarget, draft: unknown) => Promise<unknown>,
 ): Promise<void> {
   return target.db.transaction(async db => {
-    // A new record has no row to lock, so editors lock the catalogue's one row.
-    await db.select().from(catalogueState).for('update');
+    const catalogue = await lockCatalogue(db, target.catalogue);
     const record = await findRecord({ ...target, db });
     if (record.version !== version) {
       throw new HttpError(
@@ -66,7 +80,7 @@ function changeDocument(
       kind: target.resource.kind,
       id: target.id,
       version: version + 1,
-      draft: await change({ ...target, db }, record.draft),
+      draft: await change({ ...target, db, catalogue }, record.draft),
       updatedAt: getCurrentTimestamp(),
     };
     const keyColumns = [editorRecords.kind, editorRecords.id];
@@ -100,7 +114,8 @@ export function publishDraft(target: EditTarget, version: number) {
         `The draft has blockers: ${codes}`,
       );
     }
-    await resource.publish(db, id, draft, await incrementCatalogueRevision(db));
+    const revision = await incrementCatalogueRevision(db);
+    await resource.publish(db, id, draft, revision, catalogue);
     return null;
   });
 }
