@@ -1,8 +1,9 @@
 import { ArraySchema, type AnyObjectSchema, type InferType } from 'yup';
+import { LIMITS } from '@domain/limits';
 import { splitCommaList } from '@domain/text/splitCommaList';
 import { idField, object, uuidField } from '@domain/validation/fields';
 import { validateInput } from '@domain/validation/validateInput';
-import { createInputError } from './errors';
+import { createInputError, HttpError } from './errors';
 import type { RequestContext } from './router';
 
 export function parseInput<Schema extends AnyObjectSchema>(
@@ -16,14 +17,33 @@ export function parseInput<Schema extends AnyObjectSchema>(
   return result.value;
 }
 
+/** Only picture data may use an upload's larger limit: nested JSON parses slowly. */
+function assertJsonSize(text: string): void {
+  if (text.replace(/;base64,[^"]*/, '').length > LIMITS.bodyBytes) {
+    throw new HttpError(
+      'too_large',
+      `Without its picture data, the body exceeds ${LIMITS.bodyBytes} bytes`,
+    );
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw createInputError({ body: 'Must be valid JSON' });
+  }
+}
+
 export async function parseBody<Schema extends AnyObjectSchema>(
   context: RequestContext,
   schema: Schema,
 ): Promise<InferType<Schema>> {
-  const body: unknown = await context.req.json().catch(() => {
-    throw createInputError({ body: 'Must be valid JSON' });
+  const text = await context.req.text().catch(() => {
+    throw createInputError({ body: 'The request was aborted' });
   });
-  return parseInput(schema, body);
+  assertJsonSize(text);
+  return parseInput(schema, parseJson(text));
 }
 
 /** Empty parameters count as absent; array parameters are comma-separated. */

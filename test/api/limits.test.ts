@@ -175,6 +175,21 @@ test.each([
   );
 });
 
+test.each([
+  ['screenshot', 'data:image/png;base64,', '422 invalid_picture'],
+  ['message', '', '413 too_large'],
+])(
+  'an upload with 1 MB in its %s, starting "%s", gets %s',
+  async (field, prefix, expectedError) => {
+    const response = await user.post('/tickets', {
+      message: 'Hello',
+      [field]: prefix + buildText(1_000_000),
+    });
+
+    expect(describeError(response)).toBe(expectedError);
+  },
+);
+
 test('a password below the minimum length is refused', async () => {
   const { body } = await user.post('/auth/register', {
     ...buildCredentials(),
