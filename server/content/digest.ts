@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { crc32 } from 'node:zlib';
 import packageJson from '../../package.json';
 
 /** Includes the release version, because a release may derive figures differently. */
@@ -11,8 +12,9 @@ export function computeContentDigest(contentDirectory: string): string {
     recursive: true,
   }).filter(filePath => path.extname(filePath) !== '');
   for (const filePath of filePaths.sort()) {
-    hash.update(filePath);
-    hash.update(readFileSync(path.join(contentDirectory, filePath)));
+    // A checksum per file, because SHA-256 over every picture slows each start.
+    const bytes = readFileSync(path.join(contentDirectory, filePath));
+    hash.update(`${filePath} ${bytes.length} ${crc32(bytes)}\n`);
   }
   return hash.digest('hex');
 }
