@@ -17,7 +17,7 @@ import type { Database } from '../db/connection';
 import { weekPlans } from '../db/schema';
 import { getCurrentTimestamp } from '../db/schema/columns';
 import { upsertRows } from '../db/upsert';
-import { HttpError } from '../http/errors';
+import { createInputError, HttpError } from '../http/errors';
 import { adaptTemplate, toPlanEntry } from './adaptTemplate';
 import { loadPlannableMeals } from './plannableMeals';
 import { readSlots, writeSlots } from './queries';
@@ -83,6 +83,9 @@ export function fillWeek(
   return writeAccountData(pool, uid, async (db, profile) => {
     if (kind !== 'standard' && profile.tier !== 'plus') {
       throw new HttpError('plus_required', `A ${kind} plan needs Plus`);
+    }
+    if (kind === 'themed' && !request.themedPlanId) {
+      throw createInputError({ themedPlanId: 'Required when kind is themed' });
     }
     const slots = await readSlots(db, uid, [weekStart]);
     const lockedEntries = listPlanEntries(slots).filter(({ locked }) => locked);

@@ -18,7 +18,13 @@ export function createSyncRoutes({ db, getCatalogue }: Services) {
       const catalogue = await getCatalogue();
       const version = createHash('sha256')
         .update(
-          [revision, catalogue.revision, profile.tier, query.weeks].join(),
+          [
+            profile.uid,
+            revision,
+            catalogue.revision,
+            profile.tier,
+            query.weeks,
+          ].join(),
         )
         .digest('base64url');
       if (query.version === version) {
