@@ -1,6 +1,6 @@
 import { RequestError } from '@/services/requestError';
 import { uidAtom } from '@/store/atoms/account';
-import { syncFailureAtom } from '@/store/atoms/connection';
+import { isOfflineAtom, syncFailureAtom } from '@/store/atoms/connection';
 import { ingredientIndexAtom } from '@/store/atoms/ingredients';
 import { signInPromptAtom } from '@/store/atoms/overlays';
 import { endAllSessions } from '../../server/auth/sessions';

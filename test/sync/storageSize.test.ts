@@ -35,7 +35,8 @@ function createItems(count, createFields) {
 function enqueueLargestAccount({ store }, recipeId) {
   const manualItems = createItems(LIMITS.manualItemCount, () => ({
     id: randomUUID(),
-    name: 'x'.repeat(LIMITS.itemNameLength),
+    // Three bytes per character, the most that UTF-8 needs for a code unit.
+    name: '豆'.repeat(LIMITS.itemNameLength),
     manual: true,
   }));
   enqueueEdits(store, 'items', manualItems);
