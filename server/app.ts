@@ -5,7 +5,7 @@ import { createAuthentication } from './auth/authentication';
 import { createPasswordRoutes } from './auth/passwordRoutes';
 import { createAuthRoutes } from './auth/routes';
 import { createEditorRoutes } from './editor/routes';
-import { HttpError, createErrorHandler } from './http/errors';
+import { createErrorHandler, HttpError } from './http/errors';
 import {
   createRequestLogger,
   limitBodySize,

@@ -1,3 +1,4 @@
+import type { Profile } from '@domain/account/types';
 import type { SuggestedSwap } from '@domain/plans/responses';
 import {
   bestSwapRequestSchema,
@@ -5,7 +6,6 @@ import {
   type SwapRequest,
 } from '@domain/plans/schemas';
 import { findBestSwap, rankSwapCandidates } from '@domain/plans/swaps';
-import type { Profile } from '@domain/account/types';
 import { requireProfile } from '../auth/authentication';
 import { resolvePlanFilters } from '../catalogue/viewerFilters';
 import { parseBody } from '../http/input';

@@ -8,9 +8,9 @@ import {
   describeError,
   listStatuses,
 } from './support/requests';
-import { startServerCopy, useTestServer } from './support/useTestServer';
+import { setUpTestServer, startServerCopy } from './support/setUpTestServer';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let user;
 
 beforeEach(async () => {

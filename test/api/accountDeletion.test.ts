@@ -3,9 +3,9 @@ import { decodeJwt } from 'jose';
 import { listTablesMatching, queryRows, waitUntil } from './support/database';
 import { fillAccount } from './support/fillAccount';
 import { listStatuses } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 function waitForPurge({ profile }) {
   return waitUntil(async () => {

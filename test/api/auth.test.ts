@@ -12,9 +12,9 @@ import {
   describeError,
   listStatuses,
 } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 const postRegistration = body => server.guest.post('/auth/register', body);
 const postLogin = ({ email, password }) =>

@@ -12,7 +12,7 @@ import { catalogueState } from '../../server/db/schema';
 import { CONTENT_DIRECTORY } from '../../server/paths';
 import { publishRecipe } from '../support/seedData';
 import { editDraft, runEditorAction } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
 const RECORDS = [
   {
@@ -38,7 +38,7 @@ const RECORDS = [
   },
 ];
 
-const server = useTestServer();
+const server = setUpTestServer();
 const directory = mkdtempSync(path.join(tmpdir(), 'lovage-content-'));
 
 afterAll(() => rmSync(directory, { recursive: true }));

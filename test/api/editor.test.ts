@@ -15,9 +15,9 @@ import {
   runEditorAction,
 } from './support/requests';
 import { DRAFT_BUILDERS } from './support/routeTable';
-import { startServerCopy, useTestServer } from './support/useTestServer';
+import { setUpTestServer, startServerCopy } from './support/setUpTestServer';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let editor;
 
 beforeAll(async () => {

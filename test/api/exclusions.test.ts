@@ -13,9 +13,9 @@ import {
   PLAN_PATH,
   putSaves,
 } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 const createFlexitarian = excludedIngredientIds =>
   server.createUser({

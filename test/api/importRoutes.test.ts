@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { decodeDataUri } from '../../server/pictures/encodePicture';
 import { describeError, PIXEL_DATA_URI } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
 const RECIPE_MARKUP = {
   '@type': 'Recipe',
@@ -14,7 +14,7 @@ const RECIPE_MARKUP = {
   recipeInstructions: ['Simmer the oats for 5 minutes.', 'Add the tahini.'],
 };
 
-const server = useTestServer({
+const server = setUpTestServer({
   environment: { IMPORT_ALLOW_IPS: '127.0.0.1' },
 });
 let user;

@@ -7,7 +7,7 @@ import {
   ROUTE_TABLE,
   sendRouteRequest,
 } from './support/routeTable';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
 // No string may parse as a host name, because the import route would request it.
 const INVALID_VALUES_BY_TYPE = {
@@ -18,7 +18,7 @@ const INVALID_VALUES_BY_TYPE = {
 };
 const WRONG_TYPE_VALUES = [null, { constructor: 1, toString: 1, length: -1 }];
 
-const server = useTestServer();
+const server = setUpTestServer();
 let editor;
 
 beforeAll(async () => {

@@ -9,9 +9,9 @@ import {
   putItems,
   putSaves,
 } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let user;
 
 beforeAll(async () => {

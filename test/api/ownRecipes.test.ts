@@ -14,9 +14,9 @@ import {
   PLAN_PATH,
   putSaves,
 } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let owner;
 
 beforeAll(async () => {

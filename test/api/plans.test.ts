@@ -18,12 +18,12 @@ import {
   putSaves,
   runEditorAction,
 } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
 const NEXT_WEEK = shiftWeek(CURRENT_WEEK, 1);
 const themedPlanId = 'family-week';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let editor;
 let user;
 let firstId;

@@ -6,7 +6,7 @@ import {
   listStatuses,
   PIXEL_DATA_URI,
 } from './support/requests';
-import { startServerCopy, useTestServer } from './support/useTestServer';
+import { setUpTestServer, startServerCopy } from './support/setUpTestServer';
 
 const ACCOUNT_LIMIT = 2;
 const IP_LIMIT = 4;
@@ -17,7 +17,7 @@ const rateLimits = Object.fromEntries(
   ]),
 );
 
-const server = useTestServer({ rateLimits });
+const server = setUpTestServer({ rateLimits });
 let user;
 
 beforeAll(async () => {

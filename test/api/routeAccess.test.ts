@@ -5,9 +5,9 @@ import {
   ROUTE_TABLE,
   sendRouteRequest,
 } from './support/routeTable';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
-const server = useTestServer();
+const server = setUpTestServer();
 const clientsByCaller = {};
 
 beforeAll(async () => {
@@ -29,32 +29,47 @@ test('the table lists every route of the app', () => {
 describe.each(ROUTE_TABLE)(
   '$route',
   ({ route, allowedCallers, status, buildRequest, refusal }) => {
-    async function sendAs(caller) {
-      // A write under /account changes the caller's tier or deletes the caller.
-      const needsNewAccount = /^(POST|DELETE) \/account/.test(route);
+    const buildRequestFor = client =>
+      buildRequest({ server, editor: clientsByCaller.editor, client });
+    // A write under /account changes the caller's tier or deletes the caller.
+    const needsNewAccount = /^(POST|DELETE) \/account/.test(route);
+    const refusedCallers = CALLERS.filter(
+      caller => !allowedCallers.includes(caller),
+    );
+
+    test.each(allowedCallers)('allows %s', async caller => {
       const client = needsNewAccount
         ? await createCaller(server, caller)
         : clientsByCaller[caller];
-      const request = await buildRequest({
-        server,
-        editor: clientsByCaller.editor,
-        client,
-      });
-      return sendRouteRequest(client, route, request);
-    }
 
-    for (const caller of CALLERS) {
-      if (allowedCallers.includes(caller)) {
-        test(`allows ${caller}`, async () => {
-          expect((await sendAs(caller)).status).toBe(status);
-        });
-      } else {
-        test(`refuses ${caller}`, async () => {
-          expect(describeError(await sendAs(caller))).toBe(
-            caller === 'guest' ? '401 unauthenticated' : refusal,
+      const response = await sendRouteRequest(
+        client,
+        route,
+        await buildRequestFor(client),
+      );
+
+      expect(response.status).toBe(status);
+    });
+
+    if (refusedCallers.length > 0) {
+      test(`refuses ${refusedCallers.join(', ')}`, async () => {
+        const request = await buildRequestFor(clientsByCaller.member);
+
+        for (const caller of refusedCallers) {
+          const response = await sendRouteRequest(
+            clientsByCaller[caller],
+            route,
+            request,
           );
-        });
-      }
+
+          const expectedError =
+            caller === 'guest' ? '401 unauthenticated' : refusal;
+          expect([caller, describeError(response)]).toEqual([
+            caller,
+            expectedError,
+          ]);
+        }
+      });
     }
   },
 );

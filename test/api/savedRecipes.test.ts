@@ -13,9 +13,9 @@ import {
   listRecipeIds,
   putSaves,
 } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let user;
 let unsavedIds;
 let recipeId;

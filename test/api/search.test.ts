@@ -7,12 +7,12 @@ import {
   fetchItems,
   listIds,
 } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
 const NUTRIENTS = ['kcal', 'protein', 'carbs', 'fat'];
 const TAG = 'fixture';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let editor;
 let recipeRows;
 let ingredientsById;

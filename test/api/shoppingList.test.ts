@@ -13,11 +13,11 @@ import {
   listIds,
   putItems,
 } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
 const NEXT_LIST_PATH = `/shopping-items?weekStart=${shiftWeek(CURRENT_WEEK, 1)}`;
 
-const server = useTestServer();
+const server = setUpTestServer();
 let user;
 
 beforeEach(async () => {

@@ -5,7 +5,7 @@ import {
   listIds,
   PIXEL_DATA_URI,
 } from './support/requests';
-import { useTestServer } from './support/useTestServer';
+import { setUpTestServer } from './support/setUpTestServer';
 
 const TICKET = {
   message: 'The list is empty',
@@ -13,7 +13,7 @@ const TICKET = {
   screen: 'Discover',
 };
 
-const server = useTestServer({ environment: { LOG_LEVEL: 'silent' } });
+const server = setUpTestServer({ environment: { LOG_LEVEL: 'silent' } });
 let agent;
 let member;
 

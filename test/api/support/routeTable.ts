@@ -333,8 +333,8 @@ export const ROUTE_TABLE = [
     'DELETE /recipes/:id',
     ACCOUNTS,
     204,
-    async ({ client, editor }) => {
-      const { id } = await createOwnRecipe(client.profile ? client : editor);
+    async ({ client }) => {
+      const { id } = await createOwnRecipe(client);
       return { params: { id } };
     },
   ],

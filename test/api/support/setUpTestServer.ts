@@ -3,7 +3,7 @@ import { createApiClient } from '../../support/apiClient';
 import { startTestServer } from '../../support/testServer';
 
 /** Returns an object that holds the running test server while the file's tests run. */
-export function useTestServer(options = {}) {
+export function setUpTestServer(options = {}) {
   const server = {} as Awaited<ReturnType<typeof startTestServer>>;
   beforeAll(async () => {
     Object.assign(server, await startTestServer(options));
