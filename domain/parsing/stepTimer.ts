@@ -63,15 +63,16 @@ function getSentenceBefore(text: string, index: number): string {
 
 /** Reads the longest wait in a step, labelled with its cooking verb. */
 export function readStepTimer(text: string): StepTimer {
-  const [longest] = findDurations(text)
+  const longest = findDurations(text)
     .filter(
-      ({ seconds, index }) =>
-        seconds >= MIN_TIMER_SECONDS &&
-        seconds <= MAX_TIMER_SECONDS &&
-        !NON_TIMER_CONTEXT.test(getSentenceBefore(text, index)),
+      ({ seconds }) =>
+        seconds >= MIN_TIMER_SECONDS && seconds <= MAX_TIMER_SECONDS,
     )
     .sort(
       (left, right) => right.seconds - left.seconds || left.index - right.index,
+    )
+    .find(
+      ({ index }) => !NON_TIMER_CONTEXT.test(getSentenceBefore(text, index)),
     );
   if (!longest) {
     return { timerSeconds: null, timerLabel: null };

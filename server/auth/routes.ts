@@ -23,6 +23,12 @@ export function createAuthRoutes(services: Services) {
 
   async function signIn(row: ProfileRow): Promise<SignInResult> {
     const tokens = await createSession(services, row.uid);
+    // A password change since `row` was read could not end this session.
+    const current = await findProfileRowByEmail(db, row.email ?? '');
+    if (current?.passwordHash !== row.passwordHash) {
+      await endSession(db, tokens.refreshToken);
+      throw new HttpError('invalid_credentials', 'password has just changed');
+    }
     return { ...tokens, profile: toProfile(row) };
   }
 

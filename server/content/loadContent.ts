@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { and, eq, isNull, notInArray } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, notInArray, or } from 'drizzle-orm';
 import type { EditorKind } from '@domain/editor/types';
 import type { Recipe } from '@domain/recipes/types';
 import { loadIngredientCatalogue } from '../catalogue/ingredientCatalogue';
@@ -35,7 +35,15 @@ async function excludeEdited<Item extends { id: string }>(
   const editedRows = await db
     .select({ id: editorRecords.id })
     .from(editorRecords)
-    .where(eq(editorRecords.kind, kind));
+    .where(
+      and(
+        eq(editorRecords.kind, kind),
+        or(
+          eq(editorRecords.isLiveEdited, true),
+          isNotNull(editorRecords.draft),
+        ),
+      ),
+    );
   const editedIds = new Set(editedRows.map(({ id }) => id));
   return {
     items: fileItems.filter(({ id }) => !editedIds.has(id)),

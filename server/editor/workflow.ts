@@ -24,7 +24,7 @@ async function findRecord({ db, resource, id }: EditTarget) {
     .where(
       and(eq(editorRecords.kind, resource.kind), eq(editorRecords.id, id)),
     );
-  return record ?? { version: 0, draft: null };
+  return record ?? { version: 0, draft: null, isLiveEdited: false };
 }
 
 export async function findDocument(
@@ -61,11 +61,14 @@ async function lockCatalogue(
     : { ...cached, ingredients: await loadIngredientCatalogue(db) };
 }
 
-/** Runs `change` if `version` is current, and stores the draft that it returns. */
+/** Runs `change` if `version` is current, and stores the fields that it returns. */
 function changeDocument(
   target: EditTarget,
   version: number,
-  change: (lockedTarget: EditTarget, draft: unknown) => Promise<unknown>,
+  change: (
+    lockedTarget: EditTarget,
+    draft: unknown,
+  ) => Promise<{ draft?: unknown; isLiveEdited?: boolean }>,
 ): Promise<void> {
   return target.db.transaction(async db => {
     const catalogue = await lockCatalogue(db, target.catalogue);
@@ -77,10 +80,11 @@ function changeDocument(
       );
     }
     const newRecord = {
+      ...record,
       kind: target.resource.kind,
       id: target.id,
       version: version + 1,
-      draft: await change({ ...target, db, catalogue }, record.draft),
+      ...(await change({ ...target, db, catalogue }, record.draft)),
       updatedAt: getCurrentTimestamp(),
     };
     const keyColumns = [editorRecords.kind, editorRecords.id];
@@ -89,13 +93,13 @@ function changeDocument(
 }
 
 export function saveDraft(target: EditTarget, version: number, draft: unknown) {
-  return changeDocument(target, version, async () => draft);
+  return changeDocument(target, version, async () => ({ draft }));
 }
 
 export function discardDraft(target: EditTarget, version: number) {
   return changeDocument(target, version, async (_target, draft) => {
     requireFound(draft, 'draft');
-    return null;
+    return { draft: null };
   });
 }
 
@@ -116,18 +120,14 @@ export function publishDraft(target: EditTarget, version: number) {
     }
     const revision = await incrementCatalogueRevision(db);
     await resource.publish(db, id, draft, revision, catalogue);
-    return null;
+    return { draft: null, isLiveEdited: true };
   });
 }
 
 export function archiveDocument(target: EditTarget, version: number) {
-  return changeDocument(
-    target,
-    version,
-    async ({ db, resource, id }, draft) => {
-      requireFound(await resource.findLive(db, id), 'published record');
-      await resource.archive?.(db, id, await incrementCatalogueRevision(db));
-      return draft;
-    },
-  );
+  return changeDocument(target, version, async ({ db, resource, id }) => {
+    requireFound(await resource.findLive(db, id), 'published record');
+    await resource.archive?.(db, id, await incrementCatalogueRevision(db));
+    return { isLiveEdited: true };
+  });
 }

@@ -5,6 +5,7 @@ import { createInputError } from '../http/errors';
 import { parseBody } from '../http/input';
 import { createRouter } from '../http/router';
 import type { Services } from '../services';
+import { importRecipe } from './importRecipe';
 
 export function createImportRoutes(services: Services) {
   return createRouter().post('/import', async context => {
@@ -16,8 +17,6 @@ export function createImportRoutes(services: Services) {
       throw createInputError({ url: 'This is not a web address' });
     }
     await services.rateLimiter.consume(context, 'importPerAccount', uid);
-    // Loaded on first use: its libraries would add a fifth to the startup time.
-    const { importRecipe } = await import('./importRecipe');
     return context.json(await importRecipe(services, url, uid));
   });
 }

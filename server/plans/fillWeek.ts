@@ -35,18 +35,21 @@ async function createPersonalEntries(
   { db, catalogue, profile, lockedMeals }: FillContext,
   { weekStart, filters, leftovers }: GenerationRequest,
 ): Promise<PlanEntry[]> {
-  const previousWeeks = listPreviousWeeks(weekStart);
-  const previousSlots = await readSlots(db, profile.uid, previousWeeks);
+  const weekStarts = [weekStart, ...listPreviousWeeks(weekStart)];
+  const slots = await readSlots(db, profile.uid, weekStarts);
+  const [replacedIds = [], lastWeekIds = [], earlierIds = []] = weekStarts.map(
+    week =>
+      slots
+        .filter(slot => slot.weekStart === week)
+        .flatMap(({ recipeId }) => recipeId ?? []),
+  );
   return generateWeek({
     recipes: catalogue.plannableRecipes,
     filters: resolvePlanFilters(catalogue, profile, filters),
     weekStart,
     fixedMeals: lockedMeals,
-    recentRecipeIds: previousWeeks.map(week =>
-      previousSlots
-        .filter(slot => slot.weekStart === week)
-        .flatMap(({ recipeId }) => recipeId ?? []),
-    ),
+    // Counting the replaced meals as recent makes generating again give a new week.
+    recentRecipeIds: [lastWeekIds, [...earlierIds, ...replacedIds]],
     leftovers,
     seed: randomInt(2 ** 31),
   }).map(meal => toPlanEntry(meal, profile.householdSize));

@@ -76,6 +76,10 @@ describe('after loading a new release of the content', () => {
   beforeAll(async () => {
     editor = await server.createUser({ role: 'editor' });
     createdRecipe = await publishRecipe(editor);
+    await editDraft(editor, '/editor/recipes/kanda-poha', {
+      title: 'Discarded',
+    });
+    await runEditorAction(editor, '/editor/recipes/kanda-poha', 'discard');
     await publishChanges('ingredients', 'leek', { aisle: 'frozen' });
     [
       'ingredients',
@@ -124,6 +128,12 @@ describe('after loading a new release of the content', () => {
   test("an editor's change to an ingredient is kept", async () => {
     expect((await fetchDocument('ingredients', 'leek')).draft.aisle).toBe(
       'frozen',
+    );
+  });
+
+  test('a discarded draft does not stop a record from following its file', async () => {
+    expect((await fetchDocument('recipes', 'kanda-poha')).status).toBe(
+      'archived',
     );
   });
 

@@ -70,6 +70,7 @@ CREATE TABLE "editor_records" (
 	"id" text NOT NULL,
 	"version" integer NOT NULL,
 	"draft" jsonb,
+	"is_live_edited" boolean NOT NULL,
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "editor_records_kind_id_pk" PRIMARY KEY("kind","id")
 );

@@ -127,7 +127,7 @@ export const standardPlans = pgTable(
   table => [primaryKey({ columns: [table.diet, table.weekStart] })],
 );
 
-/** One row per record that an editor has changed. The content loader skips these. */
+/** One row per record that an editor has changed. */
 export const editorRecords = pgTable(
   'editor_records',
   {
@@ -136,6 +136,8 @@ export const editorRecords = pgTable(
     version: integer().notNull(),
     /** Null when there is no unpublished edit. */
     draft: jsonb(),
+    /** True once an editor has published or archived it. The content loader then skips it. */
+    isLiveEdited: boolean().notNull(),
     updatedAt: isoTimestamp().notNull(),
   },
   table => [primaryKey({ columns: [table.kind, table.id] })],
