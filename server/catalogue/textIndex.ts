@@ -1,9 +1,10 @@
-import { listUnique } from '@domain/collections';
+import { groupBy, listUnique } from '@domain/collections';
 import type { IngredientTable } from '@domain/ingredients/types';
 import { foldText } from '@domain/text/foldText';
-import { singularizeWord, tokenizeText } from '@domain/text/tokenize';
+import { singularizeWord } from '@domain/text/tokenize';
 import { findCorrections } from '@domain/text/typos';
 import type { IndexedRecipe } from './indexedRecipe';
+import { buildPostings, type Postings } from './postings';
 
 // One title match outranks any realistic number of other matches.
 const TITLE_WEIGHT = 100;
@@ -12,48 +13,68 @@ const INGREDIENT_WEIGHT = 2;
 const WHOLE_WORD_FACTOR = 1.5;
 const STOP_WORDS = new Set(['a', 'and', 'in', 'of', 'on', 'the', 'with']);
 
-/** Indexes of the recipes that have a word, by the weight of the field. */
-type Postings = Map<number, number[]>;
+/** The recipes that have `word` in one title word, tag or ingredient. */
+interface Occurrence {
+  word: string;
+  weight: number;
+  recipeIndexes: Uint32Array;
+}
 
 /** Returns each recipe's score. 0 means that a word of `query` has no match. */
 export type ScoreRecipes = (query: string) => Uint16Array;
 
 /** Plurals are indexed too, so that a half-typed "berrie" matches. */
 function listIndexWords(text: string): string[] {
-  return listUnique([...foldText(text).split(' '), ...tokenizeText(text)]);
+  const words = foldText(text).split(' ');
+  return listUnique([...words, ...words.map(singularizeWord)]);
 }
 
-function buildPostings(
+function listOccurrences(
+  postings: Postings,
+  weight: number,
+  getText = (key: string) => key,
+): Occurrence[] {
+  return postings.keys.flatMap(key =>
+    listIndexWords(getText(key)).map(word => ({
+      word,
+      weight,
+      recipeIndexes: postings.getIndexes(key),
+    })),
+  );
+}
+
+function groupOccurrencesByWord(
   recipes: readonly IndexedRecipe[],
   table: IngredientTable,
 ) {
-  const wordsByIngredientId = new Map(
-    [...table].map(([id, { name, aliases }]) => [
-      id,
-      listIndexWords([name, ...aliases].join(' ')),
-    ]),
-  );
-  const postingsByWord = new Map<string, Postings>();
-
-  function addWords(words: string[], weight: number, recipeIndex: number) {
-    for (const word of words) {
-      const postings: Postings = postingsByWord.get(word) ?? new Map();
-      const recipeIndexes = postings.get(weight) ?? [];
-      recipeIndexes.push(recipeIndex);
-      postings.set(weight, recipeIndexes);
-      postingsByWord.set(word, postings);
-    }
+  function joinIngredientNames(id: string): string {
+    const { name = '', aliases = [] } = table.get(id) ?? {};
+    return [name, ...aliases].join(' ');
   }
 
-  recipes.forEach(({ summary, lineIngredientIds }, index) => {
-    const labels = [...summary.tags, summary.diet].join(' ');
-    addWords(listIndexWords(summary.title), TITLE_WEIGHT, index);
-    addWords(listIndexWords(labels), TAG_WEIGHT, index);
-    for (const id of lineIngredientIds) {
-      addWords(wordsByIngredientId.get(id) ?? [], INGREDIENT_WEIGHT, index);
-    }
-  });
-  return postingsByWord;
+  const byTitleWord = buildPostings(recipes, ({ foldedTitle }) =>
+    foldedTitle.split(' '),
+  );
+  const byLabel = buildPostings(recipes, ({ summary }) => [
+    ...summary.tags,
+    summary.diet,
+  ]);
+  const byIngredientId = buildPostings(
+    recipes,
+    ({ lineIngredientIds }) => lineIngredientIds,
+  );
+  return groupBy(
+    [
+      ...listOccurrences(byTitleWord, TITLE_WEIGHT),
+      ...listOccurrences(byLabel, TAG_WEIGHT),
+      ...listOccurrences(
+        byIngredientId,
+        INGREDIENT_WEIGHT,
+        joinIngredientNames,
+      ),
+    ],
+    ({ word }) => word,
+  );
 }
 
 function listQueryWords(query: string): string[] {
@@ -62,16 +83,38 @@ function listQueryWords(query: string): string[] {
   return significantWords.length > 0 ? significantWords : words;
 }
 
+function raiseScores(scores: Uint16Array, indexes: Uint32Array, score: number) {
+  for (const index of indexes) {
+    if ((scores[index] ?? 0) < score) {
+      scores[index] = score;
+    }
+  }
+}
+
+/** Adds `scores` to `totals` in place. A 0 in either gives 0. */
+function accumulateScores(totals: Uint16Array, scores: Uint16Array) {
+  for (let index = 0; index < totals.length; index++) {
+    const total = totals[index] ?? 0;
+    const score = scores[index] ?? 0;
+    totals[index] = total > 0 && score > 0 ? total + score : 0;
+  }
+  return totals;
+}
+
 export function createTextIndex(
   recipes: readonly IndexedRecipe[],
   table: IngredientTable,
 ): ScoreRecipes {
-  const postingsByWord = buildPostings(recipes, table);
-  const vocabulary = [...postingsByWord.keys()];
+  const occurrencesByWord = groupOccurrencesByWord(recipes, table);
+  const vocabulary = [...occurrencesByWord.keys()];
+  const wordsByInitial = groupBy(vocabulary, word => word[0]);
 
   function scoreWord(typed: string): Uint16Array {
     const singular = singularizeWord(typed);
-    const matches = vocabulary.filter(
+    // Punctuation folds to '', which is a prefix of every word.
+    const candidates =
+      typed === '' ? vocabulary : (wordsByInitial.get(typed[0]) ?? []);
+    const matches = candidates.filter(
       word => word === singular || word.startsWith(typed),
     );
     const words =
@@ -79,22 +122,13 @@ export function createTextIndex(
     const scores = new Uint16Array(recipes.length);
     for (const word of words) {
       const factor = word === singular ? WHOLE_WORD_FACTOR : 1;
-      postingsByWord.get(word)?.forEach((recipeIndexes, weight) => {
-        for (const index of recipeIndexes) {
-          scores[index] = Math.max(scores[index] ?? 0, weight * factor);
-        }
-      });
+      for (const { recipeIndexes, weight } of occurrencesByWord.get(word) ??
+        []) {
+        raiseScores(scores, recipeIndexes, weight * factor);
+      }
     }
     return scores;
   }
 
-  return query =>
-    listQueryWords(query)
-      .map(scoreWord)
-      .reduce((totals, scores) =>
-        totals.map((total, index) => {
-          const score = scores[index] ?? 0;
-          return total > 0 && score > 0 ? total + score : 0;
-        }),
-      );
+  return query => listQueryWords(query).map(scoreWord).reduce(accumulateScores);
 }

@@ -5,7 +5,6 @@ import type { RelaxableFilter, SearchPage } from '@domain/recipes/responses';
 import type { SearchQuery } from '@domain/recipes/schemas';
 import type { Catalogue } from '../catalogue/catalogueCache';
 import { resolveFilters } from '../catalogue/viewerFilters';
-import { slicePage } from '../http/pagination';
 
 const RELAXABLE_FILTERS: RelaxableFilter[] = [
   'maxMinutes',
@@ -20,12 +19,12 @@ export function buildSearchPage(
   query: SearchQuery,
 ): SearchPage {
   const filters = resolveFilters(catalogue, profile, query);
-  const page = slicePage(catalogue.searchRecipes(query, filters), query);
+  const page = catalogue.searchRecipes(query, filters);
 
   function countWithout(filter: RelaxableFilter) {
     const profileExclusions = profile?.excludedIngredientIds ?? [];
     const relaxed = removeFilter(filters, filter, profileExclusions);
-    return { filter, total: catalogue.searchRecipes(query, relaxed).length };
+    return { filter, total: catalogue.searchRecipes(query, relaxed).total };
   }
 
   const relaxations = page.total > 0 ? [] : RELAXABLE_FILTERS.map(countWithout);

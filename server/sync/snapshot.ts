@@ -1,5 +1,6 @@
 import type { Profile } from '@domain/account/types';
 import { listUnique } from '@domain/collections';
+import { LIMITS } from '@domain/limits';
 import { meetsTimeLimit } from '@domain/plans/mealRules';
 import { listLibraryIds } from '@domain/recipes/library';
 import { MEAL_SLOTS } from '@domain/recipes/tags';
@@ -18,8 +19,11 @@ function listPoolRecipeIds(catalogue: Catalogue, profile: Profile): string[] {
   const filters = resolvePlanFilters(catalogue, profile);
   const recipes = MEAL_SLOTS.flatMap(slot =>
     catalogue
-      .searchRecipes({ q: '', tag: slot }, filters)
-      .filter(({ plannable }) => meetsTimeLimit(plannable, slot))
+      .searchRecipes(
+        { q: '', tag: slot, cursor: 0, limit: LIMITS.pageSize },
+        filters,
+      )
+      .items.filter(({ plannable }) => meetsTimeLimit(plannable, slot))
       .slice(0, POOL_RECIPES_PER_MEAL),
   );
   return listUnique(recipes.map(({ id }) => id));
