@@ -1,6 +1,6 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 /** A connection pool or an open transaction. */
@@ -15,13 +15,14 @@ const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
  * would exhaust the pool. This `transaction` acquires and releases the client.
  */
 function createTransactionRunner(pool: Pool): Database['transaction'] {
+  // Reused, because each instance converts every column name again.
+  const databases = new WeakMap<PoolClient, Database>();
   return async (callback, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client, DRIZZLE_CONFIG).transaction(
-        callback,
-        config,
-      );
+      const db = databases.get(client) ?? drizzle(client, DRIZZLE_CONFIG);
+      databases.set(client, db);
+      return await db.transaction(callback, config);
     } finally {
       client.release();
     }

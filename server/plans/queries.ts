@@ -1,31 +1,56 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Profile } from '@domain/account/types';
 import { indexById } from '@domain/collections';
 import { listPlanEntries, resolveMeals } from '@domain/plans/plannedMeals';
 import { findAtSlot } from '@domain/plans/slots';
 import type { SlotAddress, WeekPlan } from '@domain/plans/types';
+import { findExcludedId } from '@domain/recipes/filters';
 import type { SlotRecord } from '@domain/sync/types';
 import type { Database } from '../db/connection';
+import { defineQuery, isInPlaceholder } from '../db/preparedQueries';
 import { planSlots, weekPlans } from '../db/schema';
 import { findRecipes } from '../recipes/queries';
+import type { Services } from '../services';
 import { upsertLatest } from '../sync/latestWins';
+import { loadPlannableMeals } from './plannableMeals';
 
 interface WeekPlanView extends WeekPlan {
   /** Slots whose meal contains an ingredient that the profile now excludes. */
   hiddenEntries: (SlotAddress & { excludedId: string })[];
 }
 
+const getSlotsQuery = defineQuery(db =>
+  db
+    .select()
+    .from(planSlots)
+    .where(
+      and(
+        eq(planSlots.uid, sql.placeholder('uid')),
+        isInPlaceholder(planSlots.weekStart, 'weekStarts'),
+      ),
+    )
+    .prepare('plan_slots_by_weeks'),
+);
+
+const getHeaderQuery = defineQuery(db =>
+  db
+    .select()
+    .from(weekPlans)
+    .where(
+      and(
+        eq(weekPlans.uid, sql.placeholder('uid')),
+        eq(weekPlans.weekStart, sql.placeholder('weekStart')),
+      ),
+    )
+    .prepare('week_plan_header'),
+);
+
 export function readSlots(
   db: Database,
   uid: string,
   weekStarts: string[],
 ): Promise<SlotRecord[]> {
-  return db
-    .select()
-    .from(planSlots)
-    .where(
-      and(eq(planSlots.uid, uid), inArray(planSlots.weekStart, weekStarts)),
-    );
+  return getSlotsQuery(db).execute({ uid, weekStarts });
 }
 
 export function writeSlots(db: Database, uid: string, slots: SlotRecord[]) {
@@ -35,19 +60,6 @@ export function writeSlots(db: Database, uid: string, slots: SlotRecord[]) {
     ['uid', 'weekStart', 'day', 'slot'],
     slots.map(slot => ({ ...slot, uid })),
   );
-}
-
-export function readPlanHeaders(
-  db: Database,
-  uid: string,
-  weekStarts: string[],
-) {
-  return db
-    .select()
-    .from(weekPlans)
-    .where(
-      and(eq(weekPlans.uid, uid), inArray(weekPlans.weekStart, weekStarts)),
-    );
 }
 
 export async function readMeals(
@@ -60,10 +72,8 @@ export async function readMeals(
   );
   const recipeIds = entries.map(({ recipeId }) => recipeId);
   const recipesById = indexById(await findRecipes(db, recipeIds, profile.uid));
-  return {
-    entries,
-    ...resolveMeals(entries, recipesById, profile.excludedIngredientIds),
-  };
+  return resolveMeals(entries, recipesById, profile.excludedIngredientIds)
+    .meals;
 }
 
 export function getWeekPlanId(uid: string, weekStart: string): string {
@@ -71,15 +81,22 @@ export function getWeekPlanId(uid: string, weekStart: string): string {
 }
 
 export async function readWeekPlan(
-  db: Database,
+  { db, getCatalogue }: Services,
   profile: Profile,
   weekStart: string,
 ): Promise<WeekPlanView> {
   const { uid } = profile;
-  const [[header], { entries, hiddenEntries }] = await Promise.all([
-    readPlanHeaders(db, uid, [weekStart]),
-    readMeals(db, profile, weekStart),
+  const [[header], slots, catalogue] = await Promise.all([
+    getHeaderQuery(db).execute({ uid, weekStart }),
+    readSlots(db, uid, [weekStart]),
+    getCatalogue(),
   ]);
+  const entries = listPlanEntries(slots);
+  const meals = await loadPlannableMeals(db, catalogue, uid, entries);
+  const hiddenEntries = meals.flatMap(({ day, slot, recipe }) => {
+    const excludedId = findExcludedId(recipe, profile.excludedIngredientIds);
+    return excludedId ? { day, slot, excludedId } : [];
+  });
   return {
     id: getWeekPlanId(uid, weekStart),
     uid,
@@ -88,10 +105,6 @@ export async function readWeekPlan(
     themedPlanId: header?.themedPlanId ?? null,
     generatedAt: header?.generatedAt ?? null,
     entries: entries.filter(entry => !findAtSlot(hiddenEntries, entry)),
-    hiddenEntries: hiddenEntries.map(({ day, slot, excludedId }) => ({
-      day,
-      slot,
-      excludedId,
-    })),
+    hiddenEntries,
   };
 }

@@ -12,18 +12,21 @@ import type { Services } from '../services';
 import { fillWeek } from './fillWeek';
 import { readWeekPlan, writeSlots } from './queries';
 
-export function createPlanRoutes({ db, getCatalogue }: Services) {
+export function createPlanRoutes(services: Services) {
+  const { db, getCatalogue } = services;
   return createRouter()
     .post('/generate', async context => {
       const profile = requireProfile(context);
       const request = await parseBody(context, generationSchema);
       await fillWeek(db, await getCatalogue(), profile.uid, request);
-      return context.json(await readWeekPlan(db, profile, request.weekStart));
+      return context.json(
+        await readWeekPlan(services, profile, request.weekStart),
+      );
     })
     .get('/:weekStart', async context => {
       const profile = requireProfile(context);
       const { weekStart } = parseInput(weekSchema, context.req.param());
-      return context.json(await readWeekPlan(db, profile, weekStart));
+      return context.json(await readWeekPlan(services, profile, weekStart));
     })
     .put('/:weekStart', async context => {
       const profile = requireProfile(context);
@@ -38,6 +41,6 @@ export function createPlanRoutes({ db, getCatalogue }: Services) {
         await assertRecipesVisible(transaction, profile.uid, 'entries', slots);
         await writeSlots(transaction, profile.uid, slots);
       });
-      return context.json(await readWeekPlan(db, profile, weekStart));
+      return context.json(await readWeekPlan(services, profile, weekStart));
     });
 }

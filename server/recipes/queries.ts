@@ -14,11 +14,13 @@ import {
 import { indexById } from '@domain/collections';
 import type { Recipe } from '@domain/recipes/types';
 import type { Database } from '../db/connection';
+import { defineQuery, isInPlaceholder } from '../db/preparedQueries';
 import { planSlots, recipes } from '../db/schema';
 import { upsertRows } from '../db/upsert';
 import { toRecipe, toRecipeRow } from './rows';
 
-const BATCH_SIZE = 500;
+// Larger batches outlive the young generation, which inflates the heap.
+const BATCH_SIZE = 100;
 
 /** Matches catalogue recipes and the own recipes of `uid`. */
 export function isVisibleTo(
@@ -49,15 +51,30 @@ export async function selectRecipes(
   return rows.map(toRecipe);
 }
 
+const getRecipesQuery = defineQuery(db =>
+  db
+    .select()
+    .from(recipes)
+    .where(
+      and(
+        isInPlaceholder(recipes.id, 'ids'),
+        isVisibleTo(sql.placeholder('uid')),
+      ),
+    )
+    .prepare('recipes_by_ids'),
+);
+
 /** Returns the recipes that `uid` may read, in the order of `ids`. */
 export async function findRecipes(
   db: Database,
   ids: string[],
   uid?: string,
 ): Promise<Recipe[]> {
-  const recipesById = indexById(
-    await selectRecipes(db, and(inArray(recipes.id, ids), isVisibleTo(uid))),
-  );
+  if (ids.length === 0) {
+    return [];
+  }
+  const rows = await getRecipesQuery(db).execute({ ids, uid: uid ?? null });
+  const recipesById = indexById(rows.map(toRecipe));
   return [...new Set(ids)].flatMap(id => recipesById.get(id) ?? []);
 }
 

@@ -1,20 +1,16 @@
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { LIMITS } from '@domain/limits';
 import { isWeekStart } from '@domain/plans/weekDates';
 import { getItemWeekStart } from '@domain/shopping/deriveItems';
 import type { ItemRecord } from '@domain/sync/types';
 import { writeAccountData } from '../account/profiles';
 import type { Database } from '../db/connection';
+import { defineQuery, isInPlaceholder } from '../db/preparedQueries';
 import { shoppingItems } from '../db/schema';
 import { assertNoFieldErrors, listItemErrors } from '../http/errors';
 import { upsertLatest } from '../sync/latestWins';
 
-/** Reads the manual rows, and the ticks and clears of `weekStarts`. */
-export function readItemRecords(
-  db: Database,
-  uid: string,
-  weekStarts: string[],
-): Promise<ItemRecord[]> {
+const getRecordsQuery = defineQuery(db => {
   const {
     id,
     name,
@@ -41,13 +37,23 @@ export function readItemRecords(
     .from(shoppingItems)
     .where(
       and(
-        eq(shoppingItems.uid, uid),
+        eq(shoppingItems.uid, sql.placeholder('uid')),
         or(
-          inArray(shoppingItems.weekStart, weekStarts),
+          isInPlaceholder(shoppingItems.weekStart, 'weekStarts'),
           and(isNull(shoppingItems.weekStart), eq(removed, false)),
         ),
       ),
-    );
+    )
+    .prepare('shopping_items_by_weeks');
+});
+
+/** Reads the manual rows, and the ticks and clears of `weekStarts`. */
+export function readItemRecords(
+  db: Database,
+  uid: string,
+  weekStarts: string[],
+): Promise<ItemRecord[]> {
+  return getRecordsQuery(db).execute({ uid, weekStarts });
 }
 
 /** Applies all of `records` or none. */
@@ -70,12 +76,16 @@ export async function writeItemRecords(
     uid,
     weekStart: record.manual ? null : getItemWeekStart(record.id),
   }));
+  const hasManualRecord = records.some(({ manual }) => manual);
   await writeAccountData(db, uid, async transaction => {
-    const manualBefore = await readItemRecords(transaction, uid, []);
+    // Only a manual record can exceed the limit.
+    const readManualRecords = () =>
+      hasManualRecord ? readItemRecords(transaction, uid, []) : [];
+    const manualBefore = await readManualRecords();
     const existingIds = new Set(manualBefore.map(({ id }) => id));
     await upsertLatest(transaction, shoppingItems, ['uid', 'id'], rows);
     // Counted after the write, because an outdated change has no effect.
-    const manualAfter = await readItemRecords(transaction, uid, []);
+    const manualAfter = await readManualRecords();
     const excessCount = Math.max(
       0,
       manualAfter.length - LIMITS.manualItemCount,

@@ -14,7 +14,7 @@ import { readItemRecords, writeItemRecords } from './queries';
 
 export function createShoppingRoutes({ db, getCatalogue }: Services) {
   async function loadDerivedItems(profile: Profile, weekStart: string) {
-    const [{ meals }, { ingredients }] = await Promise.all([
+    const [meals, { ingredients }] = await Promise.all([
       readMeals(db, profile, weekStart),
       getCatalogue(),
     ]);
