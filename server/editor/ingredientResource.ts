@@ -7,7 +7,10 @@ import { loadIngredientCatalogue } from '../catalogue/ingredientCatalogue';
 import { catalogueState, ingredients } from '../db/schema';
 import { upsertRows } from '../db/upsert';
 import { createInputError } from '../http/errors';
-import { rederiveRecipes } from '../recipes/rederiveRecipes';
+import {
+  isAffectedByIngredient,
+  rederiveRecipes,
+} from '../recipes/rederiveRecipes';
 import type { EditorResource } from './resource';
 
 /** Ingredients cannot be archived: profiles and recipes refer to them. */
@@ -56,6 +59,11 @@ export const ingredientResource: EditorResource<IngredientDraft> = {
       [{ ...draft, id, animalProduct }],
     );
     await db.update(catalogueState).set({ ingredientRevision: revision });
-    await rederiveRecipes(db, await loadIngredientCatalogue(db), revision);
+    await rederiveRecipes(
+      db,
+      await loadIngredientCatalogue(db),
+      revision,
+      isAffectedByIngredient(id),
+    );
   },
 };
