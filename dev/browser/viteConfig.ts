@@ -72,7 +72,7 @@ export function createViteConfig(
       outDir: path.join(PROJECT_DIRECTORY, '.dev', 'browser'),
       emptyOutDir: true,
       chunkSizeWarningLimit: 4000,
-      rolldownOptions: { moduleTypes },
+      rolldownOptions: { moduleTypes, checks: { bundlerTimings: false } },
     },
     server: {
       host: '127.0.0.1',

@@ -9,7 +9,7 @@ import {
   publishRecipe,
   saveRecipes,
 } from '../support/seedData';
-import { expect, test } from './support/fixtures';
+import { expect, isolatedTest, test } from './support/fixtures';
 import { collectCardTitles, searchRecipes } from './support/phone';
 
 /** Archives all but `count` recipes, and returns those that stay published. */
@@ -28,40 +28,42 @@ async function limitCatalogue({ db }, count) {
   return kept;
 }
 
-test('1. Filter apply: vegan within 30 minutes lists exactly those recipes', async ({
-  server,
-  openPhone,
-}) => {
-  const published = await limitCatalogue(server, 30);
-  const foods = await server.db.select().from(ingredients);
-  const animalIds = foods
-    .filter(food => food.animalProduct)
-    .map(({ id }) => id);
-  const expectedTitles = published
-    .filter(recipe => recipe.prepMinutes <= 30)
-    .filter(recipe =>
-      recipe.ingredients.every(line => !animalIds.includes(line.ingredientId)),
-    )
-    .map(({ title }) => title)
-    .sort();
-  const phone = await openPhone({ isFreshInstall: true });
-  await phone.tap('Skip');
+isolatedTest(
+  '1. Filter apply: vegan within 30 minutes lists exactly those recipes',
+  async ({ server, openPhone }) => {
+    const published = await limitCatalogue(server, 30);
+    const foods = await server.db.select().from(ingredients);
+    const animalIds = foods
+      .filter(food => food.animalProduct)
+      .map(({ id }) => id);
+    const expectedTitles = published
+      .filter(recipe => recipe.prepMinutes <= 30)
+      .filter(recipe =>
+        recipe.ingredients.every(
+          line => !animalIds.includes(line.ingredientId),
+        ),
+      )
+      .map(({ title }) => title)
+      .sort();
+    const phone = await openPhone({ isFreshInstall: true });
+    await phone.tap('Skip');
 
-  await phone.tap('Filters');
-  await phone.tap('Vegan', 'radio');
-  await phone.findByRole('slider').tap({ position: { x: 50, y: 22 } });
-  while (!(await phone.findText(/^30 min$/).isVisible())) {
-    await phone.tap('Less time');
-  }
-  await phone.tap(/^Apply/);
+    await phone.tap('Filters');
+    await phone.tap('Vegan', 'radio');
+    await phone.findByRole('slider').tap({ position: { x: 50, y: 22 } });
+    while (!(await phone.findText(/^30 min$/).isVisible())) {
+      await phone.tap('Less time');
+    }
+    await phone.tap(/^Apply/);
 
-  await expect(
-    phone.findText(new RegExp(`^${expectedTitles.length} recipes$`)),
-  ).toBeVisible();
-  expect(await collectCardTitles(phone, expectedTitles.length)).toEqual(
-    expectedTitles,
-  );
-});
+    await expect(
+      phone.findText(new RegExp(`^${expectedTitles.length} recipes$`)),
+    ).toBeVisible();
+    expect(await collectCardTitles(phone, expectedTitles.length)).toEqual(
+      expectedTitles,
+    );
+  },
+);
 
 test('2. Exclusion: a search for satay shows no recipe with peanut', async ({
   server,
@@ -189,50 +191,50 @@ test('6. Personal plan gate: after the trial starts, the same tap fills the week
   }
 });
 
-test('7. Shopping list merge: two recipes with 200 g oats give one row of 400 g', async ({
-  server,
-  openPhone,
-}) => {
-  const editor = await server.createUser({ role: 'editor' });
-  const porridge = await publishRecipe(editor, {
-    title: 'Porridge',
-    lines: ['200 g oats', '1 banana'],
-  });
-  const muesli = await publishRecipe(editor, {
-    title: 'Muesli',
-    lines: ['200 g oats', '1 apple'],
-  });
-  const user = await server.createUser();
-  await planMeals(user, [{ recipeId: porridge.id }, { recipeId: muesli.id }]);
+isolatedTest(
+  '7. Shopping list merge: two recipes with 200 g oats give one row of 400 g',
+  async ({ server, openPhone }) => {
+    const editor = await server.createUser({ role: 'editor' });
+    const porridge = await publishRecipe(editor, {
+      title: 'Porridge',
+      lines: ['200 g oats', '1 banana'],
+    });
+    const muesli = await publishRecipe(editor, {
+      title: 'Muesli',
+      lines: ['200 g oats', '1 apple'],
+    });
+    const user = await server.createUser();
+    await planMeals(user, [{ recipeId: porridge.id }, { recipeId: muesli.id }]);
 
-  const phone = await openPhone({ user, path: '/shopping' });
+    const phone = await openPhone({ user, path: '/shopping' });
 
-  await expect(phone.findByRole('checkbox', /oats/i)).toHaveText([
-    /Porridge, Muesli400 g$/,
-  ]);
-});
+    await expect(phone.findByRole('checkbox', /oats/i)).toHaveText([
+      /Porridge, Muesli400 g$/,
+    ]);
+  },
+);
 
-test('8. Scaling: 100 ml for 2 is 150 ml for 3, with the same nutrients', async ({
-  server,
-  openPhone,
-}) => {
-  const editor = await server.createUser({ role: 'editor' });
-  const { id } = await publishRecipe(editor, {
-    servings: 2,
-    lines: ['100 ml milk', '80 g oats'],
-  });
-  const phone = await openPhone({ path: `/recipes/${id}` });
-  await phone.tapTab('Nutrients');
-  const nutrientRows = await phone.findByRole('listitem').allTextContents();
-  await phone.tapTab('Ingredients');
+isolatedTest(
+  '8. Scaling: 100 ml for 2 is 150 ml for 3, with the same nutrients',
+  async ({ server, openPhone }) => {
+    const editor = await server.createUser({ role: 'editor' });
+    const { id } = await publishRecipe(editor, {
+      servings: 2,
+      lines: ['100 ml milk', '80 g oats'],
+    });
+    const phone = await openPhone({ path: `/recipes/${id}` });
+    await phone.tapTab('Nutrients');
+    const nutrientRows = await phone.findByRole('listitem').allTextContents();
+    await phone.tapTab('Ingredients');
 
-  await phone.tap('Servings: more');
+    await phone.tap('Servings: more');
 
-  await expect(phone.findByRole('listitem').first()).toHaveText('150 mlmilk');
-  await phone.tapTab('Nutrients');
-  expect(nutrientRows).toHaveLength(30);
-  await expect(phone.findByRole('listitem')).toHaveText(nutrientRows);
-});
+    await expect(phone.findByRole('listitem').first()).toHaveText('150 mlmilk');
+    await phone.tapTab('Nutrients');
+    expect(nutrientRows).toHaveLength(30);
+    await expect(phone.findByRole('listitem')).toHaveText(nutrientRows);
+  },
+);
 
 test('9. Offline editing: three ticks and a swap reach a second device', async ({
   server,
@@ -310,51 +312,53 @@ test('10. Import: a page without markup opens the form with its title', async ({
   );
 });
 
-test('11. Shake support: a message from Discover is an open ticket in the inbox', async ({
-  server,
-  openPhone,
-}) => {
-  const phone = await openPhone({ user: await server.createUser() });
-  await expect(phone.findByRole('region', 'New')).toBeVisible();
+isolatedTest(
+  '11. Shake support: a message from Discover is an open ticket in the inbox',
+  async ({ server, openPhone }) => {
+    const phone = await openPhone({ user: await server.createUser() });
+    await expect(phone.findByRole('region', 'New')).toBeVisible();
 
-  await phone.shake();
-  await phone.fill('Message', 'The rails look lovely');
-  await phone.tap('Send');
-  await expect(phone.findText('Thank you, your message is sent')).toBeVisible();
+    await phone.shake();
+    await phone.fill('Message', 'The rails look lovely');
+    await phone.tap('Send');
+    await expect(
+      phone.findText('Thank you, your message is sent'),
+    ).toBeVisible();
 
-  const agentPhone = await openPhone({
-    user: await server.createUser({ role: 'support' }),
-    path: '/profile',
-  });
-  await agentPhone.tap('Support inbox');
-  await agentPhone.tap(/The rails look lovely/);
-  await expect(agentPhone.findByRole('group', 'Diagnostics')).toContainText(
-    'ScreenDiscover',
-  );
-  await expect(agentPhone.findText(/^Open$/)).toBeVisible();
-});
+    const agentPhone = await openPhone({
+      user: await server.createUser({ role: 'support' }),
+      path: '/profile',
+    });
+    await agentPhone.tap('Support inbox');
+    await agentPhone.tap(/The rails look lovely/);
+    await expect(agentPhone.findByRole('group', 'Diagnostics')).toContainText(
+      'ScreenDiscover',
+    );
+    await expect(agentPhone.findText(/^Open$/)).toBeVisible();
+  },
+);
 
-test('12. Editor visibility: only an editor can publish a draft into Discover', async ({
-  server,
-  openPhone,
-}) => {
-  const editor = await server.createUser({ role: 'editor' });
-  await createCatalogueDraft(editor, { title: 'Plain porridge' });
-  const memberPhone = await openPhone({
-    user: await server.createUser(),
-    path: '/profile',
-  });
-  await expect(memberPhone.findButton('Sign out')).toBeAttached();
-  await expect(memberPhone.findButton('Editor')).toHaveCount(0);
+isolatedTest(
+  '12. Editor visibility: only an editor can publish a draft into Discover',
+  async ({ server, openPhone }) => {
+    const editor = await server.createUser({ role: 'editor' });
+    await createCatalogueDraft(editor, { title: 'Plain porridge' });
+    const memberPhone = await openPhone({
+      user: await server.createUser(),
+      path: '/profile',
+    });
+    await expect(memberPhone.findButton('Sign out')).toBeAttached();
+    await expect(memberPhone.findButton('Editor')).toHaveCount(0);
 
-  const editorPhone = await openPhone({ user: editor, path: '/profile' });
-  await editorPhone.tap('Editor');
-  await editorPhone.tap(/^Plain porridge Draft/);
-  await editorPhone.tap('Publish');
-  await expect(editorPhone.findText("It's live now")).toBeVisible();
+    const editorPhone = await openPhone({ user: editor, path: '/profile' });
+    await editorPhone.tap('Editor');
+    await editorPhone.tap(/^Plain porridge Draft/);
+    await editorPhone.tap('Publish');
+    await expect(editorPhone.findText("It's live now")).toBeVisible();
 
-  await memberPhone.tapTab('Discover');
-  await expect(
-    memberPhone.findByRole('region', 'New').getByRole('article').first(),
-  ).toContainText('Plain porridge');
-});
+    await memberPhone.tapTab('Discover');
+    await expect(
+      memberPhone.findByRole('region', 'New').getByRole('article').first(),
+    ).toContainText('Plain porridge');
+  },
+);

@@ -127,7 +127,7 @@ test("an editor's screens pass axe and have large touch targets", async ({
     /^A lighter week/,
     'Back',
     ['Ingredients', 'tab'],
-    /^00 flour/,
+    /Published$/,
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { sessions } from '../../server/db/schema';
+import { endAllSessions } from '../../server/auth/sessions';
 import { CURRENT_WEEK, planMeals } from '../support/seedData';
 import { expect, test } from './support/fixtures';
 import { searchRecipes, submitSignIn } from './support/phone';
@@ -132,7 +132,7 @@ test('an ended session asks to sign in and then completes the action', async ({
   await phone.tap(/^Household size/);
   await phone.tap('People: more');
   await phone.page.waitForLoadState('networkidle');
-  await server.db.delete(sessions);
+  await endAllSessions(server.db, user.profile.uid);
 
   await phone.tap('Save');
   await submitSignIn(phone, user);

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect, isolatedTest as test } from './support/fixtures';
 
 async function openDocument(server, openPhone, tab, title) {
   const editor = await server.createUser({ role: 'editor' });

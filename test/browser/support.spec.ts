@@ -1,5 +1,5 @@
 import { tickets } from '../../server/db/schema';
-import { expect, test } from './support/fixtures';
+import { expect, isolatedTest as test } from './support/fixtures';
 
 async function openSupportSheet(openPhone) {
   const phone = await openPhone({ path: '/profile' });

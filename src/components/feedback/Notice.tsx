@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {
   AppText,
   Icon,
@@ -16,6 +22,8 @@ interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
+  /** Shows a spinner instead of the icon. */
+  isBusy?: boolean;
   action?: LabelledAction;
   style?: StyleProp<ViewStyle>;
 }
@@ -24,19 +32,21 @@ export function Notice({
   message,
   tone = 'notice',
   icon = 'info',
+  isBusy,
   action,
   style,
 }: NoticeProps) {
+  const colors = useColors();
   const { foreground, background } = TONES[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      style={[
-        styles.notice,
-        { backgroundColor: useColors()[background] },
-        style,
-      ]}>
-      <Icon name={icon} size={18} color={foreground} />
+      style={[styles.notice, { backgroundColor: colors[background] }, style]}>
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        <Icon name={icon} size={18} color={foreground} />
+      )}
       <AppText variant="control" color={foreground} style={styles.message}>
         {message}
       </AppText>

@@ -8,7 +8,7 @@ import { NO_FILTERS, type SearchFilters } from '@domain/recipes/filters';
 import { SingleChoice } from '@/components/forms';
 import { ActionBar } from '@/components/layout';
 import { SheetBody, SheetHeader, TallSheet } from '@/components/sheets';
-import { Button, TextLink } from '@/components/ui';
+import { TextLink } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useNumberInputs } from '@/hooks/useNumberInputs';
 import { useRecipeSearch } from '@/hooks/useRecipeSearch';
@@ -16,6 +16,7 @@ import { joinParts } from '@/i18n/formatText';
 import type { SearchParameters } from '@/services/recipesApi';
 import { excludedIdsAtom } from '@/store/atoms/account';
 import { appliedFiltersAtom } from '@/store/atoms/filters';
+import { ConfirmExclusionsButton } from './ConfirmExclusionsButton';
 import { IngredientChips } from './IngredientChips';
 import { RangeFields } from './RangeFields';
 import { TimeSlider } from './TimeSlider';
@@ -36,6 +37,7 @@ function FilterForm({
   const profileExclusions = useAtomValue(excludedIdsAtom);
   const [applied, setApplied] = useAtom(appliedFiltersAtom);
   const [choices, setChoices] = useState(applied);
+  const [hasPendingFood, setHasPendingFood] = useState(false);
   const range = useNumberInputs(nutrientRangeSchema, applied);
   const filters = useMemo(
     () => ({ ...choices, ...range.values }),
@@ -79,12 +81,14 @@ function FilterForm({
           label={t('filters.leaveOut')}
           ids={choices.excluded}
           lockedIds={profileExclusions}
+          onPendingChange={setHasPendingFood}
           onChange={excluded => updateChoices({ excluded })}
         />
         <RangeFields inputs={range} />
       </SheetBody>
       <ActionBar>
-        <Button
+        <ConfirmExclusionsButton
+          hasPendingFood={hasPendingFood}
           label={joinParts([
             t('filters.apply'),
             isValid &&

@@ -1,5 +1,5 @@
 import { useAtomValue, useStore } from 'jotai';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { IngredientSummary } from '@domain/ingredients/types';
@@ -64,6 +64,8 @@ interface IngredientAutocompleteProps extends Pick<
 > {
   label: string;
   initialQuery?: string;
+  /** Reports whether text is typed that has not become a selection. */
+  onPendingChange?: (isPending: boolean) => void;
 }
 
 /** Searches the on-device index, so it works offline. */
@@ -71,9 +73,17 @@ export function IngredientAutocomplete({
   label,
   initialQuery = '',
   onSelect,
+  onPendingChange,
 }: IngredientAutocompleteProps) {
   const store = useStore();
   const [query, setQuery] = useState(initialQuery);
+
+  const isPending = query.trim() !== '';
+
+  useEffect(() => {
+    onPendingChange?.(isPending);
+    return () => onPendingChange?.(false);
+  }, [isPending, onPendingChange]);
 
   function selectIngredient(ingredient: IngredientSummary | undefined) {
     if (ingredient) {
@@ -94,9 +104,7 @@ export function IngredientAutocomplete({
           selectIngredient(store.get(ingredientSearchAtom).findByName(query))
         }
       />
-      {query.trim() !== '' && (
-        <Suggestions query={query} onSelect={selectIngredient} />
-      )}
+      {isPending && <Suggestions query={query} onSelect={selectIngredient} />}
     </Column>
   );
 }

@@ -15,6 +15,7 @@ interface IngredientChipsProps {
   /** Ids that another control already shows. */
   hiddenIds?: readonly string[];
   onChange: (ids: string[]) => void;
+  onPendingChange?: (isPending: boolean) => void;
 }
 
 /** A set of ingredients: autocomplete adds one, and its chip removes it. */
@@ -24,6 +25,7 @@ export function IngredientChips({
   lockedIds = [],
   hiddenIds = [],
   onChange,
+  onPendingChange,
 }: IngredientChipsProps) {
   const { t } = useTranslation();
   const getName = useIngredientName();
@@ -57,6 +59,7 @@ export function IngredientChips({
     <Column gap="sm">
       <AppText variant="label">{label}</AppText>
       <IngredientAutocomplete
+        onPendingChange={onPendingChange}
         label={t('filters.addIngredient')}
         onSelect={({ id }) => onChange(listUnique([...ids, id]))}
       />

@@ -13,6 +13,7 @@ interface PreferenceSectionProps {
   section: (typeof PREFERENCE_SECTIONS)[number];
   preferences: Preferences;
   onChange: (changes: Partial<Preferences>) => void;
+  onPendingChange: (isPending: boolean) => void;
 }
 
 /** The controls of one question, for Onboarding and for the profile. */
@@ -20,6 +21,7 @@ export function PreferenceSection({
   section,
   preferences,
   onChange,
+  onPendingChange,
 }: PreferenceSectionProps) {
   const { t } = useTranslation();
   const excludedIds = preferences.excludedIngredientIds;
@@ -41,6 +43,7 @@ export function PreferenceSection({
             label={t('filters.leaveOut')}
             ids={excludedIds}
             hiddenIds={ALLERGEN_IDS}
+            onPendingChange={onPendingChange}
             onChange={setExcludedIds}
           />
           <MultipleChoice

@@ -2,6 +2,7 @@ import { useAtom, useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ConfirmExclusionsButton } from '@/components/filters/ConfirmExclusionsButton';
 import {
   ActionBar,
   Column,
@@ -30,6 +31,7 @@ export function OnboardingScreen() {
   // Each answer is stored at once, so Skip never drops an exclusion.
   const [preferences, setPreferences] = useAtom(guestPreferencesAtom);
   const [stepIndex, setStepIndex] = useState(0);
+  const [hasPendingFood, setHasPendingFood] = useState(false);
   const section = PREFERENCE_SECTIONS[stepIndex] ?? 'diet';
   const finishOnboarding = () => setIsOnboarded(true);
   const goBack = () => setStepIndex(stepIndex - 1);
@@ -62,6 +64,7 @@ export function OnboardingScreen() {
         <PreferenceSection
           section={section}
           preferences={preferences}
+          onPendingChange={setHasPendingFood}
           onChange={changes => setPreferences({ ...preferences, ...changes })}
         />
       </ScrollBody>
@@ -70,7 +73,8 @@ export function OnboardingScreen() {
           <Button variant="outline" label={t('common.back')} onPress={goBack} />
         )}
         {stepIndex < PREFERENCE_SECTIONS.length - 1 ? (
-          <Button
+          <ConfirmExclusionsButton
+            hasPendingFood={hasPendingFood}
             label={t('preferences.continue')}
             onPress={() => setStepIndex(stepIndex + 1)}
           />

@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WEEK_SLOTS } from '@domain/plans/slots';
-import { LoadingView, Notice, SyncNotice } from '@/components/feedback';
+import { Notice, SyncNotice } from '@/components/feedback';
 import { FilterSheet } from '@/components/filters/FilterSheet';
 import { Screen } from '@/components/layout';
 import { BalanceLink } from '@/components/planner/BalanceLink';
@@ -24,7 +24,10 @@ export function PlannerScreen({
   const isUnfilled =
     useAtomValue(unfilledWeekAtom) === week.weekStart &&
     week.entries.length < WEEK_SLOTS.length;
-  const { fillWeek, isFilling, copyLastWeek } = usePlanFilling();
+  const [fillCount, setFillCount] = useState(0);
+  const { fillWeek, isFilling, copyLastWeek } = usePlanFilling(() =>
+    setFillCount(count => count + 1),
+  );
   const [sheet, setSheet] = useState<'menu' | 'options' | 'filters' | null>(
     null,
   );
@@ -40,6 +43,9 @@ export function PlannerScreen({
   const summary = (
     <>
       <SyncNotice />
+      {isFilling && (
+        <Notice isBusy tone="brand" message={t('planner.filling')} />
+      )}
       {isUnfilled && (
         <Notice
           message={t('planner.loosenFilters')}
@@ -58,13 +64,12 @@ export function PlannerScreen({
   return (
     <Screen>
       <WeekHeader onOpenMenu={() => setSheet('menu')} />
-      {isFilling ? (
-        <LoadingView />
-      ) : (
-        <EditableWeek week={week} summary={summary}>
-          {week.entries.length === 0 && <EmptyWeekCard {...fillActions} />}
-        </EditableWeek>
-      )}
+      {/* The key opens a newly filled week at today. */}
+      <EditableWeek key={fillCount} week={week} summary={summary}>
+        {week.entries.length === 0 && !isFilling && (
+          <EmptyWeekCard {...fillActions} />
+        )}
+      </EditableWeek>
       {sheet === 'menu' && (
         <PlanMenu
           {...fillActions}

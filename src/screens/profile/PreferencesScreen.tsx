@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { Preferences } from '@domain/account/types';
 import { BOUND_KEYS } from '@domain/nutrition/nutrientRange';
 import { nutrientRangeSchema } from '@domain/nutrition/schemas';
+import { ConfirmExclusionsButton } from '@/components/filters/ConfirmExclusionsButton';
 import { RangeFields } from '@/components/filters/RangeFields';
 import { ActionBar, BackHeader, Screen, ScrollBody } from '@/components/layout';
 import { PreferenceSection } from '@/components/preferences/PreferenceSection';
-import { AppText, Button } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNumberInputs } from '@/hooks/useNumberInputs';
 import { useSavePreferences } from '@/hooks/useSavePreferences';
@@ -21,6 +22,7 @@ export function PreferencesScreen({
   const { section } = route.params;
   const preferences = useAtomValue(preferencesAtom);
   const [choices, setChoices] = useState<Partial<Preferences>>({});
+  const [hasPendingFood, setHasPendingFood] = useState(false);
   const range = useNumberInputs(
     nutrientRangeSchema,
     preferences.nutrientDefaults,
@@ -50,11 +52,13 @@ export function PreferencesScreen({
             section={section}
             preferences={{ ...preferences, ...choices }}
             onChange={setChoices}
+            onPendingChange={setHasPendingFood}
           />
         )}
       </ScrollBody>
       <ActionBar>
-        <Button
+        <ConfirmExclusionsButton
+          hasPendingFood={hasPendingFood}
           label={t('common.save')}
           disabled={!range.values}
           isBusy={save.isPending}

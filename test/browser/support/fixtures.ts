@@ -8,28 +8,33 @@ import { createPhone } from './phone';
 // Chromium logs every 4xx and every offline request.
 const NETWORK_LOG = /^Failed to load resource/;
 
+// eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
+async function provideServer({}, provide) {
+  const server = await startTestServer({
+    environment: { IMPORT_ALLOW_IPS: '127.0.0.1', LOG_LEVEL: 'silent' },
+  });
+  const app = await serveBrowserEntry(server.url);
+  await provide({ ...server, appUrl: app.url });
+  await app.close();
+  await server.close();
+}
+
+/** Shares a server with other tests, so it may change only its own accounts. */
 export const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
-  async server({}, provide) {
-    const server = await startTestServer({
-      environment: { IMPORT_ALLOW_IPS: '127.0.0.1', LOG_LEVEL: 'silent' },
-    });
-    await provide(server);
-    await server.close();
-  },
+  sharedServer: [provideServer, { scope: 'worker' }],
+  server: ({ sharedServer }, provide) => provide(sharedServer),
 
   /** Opens the app on a new phone. Any console error fails the test. */
   async openPhone({ browser, server }, provide) {
-    const app = await serveBrowserEntry(server.url);
     const contexts = [];
     const errors = [];
     await provide(
       async ({ user, path = '/', isFreshInstall, time, ...options } = {}) => {
         const storageState = isFreshInstall
           ? undefined
-          : createStorageState(app.url, user);
+          : createStorageState(server.appUrl, user);
         const context = await browser.newContext({
-          baseURL: app.url,
+          baseURL: server.appUrl,
           storageState,
           ...options,
         });
@@ -49,7 +54,6 @@ export const test = baseTest.extend({
       },
     );
     await Promise.all(contexts.map(context => context.close()));
-    await app.close();
     expect(errors).toEqual([]);
   },
 
@@ -69,5 +73,8 @@ export const test = baseTest.extend({
     site.close();
   },
 });
+
+/** Has a server of its own, for tests that change the catalogue or the inbox. */
+export const isolatedTest = test.extend({ server: provideServer });
 
 export { expect };

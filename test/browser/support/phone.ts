@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 /** Drives the app by role and label, so only the active screen is matched. */
 export function createPhone(page) {
   const findByRole = (role, name?) =>
@@ -59,7 +61,7 @@ export async function findCentre(locator) {
 }
 
 export async function submitRegistration(phone) {
-  await phone.fill('E-mail', ' New.Member@Example.com ');
+  await phone.fill('E-mail', ` New.${randomUUID()}@Example.com `);
   await phone.fill('Password', 'a long password');
   await phone.tap('Create account');
 }
