@@ -52,6 +52,7 @@ function defineProject(name, options) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     defineProject('domain', nodeProject),
     defineProject('api', { ...nodeProject, ...databaseSetup }),

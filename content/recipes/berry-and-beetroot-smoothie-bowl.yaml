@@ -7,7 +7,7 @@ published: 2026-06-04
 ingredients:
   - 2 banana
   - 250 g frozen-berries
-  - 80 g cooked-beetroot, not in vinegar
+  - 80 g cooked-beetroot, plain
   - 200 ml fortified-oat-drink
   - 40 g rolled-oats
   - 3 tbsp hemp-seeds

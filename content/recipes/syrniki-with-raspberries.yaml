@@ -5,7 +5,7 @@ minutes: 25
 servings: 2
 published: 2026-01-13
 ingredients:
-  - 400 g quark, thick, any whey poured off
+  - 400 g quark, thick and well drained
   - 1 egg
   - 80 g plain-flour
   - 4 tsp sugar

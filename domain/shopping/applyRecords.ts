@@ -55,15 +55,24 @@ export function applyItemRecords(
   ];
 }
 
-/** Sorts by aisle and singular name, so that one food's units are adjacent. */
+/**
+ * Sorts by aisle and singular name, so that one food's units are adjacent.
+ * `sortNameCache` lets a caller that sorts after every tick skip the folding.
+ */
 export function sortItems<Item extends ShoppingItem>(
   items: readonly Item[],
+  sortNameCache = new Map<string, string>(),
 ): Item[] {
+  for (const { name } of items) {
+    if (!sortNameCache.has(name)) {
+      sortNameCache.set(name, tokenizeText(name).join(' '));
+    }
+  }
   return items
     .map(item => ({
       item,
       aisleIndex: AISLES.indexOf(item.aisle),
-      sortKey: `${tokenizeText(item.name).join(' ')}\n${item.id}`,
+      sortKey: `${sortNameCache.get(item.name)}\n${item.id}`,
     }))
     .sort(
       (left, right) =>

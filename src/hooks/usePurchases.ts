@@ -1,18 +1,12 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { useAtomValue } from 'jotai';
-import { useMemo } from 'react';
 import { acquirePlus, type PlusAction } from '@/services/acquirePlus';
-import { uidAtom } from '@/store/atoms/account';
 import { applyProfile } from '@/sync/applyProfile';
 import { useRuntime } from './useRuntime';
+import { useSubscriptions } from './useSubscriptions';
 
 export function usePurchases(onSuccess: (action: PlusAction) => void) {
-  const { api, store, device, createSubscriptions } = useRuntime();
-  const uid = useAtomValue(uidAtom);
-  const subscriptions = useMemo(
-    () => (uid ? createSubscriptions?.(uid, device.storage) : undefined),
-    [createSubscriptions, device, uid],
-  );
+  const { api, store } = useRuntime();
+  const subscriptions = useSubscriptions();
   return {
     canPurchase: subscriptions !== undefined,
     offers: useQuery({

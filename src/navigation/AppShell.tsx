@@ -5,10 +5,18 @@ import { ConfirmationHost } from '@/components/feedback/ConfirmationHost';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { SupportSheetHost } from '@/components/support/SupportSheetHost';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { useRenewalReporting } from '@/hooks/useSubscriptions';
 import { useColors } from '@/theme';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
+
+/** A component of its own, so that its subscriptions do not render the navigator. */
+function BackgroundTasks() {
+  useAppLifecycle();
+  useRenewalReporting();
+  return null;
+}
 
 export function AppShell() {
   const { surface } = useColors();
@@ -19,13 +27,13 @@ export function AppShell() {
     }),
     [surface],
   );
-  useAppLifecycle();
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
       theme={theme}
       documentTitle={{ enabled: false }}>
+      <BackgroundTasks />
       <BottomSheetModalProvider>
         <RootStack />
         <SupportSheetHost />

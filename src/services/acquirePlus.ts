@@ -87,3 +87,16 @@ export function acquirePlus(
       return purchasePeriod(accountApi, subscriptions, action);
   }
 }
+
+/** Submits the receipt if the store knows of a paid period that `profile` lacks. */
+export async function submitRenewal(
+  accountApi: Api['account'],
+  subscriptions: Subscriptions,
+  profile: Profile,
+): Promise<void> {
+  const { active, period, expiresAt } = await subscriptions.getEntitlement();
+  const isExtended = (expiresAt ?? '') > (profile.entitlement.expiresAt ?? '');
+  if (active && period !== 'trial' && isExtended) {
+    await restorePurchase(accountApi, subscriptions);
+  }
+}

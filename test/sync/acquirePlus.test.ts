@@ -1,4 +1,4 @@
-import { acquirePlus } from '@/services/acquirePlus';
+import { acquirePlus, submitRenewal } from '@/services/acquirePlus';
 import { isPlusAtom } from '@/store/atoms/account';
 import { applyProfile } from '@/sync/applyProfile';
 import { updateProfile } from '../../server/account/profiles';
@@ -169,4 +169,24 @@ it('learns of a lapse by syncing, and keeps the list usable', async () => {
   await phone.synchronize();
   expect(phone.store.get(isPlusAtom)).toBe(false);
   expect(await listServerTickedIds(user)).toEqual(ids);
+});
+
+describe('a renewal in the store', () => {
+  it('extends Plus on the server', async () => {
+    await submitRenewal(
+      phone.api.account,
+      createFakeSubscriptions('active'),
+      user.profile,
+    );
+    expect(await readServerTier()).toBe('plus');
+  });
+
+  it('is not inferred from a lapsed subscription', async () => {
+    await submitRenewal(
+      phone.api.account,
+      createFakeSubscriptions('lapsed'),
+      user.profile,
+    );
+    expect(await readServerTier()).toBe('standard');
+  });
 });

@@ -3,6 +3,7 @@ import { useSetAtom } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
+import { useTabPreloading } from '@/hooks/useTabPreloading';
 import { toastAtom } from '@/store/atoms/overlays';
 import { createStylesHook, spacing } from '@/theme';
 import type { TabRoutes } from '@/types/navigation';
@@ -19,6 +20,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const setToast = useSetAtom(toastAtom);
+  useTabPreloading(navigation);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {

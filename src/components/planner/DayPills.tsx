@@ -1,19 +1,22 @@
+import { useAtomValue } from 'jotai';
 import { StyleSheet } from 'react-native';
 import { DAY_INDEXES } from '@domain/plans/slots';
 import { getDayDate } from '@domain/plans/weekDates';
 import { Column, Row } from '@/components/layout';
 import { AppText, Touchable } from '@/components/ui';
 import { formatWeekday } from '@/i18n/formatDate';
+import { topDayAtom } from '@/store/atoms/planner';
 import { createStylesHook, radius, spacing } from '@/theme';
 
 interface DayPillsProps {
   weekStart: string;
-  selectedDay: number;
+  defaultDay: number;
   onSelect: (day: number) => void;
 }
 
-export function DayPills({ weekStart, selectedDay, onSelect }: DayPillsProps) {
+export function DayPills({ weekStart, defaultDay, onSelect }: DayPillsProps) {
   const styles = useStyles();
+  const selectedDay = useAtomValue(topDayAtom) ?? defaultDay;
   return (
     <Row role="tablist" style={styles.pills}>
       {DAY_INDEXES.map(day => {

@@ -1,16 +1,12 @@
-import { useAtomValue } from 'jotai';
-import {
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SlotAddress } from '@domain/plans/types';
 import { AwaitingSyncView } from '@/components/feedback';
 import { Column } from '@/components/layout';
 import { useAccessGates } from '@/hooks/useAccessGates';
 import { usePlanEditor } from '@/hooks/usePlanEditor';
+import { openSlotAtom, topDayAtom } from '@/store/atoms/planner';
 import {
   currentWeekAtom,
   todayIndexAtom,
@@ -18,7 +14,6 @@ import {
 } from '@/store/atoms/weeks';
 import { spacing } from '@/theme';
 import { DayPills } from './DayPills';
-import { SlotSheet } from './SlotSheet';
 import { WeekView, type WeekViewHandle } from './WeekView';
 
 /** `summary` stays below the day pills; `children` scroll above Monday. */
@@ -33,12 +28,12 @@ export function EditableWeek({
   const todayIndex =
     useAtomValue(currentWeekAtom) === week.weekStart ? dayIndex : undefined;
   const weekViewRef = useRef<WeekViewHandle>(null);
-  const [topDay, setTopDay] = useState(todayIndex ?? 0);
-  const [openAddress, setOpenAddress] = useState<SlotAddress | null>(null);
+  const setTopDay = useSetAtom(topDayAtom);
+  const setOpenSlot = useSetAtom(openSlotAtom);
 
   async function openSlot(address: SlotAddress) {
     if (await requireAccount('plan')) {
-      setOpenAddress(address);
+      setOpenSlot(address);
     }
   }
 
@@ -46,7 +41,7 @@ export function EditableWeek({
     <>
       <DayPills
         weekStart={week.weekStart}
-        selectedDay={topDay}
+        defaultDay={todayIndex ?? 0}
         onSelect={day => weekViewRef.current?.scrollToDay(day)}
       />
       {week.isStored ? (
@@ -69,9 +64,6 @@ export function EditableWeek({
         </>
       ) : (
         <AwaitingSyncView />
-      )}
-      {openAddress && (
-        <SlotSheet address={openAddress} onClose={() => setOpenAddress(null)} />
       )}
     </>
   );

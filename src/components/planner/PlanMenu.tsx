@@ -7,7 +7,7 @@ import type { FillRequest } from '@/hooks/usePlanFilling';
 import { isPlusAtom, preferencesAtom } from '@/store/atoms/account';
 import { weekOffsetAtom } from '@/store/atoms/weeks';
 
-interface FillActions {
+export interface FillActions {
   onFill: (request: FillRequest) => void;
   onChooseTheme: () => void;
 }

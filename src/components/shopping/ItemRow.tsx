@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ShoppingItem } from '@domain/shopping/types';
-import { CheckMark } from '@/components/forms';
-import { AppText, Caption, IconButton, Touchable } from '@/components/ui';
+import { AppText, Caption, IconButton } from '@/components/ui';
 import { formatAmount } from '@/i18n/formatAmount';
 import { capitalizeText } from '@/i18n/formatText';
 import { createStylesHook, spacing } from '@/theme';
+import { TickTarget } from './TickTarget';
 
 const MAX_NAMED_RECIPES = 2;
 
@@ -25,12 +25,10 @@ export const ItemRow = memo(({ item, onChange, onEdit }: ItemRowProps) => {
   const titles = recipeTitles.join(', ');
   return (
     <View style={styles.row}>
-      <Touchable
-        role="checkbox"
-        aria-checked={checked}
-        onPress={() => onChange({ ...item, checked: !checked })}
+      <TickTarget
+        isChecked={checked}
+        onChange={isChecked => onChange({ ...item, checked: isChecked })}
         style={[styles.target, !item.manual && styles.lastInRow]}>
-        <CheckMark isChecked={checked} />
         <View style={styles.text}>
           <AppText color={color} style={checked && styles.struck}>
             {name}
@@ -56,7 +54,7 @@ export const ItemRow = memo(({ item, onChange, onEdit }: ItemRowProps) => {
         <AppText variant="label" color={color}>
           {formatAmount(item)}
         </AppText>
-      </Touchable>
+      </TickTarget>
       {item.manual && (
         <IconButton
           icon="edit-2"

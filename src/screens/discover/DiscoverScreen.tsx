@@ -14,9 +14,21 @@ import { Column, Screen, ScrollRow, TabHeader } from '@/components/layout';
 import { Chip, IconButton, LinkCard } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import type { SearchParameters } from '@/services/recipesApi';
 import { appliedFiltersAtom } from '@/store/atoms/filters';
 import { spacing } from '@/theme';
 import type { DiscoverRoutes, ScreenProps } from '@/types/navigation';
+
+function TextSearch({
+  parameters,
+  onLeave,
+}: {
+  parameters: SearchParameters;
+  onLeave: () => void;
+}) {
+  useBackButton(onLeave, useIsFocused());
+  return <SearchResults parameters={parameters} />;
+}
 
 export function DiscoverScreen({
   navigation,
@@ -30,7 +42,6 @@ export function DiscoverScreen({
   const openArticles = () => navigation.navigate('Articles');
   const openPreset = (preset: PresetName) =>
     navigation.navigate('Results', { preset });
-  useBackButton(() => setSearchText(''), useIsFocused() && q !== '');
 
   return (
     <Screen>
@@ -83,7 +94,10 @@ export function DiscoverScreen({
           </Column>
         </ScrollView>
       ) : (
-        <SearchResults parameters={{ ...filters, q }} />
+        <TextSearch
+          parameters={{ ...filters, q }}
+          onLeave={() => setSearchText('')}
+        />
       )}
       {isFiltering && (
         <FilterSheet

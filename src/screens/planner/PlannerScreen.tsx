@@ -1,18 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WEEK_SLOTS } from '@domain/plans/slots';
 import { Notice, SyncNotice } from '@/components/feedback';
-import { FilterSheet } from '@/components/filters/FilterSheet';
 import { Screen } from '@/components/layout';
 import { BalanceLink } from '@/components/planner/BalanceLink';
 import { EditableWeek } from '@/components/planner/EditableWeek';
-import { EmptyWeekCard, PlanMenu } from '@/components/planner/PlanMenu';
-import { PlanOptionsSheet } from '@/components/planner/PlanOptionsSheet';
+import { EmptyWeekCard } from '@/components/planner/PlanMenu';
+import { PlannerSheets } from '@/components/planner/PlannerSheets';
 import { WeekHeader } from '@/components/planner/WeekHeader';
 import { usePlanFilling } from '@/hooks/usePlanFilling';
 import { useRuntime } from '@/hooks/useRuntime';
+import { planSheetAtom } from '@/store/atoms/planner';
 import { selectedWeekPlanAtom, unfilledWeekAtom } from '@/store/atoms/weeks';
 import type { PlannerRoutes, ScreenProps } from '@/types/navigation';
 
@@ -28,12 +28,7 @@ export function PlannerScreen({
   const { fillWeek, isFilling, copyLastWeek } = usePlanFilling(() =>
     setFillCount(count => count + 1),
   );
-  const [sheet, setSheet] = useState<'menu' | 'options' | 'filters' | null>(
-    null,
-  );
-  const closeSheet = () => setSheet(null);
-  const openFilters = () => setSheet('filters');
-  const openOptions = () => setSheet('options');
+  const setSheet = useSetAtom(planSheetAtom);
   const fillActions = {
     onFill: fillWeek,
     onChooseTheme: () => navigation.navigate('ThemedPlans'),
@@ -49,7 +44,10 @@ export function PlannerScreen({
       {isUnfilled && (
         <Notice
           message={t('planner.loosenFilters')}
-          action={{ label: t('filters.title'), onPress: openFilters }}
+          action={{
+            label: t('filters.title'),
+            onPress: () => setSheet('filters'),
+          }}
         />
       )}
       {week.meals.length > 0 && (
@@ -70,24 +68,7 @@ export function PlannerScreen({
           <EmptyWeekCard {...fillActions} />
         )}
       </EditableWeek>
-      {sheet === 'menu' && (
-        <PlanMenu
-          {...fillActions}
-          onCopyLastWeek={copyLastWeek}
-          onOpenOptions={openOptions}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet === 'options' && (
-        <PlanOptionsSheet
-          onOpenFilters={openFilters}
-          onGenerate={() => fillWeek({ kind: 'personal' })}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet === 'filters' && (
-        <FilterSheet onApply={openOptions} onClose={closeSheet} />
-      )}
+      <PlannerSheets {...fillActions} onCopyLastWeek={copyLastWeek} />
     </Screen>
   );
 }

@@ -23,11 +23,13 @@ const derivedItemsAtom = atom(get => {
   return deriveItems(weekStart, meals, get(ingredientTableAtom));
 });
 
+const sortNameCache = new Map<string, string>();
+
 const freshSectionsAtom = atom((get): ListSection[] => {
   const items = applyItemRecords(get(derivedItemsAtom), [
     ...get(recordAtoms.items).values(),
   ]);
-  const itemsBySection = groupBy(sortItems(items), item =>
+  const itemsBySection = groupBy(sortItems(items, sortNameCache), item =>
     item.staple ? 'cupboard' : item.aisle,
   );
   return listUnique<SectionId>([...get(aisleOrderAtom), ...AISLES, 'cupboard'])

@@ -11,12 +11,6 @@ import { readIngredients } from '../../../server/content/readIngredients';
 import { readRecipes } from '../../../server/content/readRecipes';
 import { buildRecipe } from '../../../server/recipes/buildRecipe';
 
-// Saving reads a food in a line's note, such as "not in vinegar", as contained.
-const KNOWN_FAILURE_IDS = [
-  'berry-and-beetroot-smoothie-bowl',
-  'syrniki-with-raspberries',
-];
-
 const ingredients = readIngredients('content');
 const catalogue = {
   table: indexById(ingredients),
@@ -72,14 +66,8 @@ describe('opening and saving each catalogue recipe without an edit', () => {
     ({ id }) => id,
   );
 
-  it('keeps containedIds, apart from the known failures', () => {
-    expect(changedIds.filter(id => !KNOWN_FAILURE_IDS.includes(id))).toEqual(
-      [],
-    );
-  });
-
-  it.failing.each(KNOWN_FAILURE_IDS)('keeps containedIds of %s', id => {
-    expect(changedIds).not.toContain(id);
+  it('keeps containedIds', () => {
+    expect(changedIds).toEqual([]);
   });
 
   it.each(['text', 'ingredientId', 'quantity', 'quantityMax', 'unit'])(

@@ -1,0 +1,25 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import type { TabRoutes } from '@/types/navigation';
+
+const PRELOADED_TABS: (keyof TabRoutes)[] = [
+  'ShoppingTab',
+  'PlannerTab',
+  'LibraryTab',
+];
+const PRELOAD_INTERVAL_MS = 700;
+
+/** Renders the tabs that show stored data in the background, so that they open at once. */
+export function useTabPreloading(
+  navigation: BottomTabBarProps['navigation'],
+): void {
+  useEffect(() => {
+    const timers = PRELOADED_TABS.map((name, index) =>
+      setTimeout(
+        () => navigation.preload(name),
+        (index + 1) * PRELOAD_INTERVAL_MS,
+      ),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+}

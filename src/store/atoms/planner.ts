@@ -1,0 +1,12 @@
+import { atom } from 'jotai';
+import type { SlotAddress } from '@domain/plans/types';
+
+// Atoms and not component state, so that changing them does not render 21 meals again.
+
+export const planSheetAtom = atom<'menu' | 'options' | 'filters' | null>(null);
+
+/** The slot whose sheet is open. */
+export const openSlotAtom = atom<SlotAddress | null>(null);
+
+/** The day at the top of the scrolled week; null until it has scrolled. */
+export const topDayAtom = atom<number | null>(null);
