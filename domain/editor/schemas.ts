@@ -61,6 +61,36 @@ function createAmountsSchema<Key extends string>(keys: readonly Key[]) {
   return object(fields as Record<Key, typeof amountField>);
 }
 
+// USDA's rounding puts pure fat and sugar slightly above the exact limits.
+const MAX_GRAMS_PER_100G = 105;
+const MAX_KCAL_PER_100G = 910;
+
+const nutrientsSchema = createAmountsSchema(NUTRIENT_KEYS).test(
+  'plausible',
+  (amounts, { path, createError }) => {
+    const {
+      kcal = 0,
+      protein = 0,
+      carbs = 0,
+      sugars = 0,
+      fat = 0,
+    } = amounts ?? {};
+    if (kcal > MAX_KCAL_PER_100G) {
+      return createError({
+        path: `${path}.kcal`,
+        message: 'This is more than pure fat has',
+      });
+    }
+    return (
+      !(protein + Math.max(carbs, sugars) + fat > MAX_GRAMS_PER_100G) ||
+      createError({
+        path: `${path}.protein`,
+        message: 'Protein, carbs and fat exceed 100 g',
+      })
+    );
+  },
+);
+
 const foodNameField = createTextField(LIMITS.titleLength);
 
 export const ingredientDraftSchema = object({
@@ -78,7 +108,7 @@ export const ingredientDraftSchema = object({
   containsFish: boolean().default(false),
   animalProduct: boolean().default(false),
   fdcId: createIntegerField(1, 100_000_000).nullable().default(null),
-  nutrientsPer100g: createAmountsSchema(NUTRIENT_KEYS),
+  nutrientsPer100g: nutrientsSchema,
   nutrientsEstimated: boolean().default(false),
   footprintClass: createEnumField(FOOTPRINT_CLASSES).nullable().default(null),
   plant: createLowerCaseField(LIMITS.titleLength)

@@ -12,6 +12,7 @@ export type EditorKind = (typeof EDITOR_KINDS)[number];
 export interface EditorListItem {
   id: string;
   title: string;
+  aliases: string[];
   status: ContentStatus;
   /** True when a saved edit is not live yet. */
   hasUnpublishedChanges: boolean;

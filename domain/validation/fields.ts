@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import { listUnique } from '../collections';
 import { LIMITS } from '../limits';
 import { isWeekStart } from '../plans/weekDates';
 import { parseDecimal } from '../text/parseDecimal';
@@ -94,8 +95,15 @@ export const emailField = createLowerCaseField(LIMITS.emailLength).email(
   'Enter an e-mail address, such as name@example.com',
 );
 
+const tagField = createLowerCaseField(LIMITS.tagLength).required();
+
 export const tagsField = yup
-  .array(createLowerCaseField(LIMITS.tagLength).required())
+  .array(tagField)
+  .transform(tags =>
+    Array.isArray(tags)
+      ? listUnique(tags.map(tag => tagField.cast(tag, { assert: false })))
+      : tags,
+  )
   .max(LIMITS.tagCount)
   .default([]);
 

@@ -20,7 +20,11 @@ export const ingredientResource: EditorResource<IngredientDraft> = {
   describeDraft: ({ name }) => ({ title: name }),
   async listLive(db) {
     const rows = await db
-      .select({ id: ingredients.id, title: ingredients.name })
+      .select({
+        id: ingredients.id,
+        title: ingredients.name,
+        aliases: ingredients.aliases,
+      })
       .from(ingredients);
     return rows.map(row => ({ ...row, status: 'published' }));
   },
@@ -37,7 +41,7 @@ export const ingredientResource: EditorResource<IngredientDraft> = {
       if (owner && owner.id !== id) {
         const field = name === draft.name ? 'draft.name' : 'draft.aliases';
         throw createInputError({
-          [field]: `"${name}" already names ${owner.name}`,
+          [field]: `The food ${owner.name} already has the name “${name}”. Choose another name, or remove this one.`,
         });
       }
     }

@@ -33,6 +33,7 @@ export async function listDocuments(
       return {
         id,
         title: latest.title,
+        aliases: live?.aliases ?? [],
         status: live?.status ?? 'draft',
         hasUnpublishedChanges: Boolean(record?.draft),
         thumbnailUrl: getPictureUrls(latest.pictureId ?? null).thumbnailUrl,

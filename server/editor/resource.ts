@@ -9,6 +9,7 @@ export interface LiveListItem {
   title: string;
   status: ContentStatus;
   pictureId?: string | null;
+  aliases?: string[];
 }
 
 /** Adapts one kind of record to the shared draft and publish workflow. */

@@ -49,7 +49,8 @@ function createResourceRoutes(
       const items = (await listDocuments(db, resource)).filter(
         item =>
           (!status || item.status === status) &&
-          (!q || matchesQuery(item.title, q)),
+          (!q ||
+            [item.title, ...item.aliases].some(name => matchesQuery(name, q))),
       );
       return context.json(slicePage(items, page));
     })

@@ -5,10 +5,14 @@ import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import type { EditorDocument } from '@domain/editor/types';
 import {
+  listOverlaps,
   mergeEdits,
   type DocumentForm,
 } from '@/components/editor/documentForm';
-import { describeBlockers } from '@/components/editor/messages';
+import {
+  describeBlockers,
+  describeConflict,
+} from '@/components/editor/messages';
 import type { DocumentAction, DocumentAddress } from '@/services/editorApi';
 import { hasErrorCode } from '@/services/requestError';
 import { useAction } from './useAction';
@@ -70,10 +74,12 @@ export function useDocumentEditor<Draft, Values extends FieldValues>(
       await (command === 'save' ? saveForm() : saveCopy());
       return t(`editor.done.${command}`);
     }
-    const saved =
-      document && (!isEdited || command === 'discard')
-        ? document
-        : await saveForm();
+    // Saving also checks the blockers again; another editor may have removed them.
+    const needsSave =
+      command === 'publish'
+        ? isEdited || Boolean(document?.blockers.length)
+        : isEdited && command !== 'discard';
+    const saved = document && !needsSave ? document : await saveForm();
     if (command === 'publish' && saved.blockers.length > 0) {
       return describeBlockers(saved.blockers);
     }
@@ -92,23 +98,29 @@ export function useDocumentEditor<Draft, Values extends FieldValues>(
   }
 
   async function resolveConflict() {
-    const theirs = await editor.getDocument<Draft>(address);
-    const merged = mergeEdits(
+    const theirs = await editor.getDocument<Draft>(address).catch(error => {
+      if (!hasErrorCode(error, 'not_found')) {
+        throw error;
+      }
+    });
+    const edits = [
       toValues(document?.draft),
       form.getValues(),
-      toValues(theirs.draft),
-    );
-    const resolution = merged ? 'merge' : 'copy';
-    const isConfirmed = await requestConfirmation({
-      title: t('editor.conflictTitle'),
-      message: t(`editor.conflicts.${resolution}.message`),
-      confirmLabel: t(`editor.conflicts.${resolution}.action`),
-      cancelLabel: t('common.keepEditing'),
+      toValues(theirs?.draft),
+    ] as const;
+    const merged = theirs && mergeEdits(...edits);
+    const confirmation = describeConflict({
+      theirStatus: theirs?.status,
+      ourStatus: document?.status,
+      overlaps: listOverlaps(...edits),
     });
-    if (isConfirmed && merged) {
+    if (!(await requestConfirmation(confirmation))) {
+      return;
+    }
+    if (theirs && merged) {
       showDocument(theirs);
       form.reset(merged, { keepDefaultValues: true });
-    } else if (isConfirmed) {
+    } else {
       showToast(await runCommand('duplicate'));
     }
   }

@@ -11,6 +11,11 @@ const SENSITIVE_SCREENS = [
   'ChangePassword',
 ];
 
+/** "SignIn" becomes "Sign in". */
+function formatScreenName(routeName: string): string {
+  return routeName.replace(/\B[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
+}
+
 export function useOpenSupport(): () => Promise<void> {
   const { device, store } = useRuntime();
   return useCallback(async () => {
@@ -22,6 +27,9 @@ export function useOpenSupport(): () => Promise<void> {
     const screenshot = SENSITIVE_SCREENS.includes(screen)
       ? null
       : await device.captureScreen().catch(() => null);
-    store.set(supportContextAtom, { screen, screenshot });
+    store.set(supportContextAtom, {
+      screen: formatScreenName(screen),
+      screenshot,
+    });
   }, [device, store]);
 }

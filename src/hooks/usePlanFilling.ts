@@ -44,6 +44,15 @@ export function usePlanFilling(onFilled?: () => void) {
           : { ...NO_FILTERS, ...store.get(dietaryRulesAtom) },
     });
     await synchronize();
+    if (
+      plan.entries.length < WEEK_SLOTS.length &&
+      plan.entries.every(({ locked }) => locked)
+    ) {
+      undo();
+      store.set(unfilledWeekAtom, weekStart);
+      showToast(t('planner.nothingMatches'));
+      return;
+    }
     store.set(
       unfilledWeekAtom,
       plan.entries.length < WEEK_SLOTS.length ? weekStart : null,

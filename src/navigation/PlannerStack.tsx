@@ -1,6 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { PlannerScreen } from '@/screens/planner/PlannerScreen';
-import { ThemedPlanScreen } from '@/screens/planner/ThemedPlanScreen';
 import { ThemedPlansScreen } from '@/screens/planner/ThemedPlansScreen';
 import { WeekBalanceScreen } from '@/screens/planner/WeekBalanceScreen';
 import type { PlannerRoutes } from '@/types/navigation';
@@ -14,7 +13,6 @@ export function PlannerStack() {
       <Stack.Screen name="Planner" component={PlannerScreen} />
       <Stack.Screen name="WeekBalance" component={WeekBalanceScreen} />
       <Stack.Screen name="ThemedPlans" component={ThemedPlansScreen} />
-      <Stack.Screen name="ThemedPlan" component={ThemedPlanScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { AppInfoScreen } from '@/screens/profile/AppInfoScreen';
 import { ChangePasswordScreen } from '@/screens/profile/ChangePasswordScreen';
-import { PreferencesScreen } from '@/screens/profile/PreferencesScreen';
 import { SettingsScreen } from '@/screens/profile/SettingsScreen';
 import type { ProfileRoutes } from '@/types/navigation';
 import { STACK_PROPS } from './stackOptions';
@@ -12,7 +11,6 @@ export function ProfileStack() {
   return (
     <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Profile" component={SettingsScreen} />
-      <Stack.Screen name="Preferences" component={PreferencesScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="About" component={AppInfoScreen} />
     </Stack.Navigator>

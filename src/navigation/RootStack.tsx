@@ -6,6 +6,8 @@ import { WebPageScreen } from '@/screens/articles/WebPageScreen';
 import { OwnRecipeScreen } from '@/screens/library/OwnRecipeScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
+import { ThemedPlanScreen } from '@/screens/planner/ThemedPlanScreen';
+import { PreferencesScreen } from '@/screens/profile/PreferencesScreen';
 import { CookingScreen } from '@/screens/recipe/CookingScreen';
 import { RecipeScreen } from '@/screens/recipe/RecipeScreen';
 import { isOnboardedAtom, roleAtom } from '@/store/atoms/account';
@@ -57,6 +59,8 @@ export function RootStack() {
           />
           <Stack.Screen name="Article" component={ArticleScreen} />
           <Stack.Screen name="WebPage" component={WebPageScreen} />
+          <Stack.Screen name="ThemedPlan" component={ThemedPlanScreen} />
+          <Stack.Screen name="Preferences" component={PreferencesScreen} />
           <Stack.Screen name="OwnRecipe" component={OwnRecipeScreen} />
           {role === 'editor' && (
             <Stack.Screen name="EditorFlow" component={EditorStack} />

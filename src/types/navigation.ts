@@ -17,7 +17,6 @@ export type PlannerRoutes = {
   Planner: undefined;
   WeekBalance: undefined;
   ThemedPlans: undefined;
-  ThemedPlan: { id: string };
 };
 
 export type ShoppingRoutes = { Shopping: undefined; AisleOrder: undefined };
@@ -26,7 +25,6 @@ export type LibraryRoutes = { MyRecipes: undefined; Import: undefined };
 
 export type ProfileRoutes = {
   Profile: undefined;
-  Preferences: { section: 'diet' | 'exclusions' | 'household' | 'nutrients' };
   ChangePassword: undefined;
   About: undefined;
 };
@@ -62,6 +60,8 @@ export type RootRoutes = {
   Cooking: { id: string; servings: number };
   Article: { id: string };
   WebPage: { url: string };
+  ThemedPlan: { id: string };
+  Preferences: { section: 'diet' | 'exclusions' | 'household' | 'nutrients' };
   OwnRecipe: { id: string; notice?: string };
   AuthFlow: NavigatorScreenParams<AuthRoutes>;
   Paywall: { reason: PaywallReason };

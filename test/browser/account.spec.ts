@@ -134,7 +134,7 @@ test('a purchase completes the save that the limit blocked', async ({
   await phone.tap(/^Save Shakshuka/);
 
   await phone.tap(/^Monthly €4.99/, 'radio');
-  await phone.tap('Subscribe now');
+  await phone.tap(/^Subscribe, €/);
 
   await expect
     .poll(async () => (await user.get('/saved-recipes')).body.total)
@@ -150,10 +150,10 @@ test('buying during the trial starts the paid period', async ({
     path: '/profile',
   });
   await phone.tap('Keep Plus after the trial');
-  await expect(phone.findButton('Subscribe now')).toBeVisible();
+  await expect(phone.findButton(/^Subscribe, €/)).toBeVisible();
   await expect(phone.findButton(/free trial/)).toHaveCount(0);
 
-  await phone.tap('Subscribe now');
+  await phone.tap(/^Subscribe, €/);
 
   await expect(phone.findText(/^Yearly, paid until/)).toBeVisible();
 });

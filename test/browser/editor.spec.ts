@@ -1,3 +1,4 @@
+import { createCatalogueDraft } from '../support/seedData';
 import { expect, isolatedTest as test } from './support/fixtures';
 
 async function openDocument(server, openPhone, tab, title) {
@@ -105,6 +106,9 @@ test('edits of the same field are both kept, one as a copy', async ({
 
   await phone.fill('Title', 'Chole ours');
   await phone.tap('Save draft');
+  await expect(
+    phone.findText('They have “Chole theirs”, you have “Chole ours”'),
+  ).toBeVisible();
   await phone.tap('Save mine as a copy');
 
   await expect
@@ -130,7 +134,9 @@ test('archiving shows the themed plan that uses a recipe', async ({
 
   await phone.tap('More actions');
   await phone.tap('Archive');
-  await expect(phone.findText(`The themed plan “${plan.title}”`)).toBeVisible();
+  await expect(
+    phone.findText(`In the themed plan “${plan.title}”`),
+  ).toBeVisible();
   await phone.tap('Archive');
 
   await expect(phone.findText(/^Archived$/)).toBeVisible();
@@ -152,7 +158,7 @@ test('an article is previewed as Markdown and published', async ({
   await phone.fill('Text', '## How it tastes\n\nLike celery.');
   await phone.tap('Link a recipe');
   await phone.fill('Search all recipes', 'chana masala');
-  await phone.tap(/^Chana masala/);
+  await phone.tap(/^Vegan Chana masala/);
 
   await phone.tapTab('Preview');
   await expect(phone.findText(/^How it tastes$/)).toBeVisible();
@@ -177,8 +183,9 @@ test('a meal of a themed plan is replaced in the week view', async ({
   );
 
   await phone.tap(/^Monday breakfast: /);
+  await phone.tap('Swap');
   await phone.fill('Search all recipes', 'banana pancakes');
-  await phone.tap(/^Banana pancakes/);
+  await phone.tap(/Banana pancakes/);
   await phone.tap('Publish changes');
 
   await expect
@@ -203,6 +210,7 @@ test("changing an ingredient's flag changes the diet of its recipes", async ({
 
   await phone.tap(/^Contains fish/, 'checkbox');
   await phone.tap('Publish changes');
+  await phone.tap('Update all recipes');
 
   await expect
     .poll(
@@ -224,4 +232,35 @@ test('leaving with unsaved edits asks first', async ({ server, openPhone }) => {
   await phone.tap('Keep editing');
 
   await expect(phone.findField('Title')).toHaveValue('Chole');
+});
+
+test('an edit of a draft that another editor deleted is saved as a new draft', async ({
+  server,
+  openPhone,
+}) => {
+  const editor = await server.createUser({ role: 'editor' });
+  const { id, version } = await createCatalogueDraft(editor, {
+    title: 'Gruel',
+  });
+  const phone = await openPhone({ user: editor, path: '/editor' });
+  await phone.tap(/^Gruel Draft/);
+  await phone.fill('Title', 'Better gruel');
+  await editor.post(`/editor/recipes/${id}/discard`, { version });
+
+  await phone.tap('Save draft');
+  await phone.tap('Save as a new draft');
+
+  await expect(phone.findField('Title')).toHaveValue('Better gruel (copy)');
+});
+
+test('an ingredient is found by its alias', async ({ server, openPhone }) => {
+  const phone = await openPhone({
+    user: await server.createUser({ role: 'editor' }),
+    path: '/editor',
+  });
+  await phone.tapTab('Ingredients');
+
+  await phone.fill('Search by name', 'zucchini');
+
+  await expect(phone.findButton('Courgette Published')).toBeVisible();
 });

@@ -205,7 +205,7 @@ test('a themed plan fills the week as previewed, with replacements marked', asyn
   await phone.tap('Use this plan');
 
   await expect(phone.findButton(/^Week balance/)).toBeVisible();
-  expect(previewedMeals.join()).toContain('replaced to suit you');
+  expect(previewedMeals.join()).toContain('replaced for you');
   expect(
     await phone
       .findButton(ANY_MEAL)
@@ -261,4 +261,35 @@ test('Discover shows the next planned meal', async ({ server, openPhone }) => {
   });
 
   await expect(phone.findButton(/^Tonight Chana masala/)).toBeVisible();
+});
+
+test('generating with no matching recipe keeps the week', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPlanner(
+    server,
+    openPhone,
+    [{ recipeId: 'chana-masala' }],
+    { preferences: { nutrientDefaults: { proteinMin: 300 } } },
+  );
+
+  await runMenuAction(phone, 'Generate personal plan');
+
+  await expect(phone.findText(/your week is unchanged/)).toBeVisible();
+  await expect(phone.findButton(ANY_MEAL)).toHaveText([/Chana masala/]);
+});
+
+test("a planned meal outside the user's diet is flagged", async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPlanner(
+    server,
+    openPhone,
+    [{ recipeId: 'shakshuka' }],
+    { preferences: { diet: 'vegan' } },
+  );
+
+  await expect(phone.findButton(/^Monday dinner: /)).toContainText('Not vegan');
 });

@@ -54,7 +54,7 @@ describe('the Paywall without Subscriptions', () => {
 
   it('says that purchases are unavailable, and offers none', () => {
     expect(screen.getByText(/Purchases are unavailable/)).toBeVisible();
-    expect(screen.queryByText(/Subscribe now|Restore/)).toBeNull();
+    expect(screen.queryByText(/Subscribe|Restore/)).toBeNull();
   });
 });
 

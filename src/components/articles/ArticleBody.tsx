@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Markdown, { type RenderRules } from 'react-native-markdown-display';
-import type { Article } from '@domain/articles/types';
+import type { ArticleView } from '@domain/articles/types';
 import { Column } from '@/components/layout';
+import { RecipeListCard } from '@/components/recipe/RecipeListCard';
 import { AppText, Heading } from '@/components/ui';
 import { createStylesHook, fonts, spacing, textStyles } from '@/theme';
 
@@ -12,8 +14,9 @@ const RULES: RenderRules = { image: () => null };
 export function ArticleBody({
   article,
 }: {
-  article: Pick<Article, 'title' | 'summary' | 'body'>;
+  article: Pick<ArticleView, 'title' | 'summary' | 'body' | 'linkedRecipes'>;
 }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
 
@@ -26,12 +29,18 @@ export function ArticleBody({
   }
 
   return (
-    <Column gap="sm">
+    <Column gap="md">
       <Heading variant="title">{article.title}</Heading>
       <AppText color="quietText">{article.summary}</AppText>
       <Markdown rules={RULES} style={styles} onLinkPress={openLink}>
         {article.body}
       </Markdown>
+      {article.linkedRecipes.length > 0 && (
+        <Heading>{t('articles.linkedRecipes')}</Heading>
+      )}
+      {article.linkedRecipes.map(recipe => (
+        <RecipeListCard key={recipe.id} recipe={recipe} />
+      ))}
     </Column>
   );
 }
@@ -42,6 +51,7 @@ const useStyles = createStylesHook(colors => {
     borderColor: colors.line,
     backgroundColor: colors.quietSurface,
   };
+  const block = { ...panel, marginVertical: spacing.sm };
   return StyleSheet.create({
     body: { ...textStyles.body, lineHeight: 25, color: colors.text },
     heading1: heading,
@@ -52,10 +62,12 @@ const useStyles = createStylesHook(colors => {
     strong: { fontFamily: fonts.semiBold, fontWeight: 'normal' },
     em: { fontFamily: fonts.italic, fontStyle: 'normal' },
     link: { color: colors.brand },
-    hr: { backgroundColor: colors.line },
-    blockquote: panel,
-    code_inline: panel,
-    code_block: panel,
-    fence: panel,
+    hr: { marginVertical: spacing.md, backgroundColor: colors.outline },
+    table: block,
+    tr: { borderColor: colors.line },
+    blockquote: block,
+    code_inline: { ...panel, padding: 0 },
+    code_block: block,
+    fence: block,
   });
 });

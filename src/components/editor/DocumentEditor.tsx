@@ -9,6 +9,7 @@ import {
   useDocumentEditor,
   type EditorCommand,
 } from '@/hooks/useDocumentEditor';
+import { useFeedback } from '@/hooks/useFeedback';
 import type { DocumentAddress } from '@/services/editorApi';
 import type { DocumentForm } from './documentForm';
 import { DocumentMenu } from './DocumentMenu';
@@ -28,6 +29,7 @@ export function DocumentEditor<Draft, Values extends FieldValues>({
   initialDocument,
 }: DocumentEditorProps<Draft, Values>) {
   const { t } = useTranslation();
+  const { requestConfirmation } = useFeedback();
   const { Fields, Preview } = definition;
   const { form, document, isEdited, runningCommand, submitCommand } =
     useDocumentEditor(definition, address, initialDocument);
@@ -37,10 +39,23 @@ export function DocumentEditor<Draft, Values extends FieldValues>({
   const hasChanges = isEdited || document?.hasUnpublishedChanges === true;
   const showPreview = form.handleSubmit(() => setMode('preview'));
 
+  async function confirmAndSubmit(command: EditorCommand) {
+    const changesLiveFood =
+      command === 'publish' && isLive && address.kind === 'ingredients';
+    const confirmation = {
+      title: t('editor.foodChangeTitle'),
+      message: t('editor.foodChangeMessage'),
+      confirmLabel: t('editor.foodChangeConfirm'),
+    };
+    if (!changesLiveFood || (await requestConfirmation(confirmation))) {
+      await submitCommand(command);
+    }
+  }
+
   const getCommandProps = (command: EditorCommand, isAvailable: boolean) => ({
     isBusy: runningCommand === command,
     disabled: runningCommand ? runningCommand !== command : !isAvailable,
-    onPress: () => submitCommand(command),
+    onPress: () => confirmAndSubmit(command),
   });
 
   return (

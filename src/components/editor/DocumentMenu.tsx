@@ -69,12 +69,16 @@ export function DocumentMenu({ kind, document, onCommand }: DocumentMenuProps) {
               label: t('editor.duplicate'),
               onPress: () => onCommand('duplicate'),
             },
-            document.status === 'published' &&
-              kind !== 'ingredients' && {
-                icon: 'archive',
-                label: archiveLabel,
-                onPress: archive.mutate,
-              },
+            document.status === 'published' && {
+              disabled: kind === 'ingredients',
+              detail:
+                kind === 'ingredients'
+                  ? t('editor.cannotArchiveFood')
+                  : undefined,
+              icon: 'archive',
+              label: archiveLabel,
+              onPress: archive.mutate,
+            },
             document.hasUnpublishedChanges && {
               icon: 'trash-2',
               label: discardLabel,

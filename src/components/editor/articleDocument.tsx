@@ -93,9 +93,13 @@ function Fields({ control, children }: FieldsProps<ArticleDraft>) {
 }
 
 function Preview({ draft }: { draft: ArticleDraft }) {
+  const { recipesById } = useRecipesById(draft.linkedRecipeIds);
+  const linkedRecipes = draft.linkedRecipeIds.flatMap(
+    id => recipesById.get(id) ?? [],
+  );
   return (
     <ScrollBody tabIndex={0}>
-      <ArticleBody article={draft} />
+      <ArticleBody article={{ ...draft, linkedRecipes }} />
     </ScrollBody>
   );
 }

@@ -1,8 +1,12 @@
 import type { PublishBlocker, RecipeUsage } from '@domain/editor/types';
+import type { ContentStatus } from '@domain/recipes/types';
 import { i18n } from '@/i18n';
+import type { Confirmation } from '@/store/atoms/overlays';
 
-function formatBulletList(heading: string, items: string[]): string {
-  return [heading, ...items.map(item => `• ${item}`)].join('\n');
+function formatBulletList(heading: string, items: (string | false)[]): string {
+  return [heading, ...items.filter(Boolean).map(item => `• ${item}`)].join(
+    '\n',
+  );
 }
 
 export function describeBlockers(blockers: PublishBlocker[]): string {
@@ -22,7 +26,54 @@ export function describeUsage(usage: RecipeUsage): string {
     ...usage.articleTitles.map(title =>
       i18n.t('editor.usedInArticle', { title }),
     ),
-    i18n.t('editor.saveCount', { count: usage.saveCount }),
-    i18n.t('editor.plannedCount', { count: usage.plannedMealCount }),
+    usage.saveCount > 0 &&
+      i18n.t('editor.saveCount', { count: usage.saveCount }),
+    usage.plannedMealCount > 0 &&
+      i18n.t('editor.plannedCount', { count: usage.plannedMealCount }),
   ]);
+}
+
+interface Conflict {
+  /** Undefined when the other editor deleted the draft. */
+  theirStatus: ContentStatus | undefined;
+  ourStatus: ContentStatus | undefined;
+  overlaps: { ours: unknown; theirs: unknown }[];
+}
+
+const MAX_QUOTED_LENGTH = 150;
+
+function isQuotable(value: unknown): boolean {
+  return typeof value !== 'object' && String(value).length <= MAX_QUOTED_LENGTH;
+}
+
+export function describeConflict({
+  theirStatus,
+  ourStatus,
+  overlaps,
+}: Conflict): Confirmation {
+  const editedKind = overlaps.length > 0 ? 'copy' : 'merge';
+  const kind = theirStatus ? editedKind : 'deleted';
+  const details = theirStatus
+    ? [
+        theirStatus !== ourStatus &&
+          i18n.t('editor.statusChanged', {
+            status: i18n.t(`editor.statuses.${theirStatus}`),
+          }),
+        ...overlaps.map(
+          values =>
+            isQuotable(values.theirs) &&
+            isQuotable(values.ours) &&
+            i18n.t('editor.overlap', values),
+        ),
+      ]
+    : [];
+  return {
+    title: i18n.t('editor.conflictTitle'),
+    message: formatBulletList(
+      i18n.t(`editor.conflicts.${kind}.message`),
+      details,
+    ),
+    confirmLabel: i18n.t(`editor.conflicts.${kind}.action`),
+    cancelLabel: i18n.t('common.keepEditing'),
+  };
 }

@@ -17,11 +17,11 @@ import { ErrorNotice, Notice } from '@/components/feedback';
 import { FormField } from '@/components/forms';
 import { ThemedWeek } from '@/components/planner/ThemedWeek';
 import { WeekView } from '@/components/planner/WeekView';
-import { RecipeChooser } from '@/components/recipe/RecipeChooser';
 import { useRecipesById } from '@/hooks/useRecipesById';
 import { useFieldBinding } from '@/hooks/useSchemaForm';
 import { formatSlot } from '@/i18n/formatDate';
 import type { DocumentForm, FieldsProps } from './documentForm';
+import { TemplateSlotSheet } from './TemplateSlotSheet';
 
 const ENTRY_DEFAULTS = {
   servings: DEFAULT_PREFERENCES.householdSize,
@@ -58,14 +58,13 @@ function Fields({ control, children }: FieldsProps<ThemedPlanDraft>) {
     );
   }
 
+  function moveMeal(source: SlotAddress, target: SlotAddress) {
+    applyEdits(listExchangeEdits(entries, source, target));
+  }
+
   return (
     <>
-      <WeekView
-        meals={meals}
-        onPressSlot={setOpenAddress}
-        onMove={(source, target) =>
-          applyEdits(listExchangeEdits(entries, source, target))
-        }>
+      <WeekView meals={meals} onPressSlot={setOpenAddress} onMove={moveMeal}>
         {children}
         {meals
           .filter(({ recipe }) => recipe.status !== 'published')
@@ -93,12 +92,13 @@ function Fields({ control, children }: FieldsProps<ThemedPlanDraft>) {
         <ErrorNotice error={error} onRetry={refetch} />
       </WeekView>
       {openAddress && (
-        <RecipeChooser
-          title={formatSlot(openAddress)}
-          parameters={{ tag: openAddress.slot }}
-          onChoose={({ id }) =>
-            applyEdits([createSlotEdit(openAddress, { recipeId: id })])
+        <TemplateSlotSheet
+          address={openAddress}
+          meals={meals}
+          onAssign={recipeId =>
+            applyEdits([createSlotEdit(openAddress, { recipeId })])
           }
+          onMove={moveMeal}
           onClose={() => setOpenAddress(null)}
         />
       )}

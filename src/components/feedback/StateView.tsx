@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText, Button, Heading, Icon, type IconName } from '@/components/ui';
 import { describeError } from '@/i18n/describeError';
-import { isRejection, RequestError } from '@/services/requestError';
+import { RequestError } from '@/services/requestError';
 import { createStylesHook, radius, spacing, useColors } from '@/theme';
 
 interface StateViewProps {
@@ -63,7 +63,7 @@ export function ErrorView({
     <StateView
       icon={isOffline ? 'cloud-off' : 'alert-circle'}
       title={describeError(error)}
-      message={isRejection(error) ? undefined : t('common.storedDataWorks')}>
+      message={isOffline ? t('common.storedDataWorks') : undefined}>
       <Button variant="outline" label={t('common.retry')} onPress={onRetry} />
     </StateView>
   );

@@ -14,6 +14,7 @@ export function SyncNotice() {
   const { t } = useTranslation();
   const isOffline = useAtomValue(isOfflineAtom);
   const failure = useAtomValue(syncFailureAtom);
+  const { scheduler } = useRuntime();
   const count = useAtomValue(pendingChangeCountAtom);
   if (!isOffline && !failure) {
     return null;
@@ -22,7 +23,15 @@ export function SyncNotice() {
     t(isOffline ? 'errors.kinds.offline' : 'errors.kinds.server'),
     count > 0 && t('sync.waiting', { count }),
   ];
-  return <Notice icon="cloud-off" message={joinParts(parts)} />;
+  return isOffline ? (
+    <Notice icon="cloud-off" message={joinParts(parts)} />
+  ) : (
+    <Notice
+      icon="alert-circle"
+      message={joinParts(parts)}
+      action={{ label: t('common.retry'), onPress: scheduler.requestSync }}
+    />
+  );
 }
 
 /** Stands in for account data that the device has not downloaded yet. */

@@ -91,6 +91,7 @@ function FilterForm({
           hasPendingFood={hasPendingFood}
           label={joinParts([
             t('filters.apply'),
+            !isValid && t('filters.checkLimits'),
             isValid &&
               count !== undefined &&
               t('discover.recipeCount', { count }),

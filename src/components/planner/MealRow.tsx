@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -5,6 +6,7 @@ import {
   findLeftoverPartner,
   type PlannedMeal,
 } from '@domain/plans/plannedMeals';
+import { DIET_RANKS } from '@domain/recipes/diet';
 import { RecipeRow } from '@/components/recipe/RecipeRow';
 import { Icon } from '@/components/ui';
 import type { MealDrag } from '@/hooks/useMealDrag';
@@ -12,6 +14,7 @@ import { i18n } from '@/i18n';
 import { formatSlot, formatWeekday } from '@/i18n/formatDate';
 import { formatRecipeTime, formatServings } from '@/i18n/formatRecipe';
 import { joinParts } from '@/i18n/formatText';
+import { dietAtom } from '@/store/atoms/account';
 
 const LONG_PRESS_MS = 300;
 
@@ -60,6 +63,14 @@ export function MealRow({ meal, meals, drag, onPress }: MealRowProps) {
   });
   const detail = describeMeal(meal, meals);
   const replacedLabel = meal.replaced && t('planner.replaced');
+  const diet = useAtomValue(dietAtom);
+  // An unverified recipe has its own notice, so only a known conflict is flagged.
+  const dietWarning =
+    DIET_RANKS[meal.recipe.diet] > DIET_RANKS[diet]
+      ? t('planner.outsideDiet', {
+          diet: t(`diets.${diet}.name`).toLowerCase(),
+        })
+      : undefined;
   const lockedLabel = meal.locked && t('planner.locked');
   const actionIcon = drag.isEnabled ? 'more-vertical' : 'chevron-right';
 
@@ -70,9 +81,11 @@ export function MealRow({ meal, meals, drag, onPress }: MealRowProps) {
           recipe={meal.recipe}
           overline={joinParts([t(`meals.${meal.slot}`), replacedLabel])}
           detail={detail}
+          warning={dietWarning}
           aria-label={joinParts([
             `${formatSlot(meal)}: ${meal.recipe.title}`,
             detail,
+            dietWarning,
             replacedLabel,
             lockedLabel,
           ])}

@@ -87,20 +87,25 @@ export function AddToWeekSheet({
         value={servings}
         onChange={setServings}
       />
+      <Button
+        label={
+          days.length === 0
+            ? t('planner.chooseDay')
+            : t(
+                replacedTitles.length > 0
+                  ? 'planner.addAndReplace'
+                  : 'planner.addMeals',
+                { count: days.length },
+              )
+        }
+        disabled={days.length === 0}
+        onPress={addMeals}
+      />
       {replacedTitles.length > 0 && (
         <Notice
           message={t('planner.replaces', { titles: replacedTitles.join(', ') })}
         />
       )}
-      <Button
-        label={
-          days.length === 0
-            ? t('planner.chooseDay')
-            : t('planner.addMeals', { count: days.length })
-        }
-        disabled={days.length === 0}
-        onPress={addMeals}
-      />
     </Sheet>
   );
 }

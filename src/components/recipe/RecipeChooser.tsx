@@ -43,6 +43,11 @@ export function RecipeOptions<Option extends RecipeSummary>({
               formatTimeAndEnergy(recipe),
               amount !== undefined && t('amounts.protein', { amount }),
             ])}
+            overline={
+              recipe.dietVerified
+                ? t(`diets.${recipe.diet}.name`)
+                : t('recipe.dietUnchecked')
+            }
             accessory={<Icon name="plus-circle" color="brand" />}
             onPress={() => onChoose(recipe)}
           />
@@ -55,6 +60,8 @@ export function RecipeOptions<Option extends RecipeSummary>({
 interface RecipeChooserProps {
   title: string;
   parameters: SearchParameters;
+  /** Narrows the list until a search is typed. */
+  initialTag?: string;
   onChoose: (recipe: RecipeSummary) => void;
   onClose: () => void;
 }
@@ -91,6 +98,7 @@ function SearchOptions({
 function ChooserContent({
   title,
   parameters,
+  initialTag,
   onChoose,
   onClose,
   children,
@@ -113,7 +121,11 @@ function ChooserContent({
           children
         ) : (
           <SearchOptions
-            parameters={{ ...parameters, q }}
+            parameters={{
+              ...parameters,
+              q,
+              tag: q === '' ? initialTag : undefined,
+            }}
             onChoose={onChoose}
           />
         )}

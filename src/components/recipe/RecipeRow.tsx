@@ -15,6 +15,7 @@ interface RecipeRowProps extends TouchableProps {
   recipe: Pick<RecipeSummary, 'title' | 'thumbnailUrl'>;
   overline?: string;
   detail: string;
+  warning?: string;
   accessory?: ReactNode;
 }
 
@@ -22,6 +23,7 @@ export function RecipeRow({
   recipe,
   overline,
   detail,
+  warning,
   accessory,
   ...touchableProps
 }: RecipeRowProps) {
@@ -36,6 +38,11 @@ export function RecipeRow({
           {recipe.title}
         </AppText>
         <Caption>{detail}</Caption>
+        {warning ? (
+          <Caption variant="captionStrong" color="accent">
+            {warning}
+          </Caption>
+        ) : null}
       </Column>
       {accessory}
     </Touchable>

@@ -177,7 +177,7 @@ export function SheetBody({ children }: PropsWithChildren) {
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    fill: { flex: 1 },
+    fill: { flex: 1, minWidth: 0 },
     background: {
       borderTopLeftRadius: radius.sheet,
       borderTopRightRadius: radius.sheet,

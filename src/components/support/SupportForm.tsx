@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LIMITS } from '@domain/limits';
 import { supportMessageSchema } from '@domain/support/tickets';
 import { ErrorNotice, StateView } from '@/components/feedback';
 import { EmailField, FormField, ToggleRow } from '@/components/forms';
@@ -81,6 +82,7 @@ export function SupportForm({ screen, screenshot, onClose }: SupportFormProps) {
         <FormField
           control={control}
           name="message"
+          maxLength={LIMITS.messageLength}
           label={t('support.message')}
           placeholder={t('support.messagePlaceholder')}
           multiline

@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ArticleBody } from '@/components/articles/ArticleBody';
 import { QueryView } from '@/components/feedback';
-import {
-  BackHeader,
-  Screen,
-  ScrollBody,
-  SectionHeader,
-} from '@/components/layout';
-import { RecipeListCard } from '@/components/recipe/RecipeListCard';
+import { BackHeader, Screen, ScrollBody } from '@/components/layout';
 import { useArticle } from '@/hooks/useArticles';
 import type { RootRoutes, ScreenProps } from '@/types/navigation';
 
@@ -20,12 +14,6 @@ export function ArticleScreen({ route }: ScreenProps<RootRoutes, 'Article'>) {
         {article => (
           <ScrollBody tabIndex={0}>
             <ArticleBody article={article} />
-            {article.linkedRecipes.length > 0 && (
-              <SectionHeader title={t('articles.linkedRecipes')} />
-            )}
-            {article.linkedRecipes.map(recipe => (
-              <RecipeListCard key={recipe.id} recipe={recipe} />
-            ))}
           </ScrollBody>
         )}
       </QueryView>

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { FieldValues } from 'react-hook-form';
 import { articleDocument } from '@/components/editor/articleDocument';
@@ -47,6 +48,8 @@ function DocumentLoader<Draft, Values extends FieldValues>({
 
 export function EditorDocumentScreen({ route }: RouteProps) {
   const { kind } = route.params;
+  // Keeps the ingredient index current while other editors publish.
+  useFocusEffect(useRuntime().scheduler.startPolling);
   return (
     <Screen>
       {kind === 'recipes' && (

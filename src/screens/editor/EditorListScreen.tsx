@@ -98,7 +98,9 @@ function DocumentList({
         </Column>
         <FilterChipBar
           label={t('editor.status')}
-          options={CONTENT_STATUSES}
+          options={CONTENT_STATUSES.filter(
+            name => kind !== 'ingredients' || name !== 'archived',
+          )}
           value={status}
           getLabel={name => t(`editor.statuses.${name}`)}
           onChange={setStatus}

@@ -113,7 +113,9 @@ export function PaywallScreen({
             {offers.data && (
               <Button
                 variant={hasTrial ? 'plain' : 'primary'}
-                label={t('paywall.subscribe')}
+                label={t(`paywall.subscribeFor.${period}`, {
+                  price: offers.data[period],
+                })}
                 style={styles.half}
                 {...getActionProps(period)}
               />
@@ -121,7 +123,6 @@ export function PaywallScreen({
             <Button
               variant="plain"
               label={t('paywall.restore')}
-              style={styles.half}
               {...getActionProps('restore')}
             />
           </Row>

@@ -8,17 +8,20 @@ import { usePlanFilling } from '@/hooks/usePlanFilling';
 import { useThemedPlan } from '@/hooks/useThemedPlans';
 import { formatWeekRange } from '@/i18n/formatDate';
 import { selectedWeekAtom } from '@/store/atoms/weeks';
-import type { PlannerRoutes, ScreenProps } from '@/types/navigation';
+import type { RootRoutes, ScreenProps } from '@/types/navigation';
 
 export function ThemedPlanScreen({
   navigation,
   route,
-}: ScreenProps<PlannerRoutes, 'ThemedPlan'>) {
+}: ScreenProps<RootRoutes, 'ThemedPlan'>) {
   const { t } = useTranslation();
   const themedPlanId = route.params.id;
   const range = formatWeekRange(useAtomValue(selectedWeekAtom));
   const { fillWeek, isFilling } = usePlanFilling(() =>
-    navigation.popTo('Planner'),
+    navigation.popTo('Tabs', {
+      screen: 'PlannerTab',
+      params: { screen: 'Planner', pop: true },
+    }),
   );
   return (
     <Screen>

@@ -13,11 +13,11 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNumberInputs } from '@/hooks/useNumberInputs';
 import { useSavePreferences } from '@/hooks/useSavePreferences';
 import { preferencesAtom } from '@/store/atoms/account';
-import type { ProfileRoutes, ScreenProps } from '@/types/navigation';
+import type { RootRoutes, ScreenProps } from '@/types/navigation';
 
 export function PreferencesScreen({
   route,
-}: ScreenProps<ProfileRoutes, 'Preferences'>) {
+}: ScreenProps<RootRoutes, 'Preferences'>) {
   const { t } = useTranslation();
   const { section } = route.params;
   const preferences = useAtomValue(preferencesAtom);

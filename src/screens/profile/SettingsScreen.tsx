@@ -12,7 +12,11 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { listBoundLabels } from '@/i18n/formatRecipe';
 import { capitalizeText, joinParts } from '@/i18n/formatText';
 import { preferencesAtom, roleAtom } from '@/store/atoms/account';
-import type { ProfileRoutes, ScreenProps } from '@/types/navigation';
+import type {
+  ProfileRoutes,
+  RootRoutes,
+  ScreenProps,
+} from '@/types/navigation';
 
 export function SettingsScreen({
   navigation,
@@ -27,7 +31,7 @@ export function SettingsScreen({
   useFocusEffect(useRuntime().scheduler.requestSync);
 
   function renderPreference(
-    section: ProfileRoutes['Preferences']['section'],
+    section: RootRoutes['Preferences']['section'],
     icon: IconName,
     summary: string,
   ) {

@@ -22,3 +22,5 @@ export const preferencesAtom = atom<Preferences>(
 export const excludedIdsAtom = atom(
   get => get(preferencesAtom).excludedIngredientIds,
 );
+
+export const dietAtom = atom(get => get(preferencesAtom).diet);
