@@ -21,6 +21,7 @@ import { createInputError, HttpError } from '../http/errors';
 import { adaptTemplate, toPlanEntry } from './adaptTemplate';
 import { loadPlannableMeals } from './plannableMeals';
 import { readSlots, writeSlots } from './queries';
+import { samplePool } from './samplePool';
 import { getStandardPlan } from './standardPlan';
 import { requireThemedPlan } from './themedQueries';
 
@@ -33,7 +34,7 @@ interface FillContext {
 
 async function createPersonalEntries(
   { db, catalogue, profile, lockedMeals }: FillContext,
-  { weekStart, filters, leftovers }: GenerationRequest,
+  { weekStart, filters: requested, leftovers }: GenerationRequest,
 ): Promise<PlanEntry[]> {
   const weekStarts = [weekStart, ...listPreviousWeeks(weekStart)];
   const slots = await readSlots(db, profile.uid, weekStarts);
@@ -43,9 +44,10 @@ async function createPersonalEntries(
         .filter(slot => slot.weekStart === week)
         .flatMap(({ recipeId }) => recipeId ?? []),
   );
+  const filters = resolvePlanFilters(catalogue, profile, requested);
   return generateWeek({
-    recipes: catalogue.plannableRecipes,
-    filters: resolvePlanFilters(catalogue, profile, filters),
+    recipes: samplePool(catalogue, filters),
+    filters,
     weekStart,
     fixedMeals: lockedMeals,
     // Counting the replaced meals as recent makes generating again give a new week.
