@@ -44,3 +44,16 @@ export function parseListItem(
     aisle: food?.aisle ?? DEFAULT_AISLE,
   };
 }
+
+/** Splits "bread, jam, soap" into items. "Onions, red" names one food and stays whole. */
+export function parseListItems(
+  text: string,
+  matcher: IngredientMatcher,
+): ParsedListItem[] {
+  const items = text
+    .split(/[,;](?!\d)|\n/)
+    .filter(part => part.trim() !== '')
+    .map(part => parseListItem(part, matcher));
+  const foodCount = items.filter(({ aisle }) => aisle !== DEFAULT_AISLE).length;
+  return foodCount > 1 ? items : [parseListItem(text, matcher)];
+}

@@ -1,6 +1,7 @@
 import { MIN_SERVINGS } from '../recipes/scaling';
 import type { SlotRecord } from '../sync/types';
-import { WEEK_SLOTS, findAtSlot } from './slots';
+import { findLeftoverPartner } from './plannedMeals';
+import { findAtSlot, WEEK_SLOTS } from './slots';
 import type { PlanEntry, SlotAddress } from './types';
 
 /** The new content of one slot. */
@@ -41,4 +42,14 @@ export function listExchangeEdits(
     createSlotEdit(source, findAtSlot(entries, target)),
     createSlotEdit(target, findAtSlot(entries, source)),
   ];
+}
+
+/** Swapping a dinner also swaps its leftover lunch, unless that is locked. */
+export function listSwappedSlots(
+  entries: readonly PlanEntry[],
+  address: SlotAddress,
+): SlotAddress[] {
+  const entry = findAtSlot(entries, address);
+  const lunch = entry?.slot === 'dinner' && findLeftoverPartner(entry, entries);
+  return lunch && !lunch.locked ? [address, lunch] : [address];
 }

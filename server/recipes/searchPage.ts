@@ -1,6 +1,7 @@
 import type { Profile } from '@domain/account/types';
 import { BOUNDED_NUTRIENTS } from '@domain/nutrition/nutrientRange';
-import { removeFilter } from '@domain/recipes/filters';
+import { removeFilter, type SearchFilters } from '@domain/recipes/filters';
+import { extractQueryFilters } from '@domain/recipes/queryFilters';
 import type { RelaxableFilter, SearchPage } from '@domain/recipes/responses';
 import type { SearchQuery } from '@domain/recipes/schemas';
 import type { Catalogue } from '../catalogue/catalogueCache';
@@ -16,15 +17,28 @@ const RELAXABLE_FILTERS: RelaxableFilter[] = [
 export function buildSearchPage(
   catalogue: Catalogue,
   profile: Profile | undefined,
-  query: SearchQuery,
+  request: SearchQuery,
 ): SearchPage {
-  const filters = resolveFilters(catalogue, profile, query);
-  const page = catalogue.searchRecipes(query, filters);
+  const typed = extractQueryFilters(request.q, catalogue.ingredients);
+  const filters = resolveFilters(catalogue, profile, request);
+
+  function searchRecipes({ excluded, maxMinutes, ...others }: SearchFilters) {
+    return catalogue.searchRecipes(
+      { ...request, q: typed.q },
+      {
+        ...others,
+        excluded: [...excluded, ...typed.excluded],
+        maxMinutes: Math.min(maxMinutes ?? Infinity, typed.maxMinutes),
+      },
+    );
+  }
+
+  const page = searchRecipes(filters);
 
   function countWithout(filter: RelaxableFilter) {
     const profileExclusions = profile?.excludedIngredientIds ?? [];
     const relaxed = removeFilter(filters, filter, profileExclusions);
-    return { filter, total: catalogue.searchRecipes(query, relaxed).total };
+    return { filter, total: searchRecipes(relaxed).total };
   }
 
   const relaxations = page.total > 0 ? [] : RELAXABLE_FILTERS.map(countWithout);

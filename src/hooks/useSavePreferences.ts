@@ -1,6 +1,6 @@
 import type { Preferences } from '@domain/account/types';
 import { guestPreferencesAtom, uidAtom } from '@/store/atoms/account';
-import { filterOverrideAtom } from '@/store/atoms/filters';
+import { appliedFiltersAtom } from '@/store/atoms/filters';
 import { applyProfile } from '@/sync/applyProfile';
 import { useAction } from './useAction';
 import { useRuntime } from './useRuntime';
@@ -14,7 +14,13 @@ export function useSavePreferences(onSaved: () => void) {
     } else {
       store.set(guestPreferencesAtom, current => ({ ...current, ...changes }));
     }
-    store.set(filterOverrideAtom, null);
+    // A changed preference replaces the filter of the same name.
+    const filters = store.get(appliedFiltersAtom);
+    store.set(appliedFiltersAtom, {
+      ...filters,
+      ...changes.nutrientDefaults,
+      diet: changes.diet ?? filters.diet,
+    });
     onSaved();
   });
 }

@@ -7,20 +7,10 @@ import type { SlotAddress } from '@domain/plans/types';
 import type { Recipe } from '@domain/recipes/types';
 import { uidAtom } from '@/store/atoms/account';
 import { isOfflineAtom } from '@/store/atoms/connection';
-import { appliedFiltersAtom } from '@/store/atoms/filters';
-import { storedRecipesAtom } from '@/store/atoms/localCopy';
-import { selectedWeekPlanAtom } from '@/store/atoms/weeks';
+import { swapContextAtom } from '@/store/atoms/planner';
 import { useRuntime } from './useRuntime';
 
 const SERVER_WAIT_MS = 1500;
-
-const localContextAtom = atom(get => ({
-  candidates: [...get(storedRecipesAtom).values()].filter(
-    ({ status }) => status === 'published',
-  ),
-  meals: get(selectedWeekPlanAtom).meals,
-  filters: get(appliedFiltersAtom),
-}));
 
 const canAskServerAtom = atom(
   get => get(uidAtom) !== null && !get(isOfflineAtom),
@@ -38,7 +28,7 @@ function limitWait<Result>(request: Promise<Result>): Promise<Result> {
 }
 
 function useWeekState() {
-  const context = useAtomValue(localContextAtom);
+  const context = useAtomValue(swapContextAtom);
   const entries = context.meals.map(({ day, slot, recipeId, locked }) => ({
     day,
     slot,

@@ -54,3 +54,15 @@ export function formatAmount({ quantity, quantityMax, unit }: Amount): string {
 export function formatAmountAndName(item: Amount & { name: string }): string {
   return `${formatAmount(item)} ${item.name}`.trim();
 }
+
+/** Rounds spoons and cups up to what can be measured: 10⅔ to 11, and 0.13 to ¼. */
+export function roundUpToMeasure(
+  quantity: number | null,
+  unit: Unit,
+): number | null {
+  if (quantity === null || DECIMAL_UNITS.includes(unit)) {
+    return quantity;
+  }
+  const step = quantity < 2 ? 0.25 : 1;
+  return Math.ceil(quantity / step) * step;
+}

@@ -53,7 +53,7 @@ export function createAccountSession(
     const uid = store.get(uidAtom);
     if (uid) {
       unbindAccount?.();
-      store.set(filterOverrideAtom, null);
+      store.set(filterOverrideAtom, {});
       store.set(supportMessageAtom, '');
       store.set(weekOffsetAtom, 0);
       store.set(unfilledWeekAtom, null);

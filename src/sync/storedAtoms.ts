@@ -5,6 +5,7 @@ import {
   profileAtom,
 } from '@/store/atoms/account';
 import { clockOffsetMsAtom } from '@/store/atoms/connection';
+import { filterOverrideAtom } from '@/store/atoms/filters';
 import { ingredientIndexAtom } from '@/store/atoms/ingredients';
 import {
   changeQueueAtom,
@@ -15,6 +16,7 @@ import {
   aisleOrderAtom,
   itemInputAtom,
   leftoversAtom,
+  listStartAtom,
   recipeDraftsAtom,
 } from '@/store/atoms/settings';
 import type { Persistence } from './persistence';
@@ -35,6 +37,7 @@ export async function bindDeviceAtoms({
   await Promise.all([
     bindValue('device/isOnboarded', isOnboardedAtom),
     bindValue('device/guestPreferences', guestPreferencesAtom),
+    bindValue('device/filters', filterOverrideAtom),
     bindValue('device/clockOffsetMs', clockOffsetMsAtom),
     bindValue('device/ingredientIndex', ingredientIndexAtom),
   ]);
@@ -52,6 +55,7 @@ export async function bindAccountAtoms(
     bindValue(`${account}itemInput`, itemInputAtom),
     bindValue(`${account}aisleOrder`, aisleOrderAtom),
     bindValue(`${account}leftovers`, leftoversAtom),
+    bindValue(`${account}listStart`, listStartAtom),
     bindValue(`${cache}snapshot`, snapshotAtom),
     bindMap(`${cache}recipes/`, storedRecipesAtom),
   ]);

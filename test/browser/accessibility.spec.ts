@@ -99,6 +99,7 @@ test("a member's screens pass axe and have large touch targets", async ({
     'Get Lovage Plus',
     'Close',
     /^Nutrient defaults/,
+    'Back',
     ['Planner', 'tab'],
     /^Monday dinner/,
     'Swap',

@@ -82,7 +82,6 @@ test('daily goals become bounds per serving', async ({ openPhone }) => {
 
   await phone.fill('Calories a day, kcal', '1,600');
   await phone.fill('Protein a day, g', ' 90 ');
-  await phone.tap('Use these goals');
 
   await expect(phone.findField('Calories, kcal: Min')).toHaveValue('426');
   await expect(phone.findField('Calories, kcal: Max')).toHaveValue('640');
@@ -177,4 +176,15 @@ test('a food that is typed but not picked cannot be taken for an exclusion', asy
   await phone.fill('Add an ingredient', 'walnut');
 
   await expect(phone.findButton('Pick a food first')).toBeDisabled();
+});
+
+test('applied filters survive a restart', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.tap('Filters');
+  await phone.fill('Protein, g: Min', '30');
+  await phone.tap(/^Apply/);
+
+  await phone.page.goto('/');
+
+  await expect(phone.findButton('≥ 30 g protein')).toBeVisible();
 });

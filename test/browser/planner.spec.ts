@@ -293,3 +293,34 @@ test("a planned meal outside the user's diet is flagged", async ({
 
   await expect(phone.findButton(/^Monday dinner: /)).toContainText('Not vegan');
 });
+
+test('one tap replaces every excluded meal', async ({ server, openPhone }) => {
+  const entry = { recipeId: 'tofu-satay-with-peanut-sauce' };
+  const phone = await openPlanner(server, openPhone, [entry, entry], {
+    preferences: { excludedIngredientIds: ['peanut'] },
+  });
+
+  await phone.tap('Replace all');
+
+  await expect(phone.findButton(ANY_MEAL)).toHaveCount(2);
+  await expect(phone.findText('Contains peanut')).toHaveCount(0);
+});
+
+test('swapping a dinner also swaps its leftovers', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPlanner(server, openPhone, [
+    { recipeId: 'chana-masala' },
+    { recipeId: 'chana-masala', slot: 'lunch' },
+  ]);
+
+  await phone.tap(/^Monday dinner: /);
+  await phone.tap('Swap');
+  await phone.fill('Search all recipes', 'aloo gobi');
+  await phone.tap(/^Vegan Aloo gobi/);
+
+  await expect(phone.findButton(/^Tuesday lunch: Aloo gobi/)).toContainText(
+    'Leftovers from Monday',
+  );
+});

@@ -1,3 +1,4 @@
+import { getDayDate } from '@domain/plans/weekDates';
 import { createOwnRecipe, CURRENT_WEEK, planMeals } from '../support/seedData';
 import { expect, test } from './support/fixtures';
 
@@ -84,7 +85,7 @@ test('a ticked row reopens when the plan needs more', async ({
   await expect(
     phone.findByRole(
       'checkbox',
-      'Quinoa 75 g more than you ticked Leek pilaf 225 g',
+      'Quinoa More than you ticked: 225 g in all Leek pilaf + 75 g',
     ),
   ).not.toBeChecked();
 });
@@ -155,4 +156,66 @@ test('the shared text follows the order of the aisles', async ({
   expect(text).toContain(
     'Grains and pulses\n- 150 g quinoa\n\nFruit and vegetables\n- 2 leeks',
   );
+});
+
+test('a typed list becomes one item for each entry', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openList(server, openPhone);
+
+  await addItem(phone, 'bread, 1,5 l oat milk, washing-up liquid');
+
+  await expect(phone.findButton(/^Edit /)).toHaveCount(3);
+  await expect(phone.findByRole('checkbox', 'Oat milk 1.5 l')).toBeVisible();
+});
+
+test('adding an item with an excluded food says so', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser({
+    preferences: { excludedIngredientIds: ['sesame'] },
+  });
+  const phone = await openPhone({ user, path: '/shopping' });
+
+  await phone.fill('Add an item', 'tahini');
+  await phone.tapFirst('Tahini');
+
+  await expect(phone.findByRole('status')).toContainText('Contains sesame');
+});
+
+test('cleared ingredients can be brought back later', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openList(server, openPhone);
+  await phone.tap(/^Leeks/, 'checkbox');
+  await phone.tap('Clear checked');
+
+  await phone.tap('List menu');
+  await phone.tap('Bring back cleared ingredients');
+
+  await expect(phone.findByRole('checkbox', /^Leeks/)).toBeChecked();
+});
+
+test('the list can leave out the meals of past days', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser();
+  const monday = await createOwnRecipe(user, { lines: ['2 leeks'] });
+  const tuesday = await createOwnRecipe(user, { lines: ['3 carrots'] });
+  await planMeals(user, [{ recipeId: monday.id }, { recipeId: tuesday.id }]);
+  const phone = await openPhone({
+    user,
+    path: '/shopping',
+    time: getDayDate(CURRENT_WEEK, 1),
+  });
+
+  await phone.tap('List menu');
+  await phone.tap(/^Only from Tuesday/, 'checkbox');
+  await phone.tap('Close');
+
+  await expect(phone.findByRole('checkbox')).toHaveText([/Carrots/]);
 });

@@ -12,6 +12,12 @@ export function NoResults({ relaxations }: { relaxations: Relaxation[] }) {
   const { t } = useTranslation();
   const [filters, setFilters] = useAtom(appliedFiltersAtom);
   const profileExclusions = useAtomValue(excludedIdsAtom);
+  // A guest's own exclusions arrive as a filter, but only the profile can remove them.
+  const options = relaxations.filter(
+    ({ filter }) =>
+      filter !== 'excluded' ||
+      filters.excluded.length > profileExclusions.length,
+  );
   const advice =
     profileExclusions.length > 0
       ? t('discover.tryOtherWithExclusions')
@@ -21,8 +27,8 @@ export function NoResults({ relaxations }: { relaxations: Relaxation[] }) {
       <StateView
         icon="search"
         title={t('discover.noResults')}
-        message={relaxations.length > 0 ? t('discover.loosenOne') : advice}>
-        {relaxations.map(({ filter, total }) => (
+        message={options.length > 0 ? t('discover.loosenOne') : advice}>
+        {options.map(({ filter, total }) => (
           <Button
             key={filter}
             variant="outline"

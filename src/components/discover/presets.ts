@@ -1,4 +1,5 @@
 import type { SearchFilters } from '@domain/recipes/filters';
+import { QUICK_MINUTES } from '@domain/recipes/queryFilters';
 import { getSeason } from '@domain/recipes/tags';
 import type { SearchParameters } from '@/services/recipesApi';
 
@@ -12,7 +13,6 @@ export const CHIP_PRESETS = [
 
 export type PresetName = (typeof RAIL_PRESETS | typeof CHIP_PRESETS)[number];
 
-const QUICK_MINUTES = 30;
 const HIGH_PROTEIN_GRAMS = 30;
 
 /** Narrows `filters` to a preset. A preset never loosens a filter. */

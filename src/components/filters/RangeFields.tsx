@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -13,7 +13,7 @@ import {
 } from '@domain/nutrition/schemas';
 import { FieldError, TextField } from '@/components/forms';
 import { Card, Column, Row } from '@/components/layout';
-import { AppText, Button, Caption, TextLink } from '@/components/ui';
+import { AppText, Caption, TextLink } from '@/components/ui';
 import { useNumberInputs, type NumberInputs } from '@/hooks/useNumberInputs';
 
 type RangeInputs = NumberInputs<typeof nutrientRangeSchema>;
@@ -25,6 +25,12 @@ function DailyGoals({
 }) {
   const { t } = useTranslation();
   const { values, getError, getInputProps } = useNumberInputs(dailyGoalsSchema);
+  const applyRange = useEffectEvent(onApply);
+  useEffect(() => {
+    if (values) {
+      applyRange(convertDailyGoals(values));
+    }
+  }, [values]);
   return (
     <Card>
       <TextField
@@ -38,12 +44,6 @@ function DailyGoals({
         {...getInputProps('protein')}
       />
       <Caption>{t('filters.goalsHint')}</Caption>
-      <Button
-        variant="outline"
-        label={t('filters.useGoals')}
-        disabled={!values?.kcal && !values?.protein}
-        onPress={() => values && onApply(convertDailyGoals(values))}
-      />
     </Card>
   );
 }
@@ -99,14 +99,7 @@ export function RangeFields({ inputs }: { inputs: RangeInputs }) {
           onPress={() => setIsGoalsOpen(!isGoalsOpen)}
         />
       </Row>
-      {isGoalsOpen && (
-        <DailyGoals
-          onApply={range => {
-            inputs.setValues(range);
-            setIsGoalsOpen(false);
-          }}
-        />
-      )}
+      {isGoalsOpen && <DailyGoals onApply={inputs.setValues} />}
       {BOUNDED_NUTRIENTS.map(nutrient => (
         <BoundsRow key={nutrient} nutrient={nutrient} inputs={inputs} />
       ))}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { roundNutrient } from '@domain/nutrition/nutrients';
 import type { WeekBalance } from '@domain/plans/balance';
 import {
   GOAL_NUTRIENTS,
@@ -10,6 +11,7 @@ import { Card, Column, Row } from '@/components/layout';
 import { FootprintSheet } from '@/components/recipe/RecipeBadges';
 import { AppText, Caption, ProgressBar, Touchable } from '@/components/ui';
 import { formatNumber, formatPercent } from '@/i18n/formatNumber';
+import { formatNutrient } from '@/i18n/formatRecipe';
 import { capitalizeText } from '@/i18n/formatText';
 import { spacing } from '@/theme';
 
@@ -64,20 +66,25 @@ export function BalanceTiles({ balance }: { balance: WeekBalance }) {
 export function NutrientBars({ balance }: { balance: WeekBalance }) {
   const { t } = useTranslation();
   return (
-    <Column role="list" gap="md">
+    <Column role="list" gap="sm">
       {BAR_NUTRIENTS.map(key => {
-        const { share, incomplete } = balance.nutrients[key];
+        const { dailyAverage, share, incomplete } = balance.nutrients[key];
         const needsAttention =
           key === 'sodium'
             ? share > 1
             : balance.lowNutrients.some(low => low === key);
         return (
           <Row key={key} role="listitem" accessible>
-            <AppText variant="secondary" style={styles.name}>
-              {key === 'sodium'
-                ? t('balance.saltLimit')
-                : capitalizeText(t(`nutrients.${key}`))}
-            </AppText>
+            <Column style={styles.name}>
+              <AppText variant="secondary">
+                {key === 'sodium'
+                  ? t('balance.saltLimit')
+                  : capitalizeText(t(`nutrients.${key}`))}
+              </AppText>
+              <Caption>
+                {formatNutrient(key, roundNutrient(key, dailyAverage))}
+              </Caption>
+            </Column>
             <ProgressBar
               share={share}
               color={needsAttention ? 'energy' : 'brand'}
@@ -107,6 +114,6 @@ const styles = StyleSheet.create({
   figure: { fontSize: 24 },
   fill: { flex: 1 },
   centred: { textAlign: 'center' },
-  name: { width: '30%' },
+  name: { width: '32%' },
   percent: { minWidth: 56, textAlign: 'right' },
 });

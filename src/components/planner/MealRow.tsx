@@ -6,7 +6,7 @@ import {
   findLeftoverPartner,
   type PlannedMeal,
 } from '@domain/plans/plannedMeals';
-import { DIET_RANKS } from '@domain/recipes/diet';
+import { DIET_RANKS, type Diet } from '@domain/recipes/diet';
 import { RecipeRow } from '@/components/recipe/RecipeRow';
 import { Icon } from '@/components/ui';
 import type { MealDrag } from '@/hooks/useMealDrag';
@@ -41,6 +41,18 @@ function describeMeal(meal: PlannedMeal, meals: PlannedMeal[]): string {
   ]);
 }
 
+function getDietWarning(
+  { recipe }: PlannedMeal,
+  diet: Diet,
+): string | undefined {
+  if (DIET_RANKS[recipe.diet] > DIET_RANKS[diet]) {
+    return i18n.t('planner.outsideDiet', {
+      diet: i18n.t(`diets.${diet}.name`).toLowerCase(),
+    });
+  }
+  return recipe.dietVerified ? undefined : i18n.t('planner.unchecked');
+}
+
 /** Having a long-press handler keeps the end of a drag from counting as a tap. */
 function ignoreLongPress() {}
 
@@ -63,14 +75,7 @@ export function MealRow({ meal, meals, drag, onPress }: MealRowProps) {
   });
   const detail = describeMeal(meal, meals);
   const replacedLabel = meal.replaced && t('planner.replaced');
-  const diet = useAtomValue(dietAtom);
-  // An unverified recipe has its own notice, so only a known conflict is flagged.
-  const dietWarning =
-    DIET_RANKS[meal.recipe.diet] > DIET_RANKS[diet]
-      ? t('planner.outsideDiet', {
-          diet: t(`diets.${diet}.name`).toLowerCase(),
-        })
-      : undefined;
+  const dietWarning = getDietWarning(meal, useAtomValue(dietAtom));
   const lockedLabel = meal.locked && t('planner.locked');
   const actionIcon = drag.isEnabled ? 'more-vertical' : 'chevron-right';
 

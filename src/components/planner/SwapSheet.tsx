@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listSwappedSlots } from '@domain/plans/slotEdits';
 import type { SlotAddress } from '@domain/plans/types';
 import type { Recipe } from '@domain/recipes/types';
 import { LoadingView } from '@/components/feedback';
@@ -18,7 +19,7 @@ import { useSwapSuggestions } from '@/hooks/useSwapSuggestions';
 import { formatSlot } from '@/i18n/formatDate';
 import { appliedFiltersAtom } from '@/store/atoms/filters';
 import { libraryAtom } from '@/store/atoms/library';
-import { selectedWeekAtom } from '@/store/atoms/weeks';
+import { selectedWeekPlanAtom } from '@/store/atoms/weeks';
 
 const SOURCES = ['suggested', 'library'] as const;
 
@@ -67,12 +68,13 @@ export function SwapSheet({
   const { api } = useRuntime();
   const queryClient = useQueryClient();
   const filters = useAtomValue(appliedFiltersAtom);
-  const { assignRecipe } = usePlanEditor(useAtomValue(selectedWeekAtom));
+  const { weekStart, entries } = useAtomValue(selectedWeekPlanAtom);
+  const { assignRecipe } = usePlanEditor(weekStart);
   const slot = formatSlot(address);
 
   function chooseRecipe(recipe: Recipe) {
     onClose();
-    assignRecipe(recipe, [address], {
+    assignRecipe(recipe, listSwappedSlots(entries, address), {
       message: t('planner.slotChanged', { slot }),
     });
   }

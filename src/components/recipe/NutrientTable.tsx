@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { groupBy } from '@domain/collections';
 import {
   getDailyShare,
+  listRichNutrients,
   NUTRIENT_KEYS,
   NUTRIENTS,
   type NutrientKey,
@@ -48,8 +49,16 @@ function NutrientRow({
 
 export function NutrientTable({ facts }: { facts: RecipeFacts }) {
   const { t } = useTranslation();
+  const richNames = listRichNutrients(facts.nutrientsPerServing)
+    .map(key => t(`nutrients.${key}`))
+    .join(', ');
   return (
     <Column gap="lg">
+      {richNames !== '' && (
+        <AppText variant="label" color="brand">
+          {t('recipe.richIn', { nutrient: richNames })}
+        </AppText>
+      )}
       <Caption>{t('recipe.nutrientsIntro')}</Caption>
       {GROUPS.map(([group, keys]) => (
         <View key={group}>

@@ -11,7 +11,7 @@ import { formatRecipeTime } from '@/i18n/formatRecipe';
 import { spacing } from '@/theme';
 import { DietBadge } from './DietBadge';
 
-const RICH_BADGE_COUNT = 2;
+const RICH_BADGE_COUNT = 1;
 
 export function FootprintSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

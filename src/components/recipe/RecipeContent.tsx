@@ -29,7 +29,7 @@ export function RecipeContent({
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('ingredients');
   return (
-    <Column gap="lg">
+    <Column gap="md">
       <Column gap="sm">
         <Heading variant="title">{recipe.title}</Heading>
         <RecipeBadges recipe={recipe} />

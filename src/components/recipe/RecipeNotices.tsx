@@ -16,17 +16,21 @@ export function RecipeNotices({
 }) {
   const { t } = useTranslation();
   const getName = useIngredientName();
-  const excludedId = findExcludedId(recipe, useAtomValue(excludedIdsAtom));
+  const excludedNames = useAtomValue(excludedIdsAtom)
+    .filter(id => findExcludedId(recipe, [id]))
+    .map(getName);
   const uncheckedLines = recipe.ingredients
     .filter(line => line.ingredientId === null)
     .map(line => `“${line.text}”`);
   return (
     <>
-      {excludedId && (
+      {excludedNames.length > 0 && (
         <Notice
           tone="error"
           icon="alert-triangle"
-          message={t('recipe.containsExcluded', { name: getName(excludedId) })}
+          message={t('recipe.containsExcluded', {
+            name: excludedNames.join(', '),
+          })}
         />
       )}
       {!recipe.dietVerified && (

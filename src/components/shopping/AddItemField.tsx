@@ -2,11 +2,11 @@ import { useAtom, useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '@domain/ingredients/displayName';
 import { LIMITS } from '@domain/limits';
-import { parseListItem } from '@domain/parsing/parseListItem';
+import { parseListItem, parseListItems } from '@domain/parsing/parseListItem';
 import { TextField } from '@/components/forms';
 import { Column, ScrollRow } from '@/components/layout';
 import { Chip, TextLink } from '@/components/ui';
-import { useListActions } from '@/hooks/useListActions';
+import { useAddItems } from '@/hooks/useAddItems';
 import { capitalizeText } from '@/i18n/formatText';
 import {
   ingredientMatcherAtom,
@@ -18,7 +18,7 @@ const SUGGESTION_COUNT = 5;
 const MIN_SUGGESTION_LENGTH = 3;
 
 function FoodSuggestions({ text }: { text: string }) {
-  const { addItem } = useListActions();
+  const addItems = useAddItems();
   const parsed = parseListItem(text, useAtomValue(ingredientMatcherAtom));
   const foods = useAtomValue(ingredientSearchAtom)
     .search(parsed.name, SUGGESTION_COUNT)
@@ -32,7 +32,7 @@ function FoodSuggestions({ text }: { text: string }) {
             key={food.id}
             icon="plus"
             label={capitalizeText(name)}
-            onPress={() => addItem({ ...parsed, name, aisle: food.aisle })}
+            onPress={() => addItems([{ ...parsed, name, aisle: food.aisle }])}
           />
         );
       })}
@@ -43,13 +43,13 @@ function FoodSuggestions({ text }: { text: string }) {
 export function AddItemField() {
   const { t } = useTranslation();
   const store = useStore();
-  const { addItem } = useListActions();
+  const addItems = useAddItems();
   const [text, setText] = useAtom(itemInputAtom);
   const typedLength = text.trim().length;
   const label = t('shopping.addItem');
   const submitText = () =>
     typedLength > 0 &&
-    addItem(parseListItem(text, store.get(ingredientMatcherAtom)));
+    addItems(parseListItems(text, store.get(ingredientMatcherAtom)));
   return (
     <>
       <Column inset>

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ShoppingItem } from '@domain/shopping/types';
 import { AppText, Caption, IconButton } from '@/components/ui';
-import { formatAmount } from '@/i18n/formatAmount';
 import { capitalizeText } from '@/i18n/formatText';
 import { createStylesHook, spacing } from '@/theme';
+import { formatItemAmount } from './formatListText';
 import { TickTarget } from './TickTarget';
 
 const MAX_NAMED_RECIPES = 2;
@@ -19,7 +19,7 @@ interface ItemRowProps {
 export const ItemRow = memo(({ item, onChange, onEdit }: ItemRowProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { checked, extraQuantity, recipeTitles, unit } = item;
+  const { checked, extraQuantity, recipeTitles } = item;
   const name = capitalizeText(item.name);
   const color = checked ? 'quietText' : 'text';
   const titles = recipeTitles.join(', ');
@@ -36,9 +36,12 @@ export const ItemRow = memo(({ item, onChange, onEdit }: ItemRowProps) => {
           {extraQuantity !== null && (
             <Caption variant="captionStrong" color="notice">
               {t('shopping.moreNeeded', {
-                amount: formatAmount({ quantity: extraQuantity, unit }),
+                total: formatItemAmount({ ...item, extraQuantity: null }),
               })}
             </Caption>
+          )}
+          {item.ingredientId === null && !item.manual && (
+            <Caption color="notice">{t('shopping.unchecked')}</Caption>
           )}
           {titles !== '' && (
             <Caption numberOfLines={1}>
@@ -52,7 +55,7 @@ export const ItemRow = memo(({ item, onChange, onEdit }: ItemRowProps) => {
           )}
         </View>
         <AppText variant="label" color={color}>
-          {formatAmount(item)}
+          {`${extraQuantity === null ? '' : '+ '}${formatItemAmount(item)}`}
         </AppText>
       </TickTarget>
       {item.manual && (

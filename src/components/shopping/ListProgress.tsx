@@ -10,9 +10,9 @@ import {
   Touchable,
 } from '@/components/ui';
 import { useListActions } from '@/hooks/useListActions';
-import { formatWeekName } from '@/i18n/formatDate';
+import { formatWeekday, formatWeekName } from '@/i18n/formatDate';
 import { joinParts } from '@/i18n/formatText';
-import { listSectionsAtom } from '@/store/atoms/shopping';
+import { firstListedDayAtom, listSectionsAtom } from '@/store/atoms/shopping';
 import { weekOffsetAtom } from '@/store/atoms/weeks';
 import { spacing } from '@/theme';
 import { countProgress } from './AisleHeader';
@@ -21,6 +21,11 @@ export function ListProgress({ onPressWeek }: { onPressWeek: () => void }) {
   const { t } = useTranslation();
   const { removeItems } = useListActions();
   const weekName = formatWeekName(useAtomValue(weekOffsetAtom));
+  const firstDay = useAtomValue(firstListedDayAtom);
+  const periodName =
+    firstDay > 0
+      ? t('shopping.fromDay', { day: formatWeekday(firstDay) })
+      : weekName;
   const items = useAtomValue(listSectionsAtom).flatMap(
     section => section.items,
   );
@@ -36,7 +41,7 @@ export function ListProgress({ onPressWeek }: { onPressWeek: () => void }) {
             color="quietText"
             style={styles.weekLabel}>
             {joinParts([
-              weekName,
+              periodName,
               progress.total > 0 && t('shopping.progress', progress),
             ])}
           </AppText>

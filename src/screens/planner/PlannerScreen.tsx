@@ -7,6 +7,7 @@ import { Notice, SyncNotice } from '@/components/feedback';
 import { Screen } from '@/components/layout';
 import { BalanceLink } from '@/components/planner/BalanceLink';
 import { EditableWeek } from '@/components/planner/EditableWeek';
+import { ExcludedMealsNotice } from '@/components/planner/ExcludedMealsNotice';
 import { EmptyWeekCard } from '@/components/planner/PlanMenu';
 import { PlannerSheets } from '@/components/planner/PlannerSheets';
 import { WeekHeader } from '@/components/planner/WeekHeader';
@@ -38,6 +39,7 @@ export function PlannerScreen({
   const summary = (
     <>
       <SyncNotice />
+      <ExcludedMealsNotice week={week} />
       {isFilling && (
         <Notice isBusy tone="brand" message={t('planner.filling')} />
       )}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { findExcludedId } from '@domain/recipes/filters';
 import { MAX_SERVINGS } from '@domain/recipes/scaling';
 import type { Recipe } from '@domain/recipes/types';
 import { QueryView } from '@/components/feedback';
@@ -17,7 +18,7 @@ import { preferencesAtom } from '@/store/atoms/account';
 import { createStylesHook, radius, spacing } from '@/theme';
 import type { RootRoutes, ScreenProps } from '@/types/navigation';
 
-const HERO_HEIGHT = 310;
+const HERO_HEIGHT = 270;
 // The toolbar and the rounded edge of the content cover this much of the picture.
 const COVERED_HERO_HEIGHT = 84;
 
@@ -31,7 +32,8 @@ function RecipeDetail({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { householdSize } = useAtomValue(preferencesAtom);
+  const { householdSize, excludedIngredientIds } =
+    useAtomValue(preferencesAtom);
   const solidOffset =
     HERO_HEIGHT - COVERED_HERO_HEIGHT - useSafeAreaInsets().top;
   const [chosenServings, setChosenServings] = useState(plannedServings);
@@ -70,6 +72,7 @@ function RecipeDetail({
           variant="outline"
           icon="calendar"
           label={t('recipe.addToWeek')}
+          disabled={findExcludedId(recipe, excludedIngredientIds) !== undefined}
           onPress={() => setIsAdding(true)}
         />
         {recipe.steps.length > 0 && (

@@ -1,21 +1,21 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useAtom, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SyncNotice } from '@/components/feedback';
 import { Column, Screen, TabHeader } from '@/components/layout';
-import { ActionSheet } from '@/components/sheets';
 import { AddItemField } from '@/components/shopping/AddItemField';
 import { formatListText } from '@/components/shopping/formatListText';
 import { ListContent } from '@/components/shopping/ListContent';
+import { ListMenu } from '@/components/shopping/ListMenu';
 import { ListProgress } from '@/components/shopping/ListProgress';
 import { IconButton } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { formatWeekRange } from '@/i18n/formatDate';
 import { listSectionsAtom } from '@/store/atoms/shopping';
-import { selectedWeekAtom, weekOffsetAtom } from '@/store/atoms/weeks';
+import { selectedWeekAtom } from '@/store/atoms/weeks';
 import { spacing } from '@/theme';
 import type { ScreenProps, ShoppingRoutes } from '@/types/navigation';
 
@@ -24,7 +24,6 @@ export function ShoppingScreen({
 }: ScreenProps<ShoppingRoutes, 'Shopping'>) {
   const { t } = useTranslation();
   const { device, scheduler, store } = useRuntime();
-  const [weekOffset, setWeekOffset] = useAtom(weekOffsetAtom);
   const range = formatWeekRange(useAtomValue(selectedWeekAtom));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   useFocusEffect(scheduler.startPolling);
@@ -58,28 +57,11 @@ export function ShoppingScreen({
         </Column>
         <AddItemField />
       </Column>
-      <ListContent key={weekOffset} />
+      <ListContent key={range} />
       {isMenuOpen && (
-        <ActionSheet
-          title={t('shopping.menuTitle')}
+        <ListMenu
+          onOrderAisles={() => navigation.navigate('AisleOrder')}
           onClose={() => setIsMenuOpen(false)}
-          actions={[
-            weekOffset !== 0 && {
-              icon: 'calendar',
-              label: t('shopping.showThisWeek'),
-              onPress: () => setWeekOffset(0),
-            },
-            weekOffset !== 1 && {
-              icon: 'calendar',
-              label: t('shopping.showNextWeek'),
-              onPress: () => setWeekOffset(1),
-            },
-            {
-              icon: 'list',
-              label: t('shopping.orderAisles'),
-              onPress: () => navigation.navigate('AisleOrder'),
-            },
-          ]}
         />
       )}
     </Screen>

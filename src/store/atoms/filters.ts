@@ -14,20 +14,29 @@ const defaultFiltersAtom = atom((get): SearchFilters => {
   };
 });
 
-/** Null until the user applies filters, and again after a change of preferences. */
-export const filterOverrideAtom = atom<SearchFilters | null>(null);
+/** The applied filters that differ from the preferences. */
+export const filterOverrideAtom = atom<Partial<SearchFilters>>({});
 
 /** Always includes the exclusions of the profile. */
 export const appliedFiltersAtom = atom(
   (get): SearchFilters => {
     const defaults = get(defaultFiltersAtom);
-    const filters = get(filterOverrideAtom) ?? defaults;
+    const filters = { ...defaults, ...get(filterOverrideAtom) };
     return {
       ...filters,
       excluded: listUnique([...defaults.excluded, ...filters.excluded]),
     };
   },
-  (_get, set, filters: SearchFilters) => set(filterOverrideAtom, filters),
+  (get, set, filters: SearchFilters) => {
+    const defaults = get(defaultFiltersAtom);
+    const changes = Object.entries(filters).filter(
+      ([key, value]) => value !== defaults[key as keyof SearchFilters],
+    );
+    set(filterOverrideAtom, {
+      ...Object.fromEntries(changes),
+      excluded: filters.excluded.filter(id => !defaults.excluded.includes(id)),
+    });
+  },
 );
 
 /** For articles and ready-made plans: the profile's diet and every exclusion. */

@@ -1,5 +1,17 @@
 import { atom } from 'jotai';
 import type { SlotAddress } from '@domain/plans/types';
+import { appliedFiltersAtom } from './filters';
+import { storedRecipesAtom } from './localCopy';
+import { selectedWeekPlanAtom } from './weeks';
+
+/** The input of the swap rules, with the recipes on the device as candidates. */
+export const swapContextAtom = atom(get => ({
+  candidates: [...get(storedRecipesAtom).values()].filter(
+    ({ status }) => status === 'published',
+  ),
+  meals: get(selectedWeekPlanAtom).meals,
+  filters: get(appliedFiltersAtom),
+}));
 
 // Atoms and not component state, so that changing them does not render 21 meals again.
 

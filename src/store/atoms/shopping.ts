@@ -8,8 +8,8 @@ import { deriveItems } from '@domain/shopping/deriveItems';
 import type { ShoppingItem } from '@domain/shopping/types';
 import { ingredientTableAtom } from './ingredients';
 import { recordAtoms } from './localCopy';
-import { aisleOrderAtom } from './settings';
-import { selectedWeekPlanAtom } from './weeks';
+import { aisleOrderAtom, listStartAtom } from './settings';
+import { selectedWeekAtom, selectedWeekPlanAtom } from './weeks';
 
 export type SectionId = Aisle | 'cupboard';
 
@@ -18,9 +18,18 @@ export interface ListSection {
   items: ShoppingItem[];
 }
 
+export const firstListedDayAtom = atom(get => {
+  const start = get(listStartAtom);
+  return start?.weekStart === get(selectedWeekAtom) ? start.day : 0;
+});
+
 const derivedItemsAtom = atom(get => {
   const { weekStart, meals } = get(selectedWeekPlanAtom);
-  return deriveItems(weekStart, meals, get(ingredientTableAtom));
+  return deriveItems(
+    weekStart,
+    meals.filter(({ day }) => day >= get(firstListedDayAtom)),
+    get(ingredientTableAtom),
+  );
 });
 
 const sortNameCache = new Map<string, string>();

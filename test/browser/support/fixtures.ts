@@ -8,7 +8,6 @@ import { createPhone } from './phone';
 // Chromium logs every 4xx and every offline request.
 const NETWORK_LOG = /^Failed to load resource/;
 
-// eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
 async function provideServer({}, provide) {
   const server = await startTestServer({
     environment: { IMPORT_ALLOW_IPS: '127.0.0.1', LOG_LEVEL: 'silent' },
@@ -58,7 +57,6 @@ export const test = baseTest.extend({
   },
 
   /** Serves one page on loopback and resolves to its address. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   async servePage({}, provide) {
     const site = createServer().listen(0, '127.0.0.1');
     await once(site, 'listening');
