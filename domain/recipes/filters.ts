@@ -7,6 +7,8 @@ import { matchesDiet, type Diet } from './diet';
 import type { RelaxableFilter } from './responses';
 import type { Recipe } from './types';
 
+export const QUICK_MINUTES = 30;
+
 export interface SearchFilters extends NutrientRange {
   diet: Diet;
   maxMinutes: number | null;

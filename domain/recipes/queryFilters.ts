@@ -1,8 +1,7 @@
 import type { IngredientSearch } from '../ingredients/ingredientSearch';
 import type { IngredientSummary } from '../ingredients/types';
 import { foldText } from '../text/foldText';
-
-export const QUICK_MINUTES = 30;
+import { QUICK_MINUTES } from './filters';
 
 const FREE_FROM = /\b((?:tree )?\S+) free\b/g;
 const WITHOUT = /\b(?:no|without) (?!cook|bake|knead)(.+?)(?= with |$)/g;

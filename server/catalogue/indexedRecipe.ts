@@ -1,5 +1,5 @@
 import { crc32 } from 'node:zlib';
-import type { IngredientTable } from '@domain/ingredients/types';
+import { WATER_ID, type IngredientTable } from '@domain/ingredients/types';
 import {
   toPlannableRecipe,
   type PlannableRecipe,
@@ -34,9 +34,10 @@ export function toIndexedRecipe(
     id: recipe.id,
     plannable: toPlannableRecipe({ ...recipe, containedIds }, table),
     summary: summarizeRecipe(recipe),
-    lineIngredientIds: recipe.ingredients.flatMap(line =>
-      internId(line.ingredientId),
-    ),
+    // Water's aliases, such as "pasta water", would match unrelated dishes.
+    lineIngredientIds: recipe.ingredients
+      .filter(line => line.ingredientId !== WATER_ID)
+      .flatMap(line => internId(line.ingredientId)),
     peakSeasons: listPeakSeasons(recipe.tags),
     foldedTitle: foldText(recipe.title),
     publishedAt: recipe.publishedAt ?? '',

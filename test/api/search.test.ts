@@ -262,3 +262,10 @@ describe('ingredient autocomplete', () => {
     expect(first.id).toBe(expectedId);
   });
 });
+
+test('an alias of water does not match the recipes that use water', async () => {
+  const { body } = await server.guest.get('/recipes?q=pasta&limit=100');
+
+  expect(body.items.map(({ id }) => id)).not.toContain('chana-masala');
+  expect(body.total).toBeLessThan(100);
+});

@@ -1,5 +1,6 @@
 import { getDailyShare, type NutrientKey } from '../../nutrition/nutrients';
 import type { Diet } from '../../recipes/diet';
+import { QUICK_MINUTES } from '../../recipes/filters';
 import {
   listPeakSeasons,
   MEAL_SLOTS,
@@ -50,6 +51,10 @@ function estimateShare(recipe: PlannableRecipe, key: NutrientKey): number {
   return amount === undefined
     ? 1 / MEAL_SLOTS.length
     : getDailyShare(key, amount);
+}
+
+function isSlowBreakfast({ tags, prepMinutes }: PlannableRecipe): boolean {
+  return tags.includes('breakfast') && prepMinutes > QUICK_MINUTES;
 }
 
 function getSeasonCost(recipe: PlannableRecipe, season: Season): number {
@@ -104,6 +109,7 @@ export function createCandidateLookup({
         (recipe.nutrientsIncomplete ? GOAL_WEIGHTS.incompleteNutrients : 0) +
         (GOAL_WEIGHTS.recentUse[recentWeekIndex] ?? 0) +
         (recipe.diet === diet ? 0 : GOAL_WEIGHTS.stricterDiet) +
+        (isSlowBreakfast(recipe) ? GOAL_WEIGHTS.slowBreakfast : 0) +
         getSeasonCost(recipe, season) +
         GOAL_WEIGHTS.noise * random(),
       useCount: 0,

@@ -10,6 +10,8 @@ export const GOAL_WEIGHTS = {
   sodiumExcess: 50,
   /** Per meal of last week beyond `MAX_LAST_WEEK_MEALS`. */
   lastWeekExcess: 40,
+  /** Per breakfast recipe that takes longer than `QUICK_MINUTES`. */
+  slowBreakfast: 5,
   /** Per meal whose recipe was in last week, and in the week before. */
   recentUse: [2.5, 1.25],
   /** Per recipe beyond `MAX_RECIPES_PER_KEYWORD` that shares a keyword. */

@@ -1,5 +1,4 @@
-import type { SearchFilters } from '@domain/recipes/filters';
-import { QUICK_MINUTES } from '@domain/recipes/queryFilters';
+import { QUICK_MINUTES, type SearchFilters } from '@domain/recipes/filters';
 import { getSeason } from '@domain/recipes/tags';
 import type { SearchParameters } from '@/services/recipesApi';
 

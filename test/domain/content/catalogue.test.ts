@@ -135,3 +135,23 @@ describe.each<[string, Partial<SearchFilters>]>([
     expect(taggedMeals).toHaveLength(42);
   });
 });
+
+test('a generated week has no breakfast that takes over 30 minutes', () => {
+  const breakfastMinutes = [1, 2, 3, 4, 5].flatMap(seed =>
+    generateWeek({
+      recipes: recipes.map(recipe =>
+        toPlannableRecipe(recipe, ingredientTable),
+      ),
+      filters: { ...NO_FILTERS, diet: 'vegetarian' },
+      weekStart: '2027-01-04',
+      fixedMeals: [],
+      recentRecipeIds: [],
+      leftovers: false,
+      seed,
+    })
+      .filter(({ slot }) => slot === 'breakfast')
+      .map(({ recipe }) => recipe.prepMinutes),
+  );
+
+  expect(Math.max(...breakfastMinutes)).toBeLessThanOrEqual(30);
+});
