@@ -2,6 +2,16 @@ import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 import packageJson from '../package.json';
 
+// These load hundreds of small files, which would slow the server's start.
+const BUNDLED_PACKAGES = [
+  'cheerio',
+  'date-fns',
+  'domhandler',
+  'drizzle-orm',
+  'hono',
+  'htmlparser2',
+  'jose',
+];
 const FORBIDDEN_INPUT = /^(dev|test|bench|src)\//;
 
 rmSync('dist', { recursive: true, force: true });
@@ -14,7 +24,9 @@ const { metafile } = buildSync({
   bundle: true,
   platform: 'node',
   target: 'node20',
-  external: Object.keys(packageJson.dependencies),
+  external: Object.keys(packageJson.dependencies).filter(
+    name => !BUNDLED_PACKAGES.includes(name),
+  ),
   metafile: true,
 });
 

@@ -6,9 +6,9 @@ import {
   type Nutrients,
 } from '@domain/nutrition/nutrients';
 import {
-  USDA_NUTRIENTS_FILE,
   getUsdaShares,
   readIngredientRecords,
+  USDA_NUTRIENTS_FILE,
 } from '../server/content/readIngredients';
 
 /** Zero-based columns of ABBREV.txt in USDA Standard Reference 28. */

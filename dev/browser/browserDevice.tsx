@@ -97,6 +97,7 @@ export function createBrowserDevice(phoneElement: HTMLElement): Device {
       toJpeg(phoneElement, { quality: 0.8, pixelRatio: 1, filter: isOnScreen }),
     WebPage,
     SheetTextInput: TextInput,
+    pressableProps: { delayPressIn: 0 },
     setDragActive(isActive) {
       isDragActive = isActive;
     },

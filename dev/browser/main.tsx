@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import { createLocalSubscriptions } from '../localSubscriptions';
 import { createBrowserDevice, simulateShake } from './browserDevice';
-import { makeHiddenViewsInert } from './inertHiddenViews';
+import { removeHiddenViewsFromTabOrder } from './tabOrder';
 
 const phoneElement = document.getElementById('phone');
 if (!phoneElement) {
@@ -10,7 +10,7 @@ if (!phoneElement) {
 }
 document.getElementById('shake')?.addEventListener('click', simulateShake);
 
-makeHiddenViewsInert(phoneElement);
+removeHiddenViewsFromTabOrder(phoneElement);
 
 createRoot(phoneElement).render(
   <App

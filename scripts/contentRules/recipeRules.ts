@@ -1,6 +1,6 @@
 import { listUnique, sumBy } from '@domain/collections';
 import type { IngredientTable } from '@domain/ingredients/types';
-import { SEASONS, hasMealTag } from '@domain/recipes/tags';
+import { hasMealTag, SEASONS } from '@domain/recipes/tags';
 import type { Recipe } from '@domain/recipes/types';
 import { weighLine } from '@domain/recipes/weighLine';
 import { foldText } from '@domain/text/foldText';

@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useRuntime } from '@/hooks/useRuntime';
 import { TOUCH_TARGET } from '@/theme';
 
 export interface TouchableProps extends Omit<
@@ -21,8 +22,10 @@ export function Touchable({
   onPress,
   ...pressableProps
 }: TouchableProps) {
+  const { device } = useRuntime();
   return (
     <Pressable
+      {...device.pressableProps}
       role="button"
       onPress={() => onPress?.()}
       style={({ pressed }) => [
