@@ -77,7 +77,14 @@ describe.each([
     'sourceUrl',
     size => putRecipe({ sourceUrl: 'https://example.com/'.padEnd(size, 'x') }),
   ],
-  ['tagCount', 'tags', size => putRecipe({ tags: buildList(size, 'a') })],
+  [
+    'tagCount',
+    'tags',
+    size =>
+      putRecipe({
+        tags: Array.from({ length: size }, (_, index) => `tag-${index}`),
+      }),
+  ],
   ['tagLength', 'tags[0]', size => putRecipe({ tags: [buildText(size)] })],
   [
     'lineCount',
