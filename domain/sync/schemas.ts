@@ -10,7 +10,6 @@ import {
   object,
   timestampField,
   weekStartField,
-  type InferType,
 } from '../validation/fields';
 import { unitField } from '../validation/unitField';
 
@@ -62,5 +61,3 @@ export const snapshotQuerySchema = object({
 export const recipeIdsSchema = object({
   ids: array(idField.required()).max(LIMITS.pageSize).required(),
 });
-
-export type ItemChanges = InferType<typeof itemChangesSchema>;

@@ -1,4 +1,4 @@
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import { LIMITS } from '@domain/limits';
 import { isWeekStart } from '@domain/plans/weekDates';
 import { getItemWeekStart } from '@domain/shopping/deriveItems';
@@ -11,36 +11,16 @@ import { assertNoFieldErrors, listItemErrors } from '../http/errors';
 import { upsertLatest } from '../sync/latestWins';
 
 const getRecordsQuery = defineQuery(db => {
-  const {
-    id,
-    name,
-    quantity,
-    unit,
-    aisle,
-    checked,
-    manual,
-    removed,
-    changedAt,
-  } = shoppingItems;
+  const { uid, weekStart, ...recordColumns } = getTableColumns(shoppingItems);
   return db
-    .select({
-      id,
-      name,
-      quantity,
-      unit,
-      aisle,
-      checked,
-      manual,
-      removed,
-      changedAt,
-    })
+    .select(recordColumns)
     .from(shoppingItems)
     .where(
       and(
-        eq(shoppingItems.uid, sql.placeholder('uid')),
+        eq(uid, sql.placeholder('uid')),
         or(
-          isInPlaceholder(shoppingItems.weekStart, 'weekStarts'),
-          and(isNull(shoppingItems.weekStart), eq(removed, false)),
+          isInPlaceholder(weekStart, 'weekStarts'),
+          and(isNull(weekStart), eq(recordColumns.removed, false)),
         ),
       ),
     )

@@ -1,5 +1,6 @@
 import type { Ingredient } from '@domain/ingredients/types';
 import { createIngredientMatcher } from '@domain/parsing/matcher';
+import { buildIngredient } from '../recipes/builders';
 
 const PRODUCE = { aisle: 'produce' } as const;
 const SPICE = { aisle: 'spices' } as const;
@@ -58,27 +59,12 @@ const FIELDS_BY_ID: Record<string, Partial<Ingredient>> = {
 };
 
 export const SAMPLE_INGREDIENTS = Object.entries(FIELDS_BY_ID).map(
-  ([id, fields]): Ingredient => ({
-    id,
-    name: id.replace(/-/g, ' '),
-    plural: null,
-    aliases: [],
-    aisle: 'other',
-    linkedIds: [],
-    staple: false,
-    family: false,
-    containsMeat: false,
-    containsFish: false,
-    animalProduct: false,
-    fdcId: null,
-    nutrientsPer100g: {},
-    nutrientsEstimated: false,
-    footprintClass: null,
-    plant: null,
-    density: null,
-    weights: {},
-    ...fields,
-  }),
+  ([id, fields]): Ingredient =>
+    buildIngredient(id, {
+      name: id.replace(/-/g, ' '),
+      nutrientsPer100g: {},
+      ...fields,
+    }),
 );
 
 export const sampleMatcher = createIngredientMatcher(SAMPLE_INGREDIENTS);

@@ -1,31 +1,12 @@
 import type { Ingredient } from '@domain/ingredients/types';
 import type { IngredientLine } from '@domain/recipes/types';
+import { buildIngredient } from '../recipes/builders';
 
 export function createIngredient(
   id: string,
   overrides: Partial<Ingredient> = {},
 ): Ingredient {
-  return {
-    id,
-    name: id,
-    plural: null,
-    aliases: [],
-    aisle: 'other',
-    linkedIds: [],
-    staple: false,
-    family: false,
-    containsMeat: false,
-    containsFish: false,
-    animalProduct: false,
-    fdcId: null,
-    nutrientsPer100g: {},
-    nutrientsEstimated: false,
-    footprintClass: null,
-    plant: null,
-    density: null,
-    weights: {},
-    ...overrides,
-  };
+  return buildIngredient(id, { nutrientsPer100g: {}, ...overrides });
 }
 
 export function createLine(
