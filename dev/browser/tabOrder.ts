@@ -1,7 +1,6 @@
 const HIDDEN = '[aria-hidden="true"] *';
 const TABBABLE =
   ':is(input, textarea, select, [tabindex]):not([tabindex="-1"])';
-const UPDATE_DELAY_MS = 150;
 
 function updateTabOrder(rootElement: HTMLElement) {
   for (const control of rootElement.querySelectorAll<HTMLElement>(
@@ -20,11 +19,7 @@ function updateTabOrder(rootElement: HTMLElement) {
 
 /** Inactive screens stay in the document. `inert` would restyle all their elements. */
 export function removeHiddenViewsFromTabOrder(rootElement: HTMLElement): void {
-  let timer: ReturnType<typeof setTimeout>;
-  const observer = new MutationObserver(() => {
-    clearTimeout(timer);
-    timer = setTimeout(() => updateTabOrder(rootElement), UPDATE_DELAY_MS);
-  });
+  const observer = new MutationObserver(() => updateTabOrder(rootElement));
   observer.observe(rootElement, {
     subtree: true,
     childList: true,

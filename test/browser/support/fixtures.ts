@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { test as baseTest, expect } from '@playwright/test';
 import { startTestServer } from '../../support/testServer';
 import { createStorageState, serveBrowserEntry } from './appServer';
+import { PHONE_OPTIONS } from './chromium';
 import { createPhone } from './phone';
 
 // Chromium logs every 4xx and every offline request.
@@ -18,27 +19,56 @@ async function provideServer({}, provide) {
   await server.close();
 }
 
+async function resetContext(
+  context,
+  storageState = { cookies: [], origins: [] },
+) {
+  await context.setOffline(false);
+  await context.setStorageState(storageState);
+  return context;
+}
+
 /** Shares a server with other tests, so it may change only its own accounts. */
 export const test = baseTest.extend({
   sharedServer: [provideServer, { scope: 'worker' }],
   server: ({ sharedServer }, provide) => provide(sharedServer),
 
+  /** Keeps the compiled bundle cached between tests. Its storage is reset on each use. */
+  sharedContext: [
+    async ({ browser, sharedServer }, provide) =>
+      provide(
+        await browser.newContext({
+          ...PHONE_OPTIONS,
+          baseURL: sharedServer.appUrl,
+        }),
+      ),
+    { scope: 'worker' },
+  ],
+  reusableContext: ({ sharedContext }, provide) => provide(sharedContext),
+
   /** Opens the app on a new phone. Any console error fails the test. */
-  async openPhone({ browser, server }, provide) {
-    const contexts = [];
+  async openPhone({ browser, server, reusableContext }, provide) {
+    const pages = [];
     const errors = [];
     await provide(
       async ({ user, path = '/', isFreshInstall, time, ...options } = {}) => {
         const storageState = isFreshInstall
           ? undefined
           : createStorageState(server.appUrl, user);
-        const context = await browser.newContext({
-          baseURL: server.appUrl,
-          storageState,
-          ...options,
-        });
-        contexts.push(context);
+        const canReuse =
+          reusableContext &&
+          pages.length === 0 &&
+          !time &&
+          Object.keys(options).length === 0;
+        const context = canReuse
+          ? await resetContext(reusableContext, storageState)
+          : await browser.newContext({
+              baseURL: server.appUrl,
+              storageState,
+              ...options,
+            });
         const page = await context.newPage();
+        pages.push(page);
         page.on('pageerror', error => errors.push(error.message));
         page.on('console', message => {
           if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) {
@@ -52,7 +82,11 @@ export const test = baseTest.extend({
         return createPhone(page);
       },
     );
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(
+      pages.map(page =>
+        (page.context() === reusableContext ? page : page.context()).close(),
+      ),
+    );
     expect(errors).toEqual([]);
   },
 
@@ -73,6 +107,9 @@ export const test = baseTest.extend({
 });
 
 /** Has a server of its own, for tests that change the catalogue or the inbox. */
-export const isolatedTest = test.extend({ server: provideServer });
+export const isolatedTest = test.extend({
+  server: provideServer,
+  reusableContext: null,
+});
 
 export { expect };
