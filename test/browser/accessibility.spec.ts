@@ -33,6 +33,7 @@ async function auditSteps(phone, steps) {
     await phone.page.waitForTimeout(TRANSITION_MS);
     await expect(phone.findByRole('progressbar', 'Loading')).toHaveCount(0);
     const { violations } = await new AxeBuilder({ page: phone.page })
+      .options({ resultTypes: ['violations'] })
       .setLegacyMode()
       .analyze();
     const seriousViolations = violations
