@@ -28,7 +28,7 @@ export function useEstimate(control: FormControl<RecipeFormValues>) {
   };
   const query = useQuery({
     queryKey: ['estimate', request],
-    queryFn: () => api.recipes.estimate(request),
+    queryFn: () => api.recipes.estimateRecipe(request),
     enabled: lines.length > 0,
     placeholderData: keepPreviousData,
   });

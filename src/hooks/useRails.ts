@@ -30,7 +30,7 @@ export function useRails() {
       ...applyPreset(name, filters, today),
       limit: RAIL_LENGTH,
     };
-    return (await api.recipes.search(parameters)).items;
+    return (await api.recipes.searchRecipes(parameters)).items;
   }
 
   return useQuery({

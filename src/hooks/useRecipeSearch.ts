@@ -12,7 +12,7 @@ const OFFLINE_STATE = { data: undefined, error: new RequestError('offline') };
 export function useRecipeSearch(parameters: SearchParameters) {
   const { api } = useRuntime();
   const query = usePagedQuery(['search', parameters], cursor =>
-    api.recipes.search({ limit: PAGE_SIZE, ...parameters }, cursor),
+    api.recipes.searchRecipes({ limit: PAGE_SIZE, ...parameters }, cursor),
   );
   return useAtomValue(isConnectedAtom) ? query : { ...query, ...OFFLINE_STATE };
 }

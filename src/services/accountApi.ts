@@ -14,7 +14,7 @@ interface Credentials {
 /** Takes a client without credentials: an expired token must not block sign-in. */
 export function createSignInApi(http: Http) {
   return {
-    register: (body: Credentials & { preferences: Preferences }) =>
+    registerAccount: (body: Credentials & { preferences: Preferences }) =>
       http.post<SignInResult>('/auth/register', body),
     logIn: (body: Credentials) => http.post<SignInResult>('/auth/login', body),
     logOut: (refreshToken: string) =>

@@ -19,10 +19,10 @@ function getRecipePath(id: string): string {
 
 export function createRecipesApi(http: Http) {
   return {
-    search: (parameters: SearchParameters, cursor?: string) =>
+    searchRecipes: (parameters: SearchParameters, cursor?: string) =>
       http.get<SearchPage>('/recipes', { ...parameters, cursor }),
     getRecipe: (id: string) => http.get<Recipe>(getRecipePath(id)),
-    estimate: (request: EstimateRequest) =>
+    estimateRecipe: (request: EstimateRequest) =>
       http.post<RecipeEstimate>('/recipes/estimate', request),
     importPage: (url: string) =>
       http.post<ImportResult>('/recipes/import', { url }),

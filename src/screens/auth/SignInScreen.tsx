@@ -36,7 +36,7 @@ export function SignInScreen({
   const signIn = useSignIn(
     (credentials: { email: string; password: string }) =>
       isRegistering
-        ? api.signIn.register({ ...credentials, preferences })
+        ? api.signIn.registerAccount({ ...credentials, preferences })
         : api.signIn.logIn(credentials),
   );
   const submitForm = form.handleSubmit(
