@@ -36,6 +36,8 @@ export function WebPage({ url, onLoad, onError }: WebPageProps) {
       onShouldStartLoadWithRequest={isRequestAllowed}
       // On Android a target="_blank" window would bypass `isRequestAllowed`.
       setSupportMultipleWindows={false}
+      // The camera and microphone keys in Info.plist would enable `getUserMedia`.
+      mediaCapturePermissionGrantType="deny"
       onLoad={onLoad}
       onError={onError}
       onRenderProcessGone={onError}
