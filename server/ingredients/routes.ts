@@ -8,9 +8,13 @@ import type { Services } from '../services';
 
 const querySchema = searchQuerySchema.pick(['q', 'limit']);
 
-export function createIngredientRoutes({ getCatalogue }: Services) {
+export function createIngredientRoutes({
+  getCatalogue,
+  rateLimiter,
+}: Services) {
   return createRouter()
     .get('/', async context => {
+      await rateLimiter.consumeForClient(context, 'searchPerClient');
       const { q, limit } = parseQuery(context, querySchema);
       const { ingredients } = await getCatalogue();
       const items = ingredients.search(q, limit).map(ingredient => ({

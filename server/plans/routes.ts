@@ -13,10 +13,11 @@ import { fillWeek } from './fillWeek';
 import { readWeekPlan, writeSlots } from './queries';
 
 export function createPlanRoutes(services: Services) {
-  const { db, getCatalogue } = services;
+  const { db, getCatalogue, rateLimiter } = services;
   return createRouter()
     .post('/generate', async context => {
       const profile = requireProfile(context);
+      await rateLimiter.consumeForClient(context, 'generationPerClient');
       const request = await parseBody(context, generationSchema);
       await fillWeek(db, await getCatalogue(), profile.uid, request);
       return context.json(

@@ -16,7 +16,7 @@ import { loadPlannableMeals } from './plannableMeals';
 
 const SUGGESTION_COUNT = 12;
 
-export function createSwapRoutes({ db, getCatalogue }: Services) {
+export function createSwapRoutes({ db, getCatalogue, rateLimiter }: Services) {
   async function loadSwapContext(
     profile: Profile,
     request: Pick<SwapRequest, 'entries' | 'filters'>,
@@ -37,6 +37,7 @@ export function createSwapRoutes({ db, getCatalogue }: Services) {
   return createRouter()
     .post('/swap-suggestions', async context => {
       const profile = requireProfile(context);
+      await rateLimiter.consumeForClient(context, 'swapPerClient');
       const request = await parseBody(context, swapRequestSchema);
       const ranked = rankSwapCandidates({
         ...(await loadSwapContext(profile, request)),
@@ -48,6 +49,7 @@ export function createSwapRoutes({ db, getCatalogue }: Services) {
     })
     .post('/best-swap', async context => {
       const profile = requireProfile(context);
+      await rateLimiter.consumeForClient(context, 'swapPerClient');
       const request = await parseBody(context, bestSwapRequestSchema);
       const best = findBestSwap({
         ...(await loadSwapContext(profile, request)),

@@ -23,7 +23,11 @@ const querySchema = filtersSchema.pick(['diet', 'excluded']).shape({
   weekStart: weekStartField.default(() => getWeekStart(new Date())),
 });
 
-export function createThemedPlanRoutes({ db, getCatalogue }: Services) {
+export function createThemedPlanRoutes({
+  db,
+  getCatalogue,
+  rateLimiter,
+}: Services) {
   async function resolveViewer(context: RequestContext) {
     const profile = findProfile(context);
     const {
@@ -60,6 +64,7 @@ export function createThemedPlanRoutes({ db, getCatalogue }: Services) {
       return context.json({ items });
     })
     .get('/:id', async context => {
+      await rateLimiter.consumeForClient(context, 'previewPerClient');
       const { catalogue, ...viewer } = await resolveViewer(context);
       const plan = await requireThemedPlan(db, parseIdParameter(context));
       const entries = adaptTemplate(catalogue, plan.entries, {

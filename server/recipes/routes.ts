@@ -21,7 +21,11 @@ import { isObsoleteRecipe, isVisibleTo } from './queries';
 import { toRecipe } from './rows';
 import { buildSearchPage } from './searchPage';
 
-export function createRecipeRoutes({ db, getCatalogue }: Services) {
+export function createRecipeRoutes({
+  db,
+  getCatalogue,
+  rateLimiter,
+}: Services) {
   const recipeQuery = db
     .select()
     .from(recipes)
@@ -36,6 +40,7 @@ export function createRecipeRoutes({ db, getCatalogue }: Services) {
 
   return createRouter()
     .get('/', async context => {
+      await rateLimiter.consumeForClient(context, 'searchPerClient');
       const query = parseQuery(context, searchQuerySchema);
       const catalogue = await getCatalogue();
       return context.json(
@@ -43,6 +48,7 @@ export function createRecipeRoutes({ db, getCatalogue }: Services) {
       );
     })
     .post('/estimate', async context => {
+      await rateLimiter.consumeForClient(context, 'estimatePerClient');
       const request = await parseBody(context, estimateSchema);
       const { ingredients } = await getCatalogue();
       return context.json(estimateRecipe(request, ingredients));

@@ -82,6 +82,46 @@ test.each([
   },
 );
 
+describe('limits that each process counts', () => {
+  test.each([
+    ['GET', '/recipes'],
+    ['GET', '/ingredients'],
+    ['POST', '/recipes/estimate'],
+    ['GET', '/themed-plans/unknown'],
+    ['POST', '/week-plans/generate'],
+    ['POST', '/week-plans/swap-suggestions'],
+    ['POST', '/week-plans/best-swap'],
+  ])('%s %s is limited per account', async (method, path) => {
+    const newUser = await server.createUser();
+
+    const responses = await sendRequests(ACCOUNT_LIMIT + 1, () =>
+      newUser.sendRequest(method, path),
+    );
+
+    expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
+  });
+
+  test('guests are limited per IP address', async () => {
+    const responses = await sendRequests(ACCOUNT_LIMIT + 1, () =>
+      server.guest.post('/recipes/estimate', { lines: [], servings: 1 }),
+    );
+
+    expect(listStatuses(responses).sort()).toEqual([200, 200, 429]);
+  });
+
+  test('guests do not use up the limit of an account at their address', async () => {
+    await sendRequests(ACCOUNT_LIMIT + 1, () => server.guest.get('/recipes'));
+
+    expect((await user.get('/recipes')).status).toBe(200);
+  });
+
+  test('a search writes no count to the database', async () => {
+    await server.guest.get('/recipes');
+
+    expect(await queryRows(server.db, 'select * from rate_limits')).toEqual([]);
+  });
+});
+
 test('a refusal says when to try again', async () => {
   await sendRequests(IP_LIMIT, () => postTicket(server.guest));
 
