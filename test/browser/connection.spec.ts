@@ -1,9 +1,7 @@
 import { endAllSessions } from '../../server/auth/sessions';
 import { CURRENT_WEEK, planMeals } from '../support/seedData';
-import { expect, test } from './support/fixtures';
+import { API_PATTERN, expect, test } from './support/fixtures';
 import { searchRecipes, submitSignIn } from './support/phone';
-
-const API_PATTERN = '**/api/**';
 
 async function openSyncedPhone(server, openPhone) {
   const user = await server.createUser({ hasTrial: true });

@@ -4,8 +4,10 @@ import { test as baseTest, expect } from '@playwright/test';
 import { startTestServer } from '../../support/testServer';
 import { createStorageState, serveBrowserEntry } from './appServer';
 import { PHONE_OPTIONS } from './chromium';
+import { emulateFontScale } from './fontScale';
 import { createPhone } from './phone';
 
+export const API_PATTERN = '**/api/**';
 // Chromium logs every 4xx and every offline request.
 const NETWORK_LOG = /^Failed to load resource/;
 
@@ -51,7 +53,16 @@ export const test = baseTest.extend({
     const pages = [];
     const errors = [];
     await provide(
-      async ({ user, path = '/', isFreshInstall, time, ...options } = {}) => {
+      async ({
+        user,
+        path = '/',
+        isFreshInstall,
+        time,
+        fontScale,
+        handleApiRoute,
+        expectedError,
+        ...options
+      } = {}) => {
         const storageState = isFreshInstall
           ? undefined
           : createStorageState(server.appUrl, user);
@@ -71,12 +82,22 @@ export const test = baseTest.extend({
         pages.push(page);
         page.on('pageerror', error => errors.push(error.message));
         page.on('console', message => {
-          if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) {
+          if (
+            message.type() === 'error' &&
+            !NETWORK_LOG.test(message.text()) &&
+            !expectedError?.test(message.text())
+          ) {
             errors.push(message.text());
           }
         });
         if (time) {
           await page.clock.install({ time });
+        }
+        if (fontScale) {
+          await page.addInitScript(emulateFontScale, fontScale);
+        }
+        if (handleApiRoute) {
+          await page.route(API_PATTERN, handleApiRoute);
         }
         await page.goto(path);
         return createPhone(page);

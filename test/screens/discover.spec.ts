@@ -1,0 +1,59 @@
+import {
+  auditScreen,
+  createEmptyListHandler,
+  fillField,
+  NETWORK_FAULT,
+} from './support/auditScreen';
+
+const searchFor = query => fillField('Search recipes or ingredients', query);
+
+auditScreen('onboarding-diet', { isFreshInstall: true });
+auditScreen('onboarding-exclusions', {
+  isFreshInstall: true,
+  steps: ['Continue', fillField('Add an ingredient', 'pea')],
+});
+auditScreen('onboarding-exclusions-offline', {
+  isFreshInstall: true,
+  handleApiRoute: route => route.abort(),
+  steps: ['Continue', fillField('Add an ingredient', 'pea')],
+});
+auditScreen('onboarding-household', {
+  isFreshInstall: true,
+  steps: ['Continue', 'Continue'],
+});
+
+auditScreen('discover', { account: 'member', steps: [NETWORK_FAULT] });
+auditScreen('discover-empty', {
+  handleApiRoute: createEmptyListHandler('/recipes'),
+});
+auditScreen('search', { steps: [NETWORK_FAULT, searchFor('with')] });
+auditScreen('search-empty', { steps: [searchFor('chicken')] });
+auditScreen('filters', { account: 'allergic', steps: ['Filters'] });
+auditScreen('filters-invalid', {
+  steps: [
+    'Filters',
+    fillField('Calories, kcal: Min', '600'),
+    fillField('Calories, kcal: Max', '400'),
+    fillField('Fat, g: Max', '20'),
+  ],
+});
+auditScreen('results', {
+  account: 'allergic',
+  steps: [NETWORK_FAULT, 'See all: Under 30 min'],
+});
+auditScreen('results-empty', {
+  steps: [
+    'See all: Under 30 min',
+    'Filters',
+    fillField('Protein, g: Min', '200'),
+    /^Apply/,
+  ],
+});
+
+auditScreen('articles', { steps: [NETWORK_FAULT, 'Articles'] });
+auditScreen('articles-empty', {
+  path: '/articles',
+  handleApiRoute: createEmptyListHandler('/articles'),
+});
+auditScreen('article', { path: '/articles/iron', steps: [NETWORK_FAULT] });
+auditScreen('article-missing', { path: '/articles/missing' });
