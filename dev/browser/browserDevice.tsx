@@ -28,7 +28,7 @@ function WebPage({ url, onLoad }: WebPageProps) {
   );
 }
 
-async function downloadFile(fileName: string, text: string) {
+async function saveTextFile(fileName: string, text: string) {
   const link = document.createElement('a');
   link.href = `data:application/octet-stream,${encodeURIComponent(text)}`;
   link.download = fileName;
@@ -90,8 +90,8 @@ export function createBrowserDevice(phoneElement: HTMLElement): Device {
     },
     getAppVersion: () => packageJson.version,
     getSystemDescription: () => 'Browser preview',
-    shareText: ({ title, message }) => downloadFile(`${title}.txt`, message),
-    shareJsonFile: (baseName, json) => downloadFile(`${baseName}.json`, json),
+    shareText: ({ title, message }) => saveTextFile(`${title}.txt`, message),
+    shareJsonFile: (baseName, json) => saveTextFile(`${baseName}.json`, json),
     pickPhoto: pickImageFile,
     captureScreen: () =>
       toJpeg(phoneElement, { quality: 0.8, pixelRatio: 1, filter: isOnScreen }),

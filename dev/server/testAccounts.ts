@@ -1,5 +1,5 @@
 import { addYears } from 'date-fns/addYears';
-import { insertProfile, updateProfile } from '../../server/account/profiles';
+import { insertProfile, patchProfile } from '../../server/account/profiles';
 import type { Services } from '../../server/services';
 
 export const TEST_PASSWORD = 'lovage-dev';
@@ -19,7 +19,7 @@ export async function createTestAccounts({ db }: Services): Promise<void> {
   for (const { email, ...fields } of TEST_ACCOUNTS) {
     const row = await insertProfile(db, { email, password: TEST_PASSWORD });
     if (row) {
-      await updateProfile(db, row.uid, fields);
+      await patchProfile(db, row.uid, fields);
     }
   }
 }

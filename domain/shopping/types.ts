@@ -1,15 +1,19 @@
 import type { Aisle } from '../ingredients/aisles';
 import type { Unit } from '../ingredients/units';
 
-export interface ShoppingItem {
+/** What a list row and its stored record have in common. */
+export interface ItemFields {
   id: string;
-  ingredientId: string | null;
   name: string;
   quantity: number | null;
   unit: Unit;
   aisle: Aisle;
   checked: boolean;
   manual: boolean;
+}
+
+export interface ShoppingItem extends ItemFields {
+  ingredientId: string | null;
   staple: boolean;
   /** How much the row grew since it was ticked or cleared. */
   extraQuantity: number | null;

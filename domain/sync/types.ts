@@ -1,8 +1,7 @@
 import type { Profile } from '../account/types';
-import type { Aisle } from '../ingredients/aisles';
 import type { IngredientSummary } from '../ingredients/types';
-import type { Unit } from '../ingredients/units';
 import type { PlanEntry } from '../plans/types';
+import type { ItemFields } from '../shopping/types';
 
 /** Of two versions of a record, the one with the later `changedAt` wins. */
 export interface Timestamped {
@@ -20,16 +19,11 @@ export interface SlotRecord extends Omit<PlanEntry, 'recipeId'>, Timestamped {
   recipeId: string | null;
 }
 
-/** A manual row, or the tick or clear of a row that is derived from the plan. */
-export interface ItemRecord extends Timestamped {
-  id: string;
-  name: string;
-  /** For a derived row, the amount at the time of the tick or clear. */
-  quantity: number | null;
-  unit: Unit;
-  aisle: Aisle;
-  checked: boolean;
-  manual: boolean;
+/**
+ * A manual row, or the tick or clear of a row that is derived from the plan. For
+ * a derived row, `quantity` is the amount at the time of the tick or clear.
+ */
+export interface ItemRecord extends ItemFields, Timestamped {
   removed: boolean;
 }
 

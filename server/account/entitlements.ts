@@ -8,7 +8,7 @@ import {
 import type { Database } from '../db/connection';
 import { purchases } from '../db/schema';
 import { HttpError } from '../http/errors';
-import { updateProfile, writeAccountData } from './profiles';
+import { patchProfile, writeAccountData } from './profiles';
 
 export interface VerifiedPurchase {
   /** The store's id of the subscription, constant across renewals. */
@@ -30,7 +30,7 @@ export function grantTrial(db: Database, uid: string): Promise<Entitlement> {
     if (profile.entitlement.active) {
       return profile.entitlement;
     }
-    const { entitlement } = await updateProfile(transaction, uid, {
+    const { entitlement } = await patchProfile(transaction, uid, {
       trialUsed: true,
       entitlementPeriod: 'trial',
       entitlementExpiresAt: addHours(new Date(), TRIAL_DAYS * 24).toISOString(),
@@ -66,7 +66,7 @@ export function applyPurchase(
     if (paidUntil !== null && paidUntil > entitlementExpiresAt) {
       return current;
     }
-    const { entitlement } = await updateProfile(transaction, uid, {
+    const { entitlement } = await patchProfile(transaction, uid, {
       entitlementPeriod: period,
       entitlementExpiresAt,
     });

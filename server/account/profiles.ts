@@ -76,7 +76,7 @@ async function writeProfileRow(
   return toProfile(row);
 }
 
-export function updateProfile(
+export function patchProfile(
   db: Database,
   uid: string,
   changes: Partial<ProfileRow>,
@@ -110,7 +110,7 @@ export async function setRole(
 ): Promise<boolean> {
   const row = await findProfileRowByEmail(db, email);
   if (row) {
-    await updateProfile(db, row.uid, { role });
+    await patchProfile(db, row.uid, { role });
   }
   return row !== undefined;
 }

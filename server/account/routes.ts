@@ -14,7 +14,7 @@ import { createRouter } from '../http/router';
 import type { Services } from '../services';
 import { applyPurchase, grantTrial } from './entitlements';
 import { exportAccount } from './exportAccount';
-import { updateProfile } from './profiles';
+import { patchProfile } from './profiles';
 
 export function createAccountRoutes(services: Services) {
   const { db, jobs, getCatalogue, verifyPurchase } = services;
@@ -24,7 +24,7 @@ export function createAccountRoutes(services: Services) {
       const { uid } = requireProfile(context);
       const patch = await parseBody(context, preferencesPatchSchema);
       const preferences = resolvePreferences(await getCatalogue(), patch);
-      return context.json(await updateProfile(db, uid, preferences));
+      return context.json(await patchProfile(db, uid, preferences));
     })
     .get('/account/entitlement', context =>
       context.json(requireProfile(context).entitlement),
@@ -50,7 +50,7 @@ export function createAccountRoutes(services: Services) {
     .delete('/account', async context => {
       const { uid, email } = requireProfile(context);
       await db.transaction(async transaction => {
-        await updateProfile(transaction, uid, {
+        await patchProfile(transaction, uid, {
           email: null,
           deletedAt: getCurrentTimestamp(),
         });

@@ -6,8 +6,8 @@ import {
 } from '@domain/account/schemas';
 import {
   findProfileRowByEmail,
+  patchProfile,
   toProfile,
-  updateProfile,
 } from '../account/profiles';
 import { passwordResets } from '../db/schema';
 import { getErrorDetails } from '../errorDetails';
@@ -30,7 +30,7 @@ export function createPasswordRoutes(services: Services) {
   ) {
     const passwordHash = await hashPassword(password);
     await db.transaction(async transaction => {
-      await updateProfile(transaction, uid, { passwordHash });
+      await patchProfile(transaction, uid, { passwordHash });
       await endAllSessions(transaction, uid, keptSessionId);
       await transaction
         .delete(passwordResets)

@@ -16,7 +16,7 @@ import { listFailedChecks, type EditorResource } from './resource';
 
 const CATALOGUE_OWNERSHIP = { source: 'catalogue', ownerUid: null } as const;
 
-export function previewRecipe(
+export function buildRecipePreview(
   draft: RecipeDraft,
   catalogue: Catalogue,
 ): Recipe {
@@ -29,7 +29,7 @@ export function previewRecipe(
 }
 
 function listLineBlockers(draft: RecipeDraft, catalogue: Catalogue) {
-  return previewRecipe(draft, catalogue).ingredients.flatMap(
+  return buildRecipePreview(draft, catalogue).ingredients.flatMap(
     (line): PublishBlocker[] => {
       if (line.ingredientId === null) {
         return [{ code: 'unmatchedLine', subject: line.text }];

@@ -11,7 +11,7 @@ import type { Services } from '../services';
 import { articleResource } from './articleResource';
 import { ingredientResource } from './ingredientResource';
 import { listDocuments } from './listDocuments';
-import { previewRecipe, recipeResource } from './recipeResource';
+import { buildRecipePreview, recipeResource } from './recipeResource';
 import { readRecipeUsage } from './recipeUsage';
 import type { EditorResource } from './resource';
 import { themedPlanResource } from './themedPlanResource';
@@ -79,7 +79,7 @@ export function createEditorRoutes(services: Services) {
     .post('/pictures', context => handleUpload(context, db, null))
     .post('/recipes/preview', async context => {
       const draft = await parseBody(context, recipeDraftSchema);
-      return context.json(previewRecipe(draft, await getCatalogue()));
+      return context.json(buildRecipePreview(draft, await getCatalogue()));
     })
     .get('/recipes/:id/usage', async context =>
       context.json(await readRecipeUsage(db, parseIdParameter(context))),

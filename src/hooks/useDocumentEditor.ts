@@ -3,12 +3,9 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
+import { listOverlaps, mergeEdits } from '@domain/editor/mergeEdits';
 import type { EditorDocument } from '@domain/editor/types';
-import {
-  listOverlaps,
-  mergeEdits,
-  type DocumentForm,
-} from '@/components/editor/documentForm';
+import { type DocumentForm } from '@/components/editor/documentForm';
 import {
   describeBlockers,
   describeConflict,

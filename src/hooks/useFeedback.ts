@@ -5,7 +5,7 @@ import {
   confirmationAtom,
   toastAtom,
   type Confirmation,
-  type Toast,
+  type ToastContent,
 } from '@/store/atoms/overlays';
 import { openPrompt } from '@/store/openPrompt';
 
@@ -14,7 +14,7 @@ export function useFeedback() {
   const store = useStore();
   return useMemo(
     () => ({
-      showToast: (message: string, action?: Toast['action']) =>
+      showToast: (message: string, action?: ToastContent['action']) =>
         store.set(toastAtom, { message, action }),
       offerUndo: (message: string, undo: () => void) =>
         store.set(toastAtom, {

@@ -25,7 +25,7 @@ export function useThread(id: string) {
   const getReplyId = useIdempotencyKey();
   const ticket = useQuery({
     queryKey: ['ticket', id],
-    queryFn: () => api.support.getTicket(id),
+    queryFn: () => api.support.readTicket(id),
     staleTime: 0,
   });
   const screenshotUrl = ticket.data?.screenshotUrl;

@@ -4,7 +4,7 @@ import type { RecipeDraft } from '@domain/recipes/schemas';
 import type { RecipeSummary } from '@domain/recipes/types';
 import { hasErrorCode } from '@/services/requestError';
 import { setRecipeDraftAtom } from '@/store/atoms/settings';
-import { storeRecipes } from '@/sync/changeQueue';
+import { storeRecipes } from '@/sync/storedRecipes';
 import { useAccessGates } from './useAccessGates';
 import { useAction } from './useAction';
 import { useFeedback } from './useFeedback';

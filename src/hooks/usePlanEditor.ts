@@ -11,7 +11,8 @@ import type { Recipe } from '@domain/recipes/types';
 import { formatSlot } from '@/i18n/formatDate';
 import { preferencesAtom } from '@/store/atoms/account';
 import { readWeek } from '@/store/atoms/weeks';
-import { enqueueEdits, storeRecipes } from '@/sync/changeQueue';
+import { enqueueEdits } from '@/sync/changeQueue';
+import { storeRecipes } from '@/sync/storedRecipes';
 import { useFeedback } from './useFeedback';
 
 /** Edits one week through the change queue, so every edit works offline. */

@@ -1,15 +1,16 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import type { Recipe } from '@domain/recipes/types';
 import type { QueryState } from '@/components/feedback';
 import type { Api } from '@/services/createApi';
 import { storedRecipesAtom } from '@/store/atoms/localCopy';
+import { useAction } from './useAction';
 import { useRuntime } from './useRuntime';
 
-export function createRecipeQuery(api: Api, id: string) {
+function createRecipeQuery(api: Api, id: string) {
   return queryOptions({
     queryKey: ['recipe', id],
-    queryFn: () => api.recipes.getRecipe(id),
+    queryFn: () => api.recipes.readRecipe(id),
   });
 }
 
@@ -21,4 +22,13 @@ export function useRecipe(id: string): QueryState<Recipe> {
   const recipe = stored ?? query.data;
   // A failed refresh must not interrupt someone who is cooking.
   return recipe ? { ...query, data: recipe, error: null } : query;
+}
+
+/** Returns a function that passes the full recipe with `id` to `onLoaded`. */
+export function useRecipeLoader(onLoaded: (recipe: Recipe) => void) {
+  const { api } = useRuntime();
+  const queryClient = useQueryClient();
+  return useAction(async (id: string) =>
+    onLoaded(await queryClient.fetchQuery(createRecipeQuery(api, id))),
+  ).mutate;
 }

@@ -7,7 +7,7 @@ export function useRecipesById(recipeIds: string[]) {
   const ids = listUnique(recipeIds).sort();
   const { data, error, refetch } = useQuery({
     queryKey: ['recipesById', ids],
-    queryFn: () => api.sync.getRecipes(ids),
+    queryFn: () => api.sync.readRecipesByIds(ids),
     enabled: ids.length > 0,
     placeholderData: keepPreviousData,
   });

@@ -4,7 +4,8 @@ import { countRecipesOverLimit } from '@domain/account/recipeLimit';
 import { listUnique } from '@domain/collections';
 import type { Recipe, RecipeSummary } from '@domain/recipes/types';
 import { libraryIdsAtom } from '@/store/atoms/library';
-import { enqueueEdits, storeRecipes } from '@/sync/changeQueue';
+import { enqueueEdits } from '@/sync/changeQueue';
+import { storeRecipes } from '@/sync/storedRecipes';
 import { useAccessGates } from './useAccessGates';
 import { useFeedback } from './useFeedback';
 

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { SignInResult } from '@domain/account/types';
+import type { Credentials } from '@/services/accountApi';
+import { guestPreferencesAtom } from '@/store/atoms/account';
 import { signInPromptAtom } from '@/store/atoms/overlays';
 import { useRuntime } from './useRuntime';
 
 /** Signs in with `request`, then returns to the action that asked for an account. */
-export function useSignIn<Input>(
+function useSessionStart<Input>(
   request: (input: Input) => Promise<SignInResult>,
 ) {
   const { session, store, synchronize } = useRuntime();
@@ -25,4 +27,21 @@ export function useSignIn<Input>(
       }
     },
   });
+}
+
+/** A new account takes over the guest's preferences. */
+export function useSignIn(isRegistering: boolean) {
+  const { api, store } = useRuntime();
+  return useSessionStart((credentials: Credentials) =>
+    isRegistering
+      ? api.signIn.registerAccount({
+          ...credentials,
+          preferences: store.get(guestPreferencesAtom),
+        })
+      : api.signIn.logIn(credentials),
+  );
+}
+
+export function useSignInByCode() {
+  return useSessionStart(useRuntime().api.signIn.redeemResetCode);
 }

@@ -1,9 +1,6 @@
 import { useAtomValue } from 'jotai';
-import { useEffect, useMemo } from 'react';
-import { submitRenewal } from '@/services/acquirePlus';
-import { profileAtom, uidAtom } from '@/store/atoms/account';
-import { isConnectedAtom } from '@/store/atoms/connection';
-import { useIsForeground } from './useIsForeground';
+import { useMemo } from 'react';
+import { uidAtom } from '@/store/atoms/account';
 import { useRuntime } from './useRuntime';
 
 /** Undefined for a guest, and in a build without a store. */
@@ -14,20 +11,4 @@ export function useSubscriptions() {
     () => (uid ? createSubscriptions?.(uid, device.storage) : undefined),
     [createSubscriptions, device, uid],
   );
-}
-
-/** Reports a renewal whenever the app becomes active, so a failed attempt repeats. */
-export function useRenewalReporting(): void {
-  const { api, store, scheduler } = useRuntime();
-  const subscriptions = useSubscriptions();
-  const isForeground = useIsForeground();
-  const isConnected = useAtomValue(isConnectedAtom);
-  useEffect(() => {
-    const profile = store.get(profileAtom);
-    if (subscriptions && profile && isForeground && isConnected) {
-      void Promise.allSettled([
-        submitRenewal(api.account, subscriptions, profile),
-      ]).then(scheduler.requestSync);
-    }
-  }, [api, isConnected, isForeground, scheduler, store, subscriptions]);
 }

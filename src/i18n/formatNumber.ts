@@ -14,3 +14,8 @@ export function formatPercent(share: number): string {
 export function formatKnownNumber(value: number | undefined): string {
   return value === undefined ? '–' : formatNumber(value);
 }
+
+/** Marks a figure that lacks the amounts of some ingredients. */
+export function markLowerBound(figure: string, isLowerBound: boolean): string {
+  return isLowerBound ? `≥\u00a0${figure}` : figure;
+}

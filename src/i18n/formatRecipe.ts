@@ -6,10 +6,9 @@ import { NUTRIENTS, type NutrientKey } from '@domain/nutrition/nutrients';
 import type { RecipeSummary } from '@domain/recipes/types';
 import { i18n } from '.';
 import { formatMinutes } from './formatDate';
-import { formatKnownNumber } from './formatNumber';
+import { formatKnownNumber, markLowerBound } from './formatNumber';
 import { joinParts } from './formatText';
 
-/** `isLowerBound` marks an amount that lacks some ingredients' figures. */
 export function formatNutrient(
   key: NutrientKey,
   amount: number | undefined,
@@ -18,7 +17,7 @@ export function formatNutrient(
   const value = formatKnownNumber(amount);
   return amount === undefined
     ? value
-    : `${isLowerBound ? '≥ ' : ''}${value} ${NUTRIENTS[key].unit}`;
+    : `${markLowerBound(value, isLowerBound)} ${NUTRIENTS[key].unit}`;
 }
 
 /** An own recipe may state no time. */

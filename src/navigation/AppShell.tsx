@@ -5,7 +5,7 @@ import { ConfirmationHost } from '@/components/feedback/ConfirmationHost';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { SupportSheetHost } from '@/components/support/SupportSheetHost';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
-import { useRenewalReporting } from '@/hooks/useSubscriptions';
+import { useRenewalReporting } from '@/hooks/useRenewalReporting';
 import { useColors } from '@/theme';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';

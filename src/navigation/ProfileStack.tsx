@@ -12,7 +12,7 @@ export function ProfileStack() {
     <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Profile" component={SettingsScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-      <Stack.Screen name="About" component={AppInfoScreen} />
+      <Stack.Screen name="AppInfo" component={AppInfoScreen} />
     </Stack.Navigator>
   );
 }

@@ -24,12 +24,12 @@ import { openPrompt } from '@/store/openPrompt';
 import type { Store } from '@/store/types';
 import { applyProfile } from '@/sync/applyProfile';
 import type { Persistence } from '@/sync/persistence';
-import { removeUnusedRecipes } from '@/sync/pullSnapshot';
 import {
   bindAccountAtoms,
   getAccountPrefix,
   getCachePrefix,
 } from '@/sync/storedAtoms';
+import { removeUnusedRecipes } from '@/sync/storedRecipes';
 
 /** Switches the store between a guest and one account's stored data. */
 export function createAccountSession(

@@ -6,7 +6,7 @@ import type {
 } from '@domain/account/types';
 import type { Http } from './http';
 
-interface Credentials {
+export interface Credentials {
   email: string;
   password: string;
 }
@@ -21,17 +21,17 @@ export function createSignInApi(http: Http) {
       http.post('/auth/logout', { refreshToken }),
     requestResetCode: (email: string) =>
       http.post('/auth/forgot-password', { email }),
-    resetPassword: (body: Credentials & { code: string }) =>
+    redeemResetCode: (body: Credentials & { code: string }) =>
       http.post<SignInResult>('/auth/reset-password', body),
   };
 }
 
 export function createAccountApi(http: Http) {
   return {
-    getProfile: () => http.get<Profile>('/profile'),
+    readProfile: () => http.get<Profile>('/profile'),
     updatePreferences: (patch: Partial<Preferences>) =>
       http.patch<Profile>('/profile', patch),
-    changePassword: (body: { currentPassword: string; password: string }) =>
+    replacePassword: (body: { currentPassword: string; password: string }) =>
       http.post('/auth/change-password', body),
     startTrial: () => http.post<Entitlement>('/account/trial'),
     submitReceipt: (receipt: string) =>

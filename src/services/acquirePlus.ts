@@ -24,14 +24,14 @@ async function startTrial(
     // An attempt whose response was lost may have started the trial.
     const isGranted =
       hasErrorCode(error, 'trial_used') &&
-      (await accountApi.getProfile()).entitlement.active;
+      (await accountApi.readProfile()).entitlement.active;
     if (!isGranted) {
       throw error;
     }
   }
   // The server has granted the trial, whatever the store answers.
   await Promise.allSettled([subscriptions?.startTrial()]);
-  return accountApi.getProfile();
+  return accountApi.readProfile();
 }
 
 async function purchasePeriod(
@@ -40,7 +40,7 @@ async function purchasePeriod(
   period: BillingPeriod,
 ): Promise<Profile> {
   // Fails before any charge when the server could not take the receipt.
-  const profile = await accountApi.getProfile();
+  const profile = await accountApi.readProfile();
   if (profile.entitlement.active && profile.entitlement.period === period) {
     return profile;
   }
@@ -50,7 +50,7 @@ async function purchasePeriod(
   }
   try {
     await accountApi.submitReceipt(receipt);
-    return await accountApi.getProfile();
+    return await accountApi.readProfile();
   } catch {
     // The store has charged by now, so the user must restore and not buy again.
     throw new PurchaseError('unconfirmed');
@@ -65,7 +65,7 @@ async function restorePurchase(
   if (receipt) {
     await accountApi.submitReceipt(receipt);
   }
-  const profile = await accountApi.getProfile();
+  const profile = await accountApi.readProfile();
   if (!profile.entitlement.active || profile.entitlement.period === 'trial') {
     throw new PurchaseError('nothingToRestore');
   }

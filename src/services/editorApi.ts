@@ -47,7 +47,7 @@ export function createEditorApi(http: Http) {
         `${getDocumentPath(address)}/${action}`,
         { version },
       ),
-    previewRecipe: (draft: RecipeDraft) =>
+    buildRecipePreview: (draft: RecipeDraft) =>
       http.post<Recipe>('/editor/recipes/preview', draft),
     getRecipeUsage: (id: string) =>
       http.get<RecipeUsage>(`/editor/recipes/${id}/usage`),

@@ -21,7 +21,7 @@ export function createRecipesApi(http: Http) {
   return {
     searchRecipes: (parameters: SearchParameters, cursor?: string) =>
       http.get<SearchPage>('/recipes', { ...parameters, cursor }),
-    getRecipe: (id: string) => http.get<Recipe>(getRecipePath(id)),
+    readRecipe: (id: string) => http.get<Recipe>(getRecipePath(id)),
     estimateRecipe: (request: EstimateRequest) =>
       http.post<RecipeEstimate>('/recipes/estimate', request),
     importPage: (url: string) =>

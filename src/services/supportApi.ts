@@ -8,10 +8,10 @@ import type { Http } from './http';
 
 export function createSupportApi(http: Http) {
   return {
-    createTicket: (ticket: NewTicket) => http.post('/tickets', ticket),
+    sendTicket: (ticket: NewTicket) => http.post('/tickets', ticket),
     listTickets: (status: TicketStatus, cursor?: string) =>
       http.get<Page<SupportTicket>>('/tickets', { status, cursor }),
-    getTicket: (id: string) => http.get<SupportTicket>(`/tickets/${id}`),
+    readTicket: (id: string) => http.get<SupportTicket>(`/tickets/${id}`),
     getScreenshot: (screenshotUrl: string) =>
       http.get<{ image: string }>(screenshotUrl),
     sendReply: (ticketId: string, reply: { id: string; text: string }) =>

@@ -20,7 +20,7 @@ export function createSyncApi(http: Http) {
       http.get<Snapshot | null>('/sync', { weeks, version }),
     getIngredientIndex: (version?: string) =>
       http.get<IngredientIndex | null>('/ingredients/index', { version }),
-    getRecipes: (ids: string[]) =>
+    readRecipesByIds: (ids: string[]) =>
       http.get<ItemList<Recipe>>('/sync/recipes', { ids }),
     putSaves: (items: SaveRecord[]) => http.put('/saved-recipes', { items }),
     putSlots: (weekStart: string, entries: SlotRecord[]) =>

@@ -1,11 +1,6 @@
-import type { Recipe } from '@domain/recipes/types';
 import { createEditTimestamp } from '@domain/sync/timestamps';
 import type { Timestamped } from '@domain/sync/types';
-import {
-  changeQueueAtom,
-  recordAtoms,
-  storedRecipesAtom,
-} from '@/store/atoms/localCopy';
+import { changeQueueAtom, recordAtoms } from '@/store/atoms/localCopy';
 import type { Store } from '@/store/types';
 import {
   getRecordKey,
@@ -52,17 +47,4 @@ export function dequeueChanges(
     slots: removeSettled(slots),
     items: removeSettled(items),
   }));
-}
-
-/** Adds those of `recipes` that are missing or newer than the stored copy. */
-export function storeRecipes(store: Store, recipes: readonly Recipe[]): void {
-  const stored = store.get(storedRecipesAtom);
-  const entries = recipes
-    .filter(
-      ({ id, updatedAt }) => updatedAt > (stored.get(id)?.updatedAt ?? ''),
-    )
-    .map(recipe => [recipe.id, recipe] as const);
-  if (entries.length > 0) {
-    store.set(storedRecipesAtom, new Map([...stored, ...entries]));
-  }
 }

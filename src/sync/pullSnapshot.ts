@@ -4,15 +4,11 @@ import { shiftWeek } from '@domain/plans/weekDates';
 import type { Snapshot } from '@domain/sync/types';
 import type { SyncApi } from '@/services/syncApi';
 import { ingredientIndexAtom } from '@/store/atoms/ingredients';
-import {
-  changeQueueAtom,
-  snapshotAtom,
-  storedRecipesAtom,
-} from '@/store/atoms/localCopy';
+import { snapshotAtom, storedRecipesAtom } from '@/store/atoms/localCopy';
 import { currentWeekAtom, selectedWeekAtom } from '@/store/atoms/weeks';
 import type { Store } from '@/store/types';
 import { applyProfile } from './applyProfile';
-import { storeRecipes } from './changeQueue';
+import { storeRecipes } from './storedRecipes';
 
 const RECIPES_PER_REQUEST = 40;
 
@@ -46,7 +42,7 @@ async function pullRecipes(store: Store, api: SyncApi, snapshot: Snapshot) {
     )
     .map(([id]) => id);
   for (const ids of splitIntoChunks(staleIds, RECIPES_PER_REQUEST)) {
-    storeRecipes(store, (await api.getRecipes(ids)).items);
+    storeRecipes(store, (await api.readRecipesByIds(ids)).items);
   }
 }
 
@@ -61,17 +57,4 @@ export async function pullSnapshot(store: Store, api: SyncApi): Promise<void> {
     // Unchanged parts keep their identity, so their rows do not render again.
     store.set(snapshotAtom, replaceEqualDeep(previous, snapshot));
   }
-}
-
-/** Runs when an account opens. Until then, Undo may still need a replaced recipe. */
-export function removeUnusedRecipes(store: Store): void {
-  const { slots, saves } = store.get(changeQueueAtom);
-  const usedIds = new Set([
-    ...Object.keys(store.get(snapshotAtom)?.recipeVersions ?? {}),
-    ...[...slots, ...saves].map(({ recipeId }) => recipeId),
-  ]);
-  store.set(
-    storedRecipesAtom,
-    stored => new Map([...stored].filter(([id]) => usedIds.has(id))),
-  );
 }

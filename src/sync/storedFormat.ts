@@ -1,7 +1,7 @@
 import CRC32 from 'crc-32';
 
 /** A release that changes a stored shape increments this and migrates here. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 function createHeader(json: string): string {
   return `v${FORMAT_VERSION}:${CRC32.str(json)}`;

@@ -26,7 +26,7 @@ export type LibraryRoutes = { MyRecipes: undefined; Import: undefined };
 export type ProfileRoutes = {
   Profile: undefined;
   ChangePassword: undefined;
-  About: undefined;
+  AppInfo: undefined;
 };
 
 export type TabRoutes = {

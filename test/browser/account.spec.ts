@@ -1,4 +1,4 @@
-import { updateProfile } from '../../server/account/profiles';
+import { patchProfile } from '../../server/account/profiles';
 import { createTimestamp, saveRecipes } from '../support/seedData';
 import { expect, test } from './support/fixtures';
 import { submitSignIn } from './support/phone';
@@ -164,7 +164,7 @@ test('after a lapse, recipes over the limit stay readable', async ({
 }) => {
   const user = await server.createUser({ hasTrial: true });
   const saved = await saveRecipes(user, 22);
-  await updateProfile(server.db, user.profile.uid, {
+  await patchProfile(server.db, user.profile.uid, {
     entitlementExpiresAt: createTimestamp(-1000),
   });
   const phone = await openPhone({ user, path: '/my-recipes' });

@@ -90,13 +90,13 @@ describe('the next account', () => {
   it('does not receive the tokens of a refresh that was in flight', async () => {
     await phone.expireAccessToken();
     const nextUser = await switchAccountBeforeResponse('/auth/refresh');
-    const profile = await phone.api.account.getProfile();
+    const profile = await phone.api.account.readProfile();
     expect(profile.uid).toBe(nextUser.profile.uid);
   });
 
   it('does not receive a private recipe that a screen requested', async () => {
     const heldResponse = holdNextResponse(phone, `/recipes/${user.recipe.id}`);
-    const request = phone.api.recipes.getRecipe(user.recipe.id);
+    const request = phone.api.recipes.readRecipe(user.recipe.id);
     const deliverResponse = await heldResponse;
     await switchAccount();
     deliverResponse();

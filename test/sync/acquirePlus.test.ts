@@ -1,7 +1,7 @@
 import { acquirePlus, submitRenewal } from '@/services/acquirePlus';
 import { isPlusAtom } from '@/store/atoms/account';
 import { applyProfile } from '@/sync/applyProfile';
-import { updateProfile } from '../../server/account/profiles';
+import { patchProfile } from '../../server/account/profiles';
 import { createFakeSubscriptions } from '../fakes/fakeSubscriptions';
 import { createTimestamp } from '../support/seedData';
 import {
@@ -30,7 +30,7 @@ async function readServerTier() {
 }
 
 function expireEntitlement() {
-  return updateProfile(suite.server.db, user.profile.uid, {
+  return patchProfile(suite.server.db, user.profile.uid, {
     entitlementExpiresAt: createTimestamp(-1000),
   });
 }

@@ -4,7 +4,7 @@ import {
   pendingChangeCountAtom,
   storedRecipesAtom,
 } from '@/store/atoms/localCopy';
-import { storeRecipes } from '@/sync/changeQueue';
+import { storeRecipes } from '@/sync/storedRecipes';
 import { createTimestamp } from '../support/seedData';
 import {
   countRequests,

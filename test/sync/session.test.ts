@@ -32,8 +32,8 @@ describe('an expired access token', () => {
   beforeEach(() => phone.expireAccessToken());
 
   it('is refreshed once for several requests, which are all retried', async () => {
-    const { getProfile } = phone.api.account;
-    await Promise.all([getProfile(), getProfile(), getProfile()]);
+    const { readProfile } = phone.api.account;
+    await Promise.all([readProfile(), readProfile(), readProfile()]);
     expect(countRequests(phone, '/auth/refresh')).toBe(1);
     expect(countRequests(phone, '/profile')).toBe(6);
     expectSignedIn();
@@ -41,7 +41,7 @@ describe('an expired access token', () => {
 
   it('is not refreshed again for a 401 that arrives after the refresh', async () => {
     const slowRequest = holdNextResponse(phone, '/profile');
-    const profile = phone.api.account.getProfile();
+    const profile = phone.api.account.readProfile();
     const deliverResponse = await slowRequest;
     await phone.synchronize();
     deliverResponse();

@@ -5,11 +5,11 @@ import type { EditorDocument } from '@domain/editor/types';
 import { Notice } from '@/components/feedback';
 import { ActionBar, BackHeader, Row } from '@/components/layout';
 import { Badge, Button, SegmentTabs } from '@/components/ui';
+import { useConfirmedCommand } from '@/hooks/useConfirmedCommand';
 import {
   useDocumentEditor,
   type EditorCommand,
 } from '@/hooks/useDocumentEditor';
-import { useFeedback } from '@/hooks/useFeedback';
 import type { DocumentAddress } from '@/services/editorApi';
 import type { DocumentForm } from './documentForm';
 import { DocumentMenu } from './DocumentMenu';
@@ -29,7 +29,6 @@ export function DocumentEditor<Draft, Values extends FieldValues>({
   initialDocument,
 }: DocumentEditorProps<Draft, Values>) {
   const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
   const { Fields, Preview } = definition;
   const { form, document, isEdited, runningCommand, submitCommand } =
     useDocumentEditor(definition, address, initialDocument);
@@ -38,19 +37,11 @@ export function DocumentEditor<Draft, Values extends FieldValues>({
   const isLive = status === 'published';
   const hasChanges = isEdited || document?.hasUnpublishedChanges === true;
   const showPreview = form.handleSubmit(() => setMode('preview'));
-
-  async function confirmAndSubmit(command: EditorCommand) {
-    const changesLiveFood =
-      command === 'publish' && isLive && address.kind === 'ingredients';
-    const confirmation = {
-      title: t('editor.foodChangeTitle'),
-      message: t('editor.foodChangeMessage'),
-      confirmLabel: t('editor.foodChangeConfirm'),
-    };
-    if (!changesLiveFood || (await requestConfirmation(confirmation))) {
-      await submitCommand(command);
-    }
-  }
+  const confirmAndSubmit = useConfirmedCommand(
+    address.kind,
+    document,
+    submitCommand,
+  );
 
   const getCommandProps = (command: EditorCommand, isAvailable: boolean) => ({
     isBusy: runningCommand === command,
@@ -65,7 +56,7 @@ export function DocumentEditor<Draft, Values extends FieldValues>({
           <DocumentMenu
             kind={address.kind}
             document={document}
-            onCommand={submitCommand}
+            onCommand={confirmAndSubmit}
           />
         )}
       </BackHeader>

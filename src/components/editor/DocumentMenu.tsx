@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { EditorDocument, EditorKind } from '@domain/editor/types';
 import { ActionSheet } from '@/components/sheets';
 import { IconButton } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
 import type { EditorCommand } from '@/hooks/useDocumentEditor';
-import { useFeedback } from '@/hooks/useFeedback';
-import { useRuntime } from '@/hooks/useRuntime';
-import { describeUsage } from './messages';
+import { getDiscardLabel } from './messages';
 
 interface DocumentMenuProps {
   kind: EditorKind;
@@ -17,41 +14,8 @@ interface DocumentMenuProps {
 
 export function DocumentMenu({ kind, document, onCommand }: DocumentMenuProps) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
-  const { requestConfirmation } = useFeedback();
   const [isOpen, setIsOpen] = useState(false);
   const title = t('editor.actions');
-  const archiveLabel = t('editor.archive');
-  const discardLabel =
-    document.status === 'draft'
-      ? t('editor.deleteDraft')
-      : t('editor.discardChanges');
-
-  async function confirmCommand(
-    command: EditorCommand,
-    confirmLabel: string,
-    message: string,
-  ) {
-    if (
-      await requestConfirmation({
-        title: `${confirmLabel}?`,
-        message,
-        confirmLabel,
-        isDestructive: true,
-      })
-    ) {
-      onCommand(command);
-    }
-  }
-
-  const archive = useAction(async () => {
-    const message =
-      kind === 'recipes'
-        ? describeUsage(await api.editor.getRecipeUsage(document.id))
-        : t('editor.archiveMessage');
-    await confirmCommand('archive', archiveLabel, message);
-  });
-
   return (
     <>
       <IconButton
@@ -76,19 +40,14 @@ export function DocumentMenu({ kind, document, onCommand }: DocumentMenuProps) {
                   ? t('editor.cannotArchiveFood')
                   : undefined,
               icon: 'archive',
-              label: archiveLabel,
-              onPress: archive.mutate,
+              label: t('editor.archive'),
+              onPress: () => onCommand('archive'),
             },
             document.hasUnpublishedChanges && {
               icon: 'trash-2',
-              label: discardLabel,
+              label: getDiscardLabel(document.status),
               isDestructive: true,
-              onPress: () =>
-                confirmCommand(
-                  'discard',
-                  discardLabel,
-                  t('editor.irreversible'),
-                ),
+              onPress: () => onCommand('discard'),
             },
           ]}
         />

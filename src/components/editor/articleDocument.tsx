@@ -4,7 +4,7 @@ import { listUnique, toggleItem } from '@domain/collections';
 import { articleDraftSchema, type ArticleDraft } from '@domain/editor/schemas';
 import { ArticleBody } from '@/components/articles/ArticleBody';
 import { ErrorNotice } from '@/components/feedback';
-import { FormField, WordListField } from '@/components/forms';
+import { FormField, MultilineField, WordListField } from '@/components/forms';
 import { Column, ScrollBody } from '@/components/layout';
 import { RecipeChooser } from '@/components/recipe/RecipeChooser';
 import { RecipeRow } from '@/components/recipe/RecipeRow';
@@ -67,12 +67,10 @@ function Fields({ control, children }: FieldsProps<ArticleDraft>) {
     <ScrollBody>
       {children}
       <FormField control={control} name="title" label={t('recipeForm.title')} />
-      <FormField
+      <MultilineField
         control={control}
         name="summary"
         label={t('editor.summary')}
-        multiline
-        scrollEnabled={false}
       />
       <WordListField
         label={t('recipeForm.tags')}
@@ -80,13 +78,11 @@ function Fields({ control, children }: FieldsProps<ArticleDraft>) {
         {...useFieldBinding(control, 'tags')}
       />
       <LinkedRecipesField {...useFieldBinding(control, 'linkedRecipeIds')} />
-      <FormField
+      <MultilineField
         control={control}
         name="body"
         label={t('editor.body')}
         hint={t('editor.markdownHint')}
-        multiline
-        scrollEnabled={false}
       />
     </ScrollBody>
   );

@@ -18,7 +18,7 @@ export function describeBlockers(blockers: PublishBlocker[]): string {
   );
 }
 
-export function describeUsage(usage: RecipeUsage): string {
+function describeUsage(usage: RecipeUsage): string {
   return formatBulletList(i18n.t('editor.archiveRecipeMessage'), [
     ...usage.themedPlanTitles.map(title =>
       i18n.t('editor.usedInPlan', { title }),
@@ -31,6 +31,44 @@ export function describeUsage(usage: RecipeUsage): string {
     usage.plannedMealCount > 0 &&
       i18n.t('editor.plannedCount', { count: usage.plannedMealCount }),
   ]);
+}
+
+function describeRemoval(confirmLabel: string, message: string): Confirmation {
+  return {
+    title: `${confirmLabel}?`,
+    message,
+    confirmLabel,
+    isDestructive: true,
+  };
+}
+
+/** Only a recipe has `usage`. */
+export function describeArchiving(usage?: RecipeUsage): Confirmation {
+  return describeRemoval(
+    i18n.t('editor.archive'),
+    usage ? describeUsage(usage) : i18n.t('editor.archiveMessage'),
+  );
+}
+
+export function getDiscardLabel(status: ContentStatus): string {
+  return status === 'draft'
+    ? i18n.t('editor.deleteDraft')
+    : i18n.t('editor.discardChanges');
+}
+
+export function describeDiscarding(status: ContentStatus): Confirmation {
+  return describeRemoval(
+    getDiscardLabel(status),
+    i18n.t('editor.irreversible'),
+  );
+}
+
+export function describeIngredientChange(): Confirmation {
+  return {
+    title: i18n.t('editor.foodChangeTitle'),
+    message: i18n.t('editor.foodChangeMessage'),
+    confirmLabel: i18n.t('editor.foodChangeConfirm'),
+  };
 }
 
 interface Conflict {

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RecipeDraft } from '@domain/recipes/schemas';
@@ -12,7 +11,7 @@ import {
 } from '@/components/recipeForm/formValues';
 import { RecipeFields } from '@/components/recipeForm/RecipeFields';
 import { Picture } from '@/components/ui';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useDraftPreview } from '@/hooks/useEditorQueries';
 import { radius } from '@/theme';
 import type { RecipeFormValues } from '@/types/recipeForm';
 import type { DocumentForm, FieldsProps } from './documentForm';
@@ -27,14 +26,9 @@ function Fields({ control, children }: FieldsProps<RecipeFormValues>) {
 }
 
 function Preview({ draft }: { draft: RecipeDraft }) {
-  const { api } = useRuntime();
   const [servings, setServings] = useState(draft.servings);
-  const query = useQuery({
-    queryKey: ['recipePreview', draft],
-    queryFn: () => api.editor.previewRecipe(draft),
-  });
   return (
-    <QueryView query={query}>
+    <QueryView query={useDraftPreview(draft)}>
       {recipe => (
         <ScrollBody>
           <Picture path={recipe.imageUrl} style={styles.picture} />

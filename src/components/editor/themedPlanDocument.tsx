@@ -14,7 +14,7 @@ import {
 import { findAtSlot, WEEK_SLOTS } from '@domain/plans/slots';
 import type { SlotAddress, TemplateEntry } from '@domain/plans/types';
 import { ErrorNotice, Notice } from '@/components/feedback';
-import { FormField } from '@/components/forms';
+import { FormField, MultilineField } from '@/components/forms';
 import { ThemedWeek } from '@/components/planner/ThemedWeek';
 import { WeekView } from '@/components/planner/WeekView';
 import { useRecipesById } from '@/hooks/useRecipesById';
@@ -82,12 +82,10 @@ function Fields({ control, children }: FieldsProps<ThemedPlanDraft>) {
           name="title"
           label={t('recipeForm.title')}
         />
-        <FormField
+        <MultilineField
           control={control}
           name="description"
           label={t('recipeForm.description')}
-          multiline
-          scrollEnabled={false}
         />
         <ErrorNotice error={error} onRetry={refetch} />
       </WeekView>

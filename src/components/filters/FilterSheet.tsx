@@ -54,7 +54,7 @@ function FilterForm({
     range.setValues(EMPTY_NUTRIENT_RANGE);
   }
 
-  function applyFilters() {
+  function commitFilters() {
     setApplied(filters);
     onClose();
     onApply?.();
@@ -97,7 +97,7 @@ function FilterForm({
               t('discover.recipeCount', { count }),
           ])}
           disabled={!isValid}
-          onPress={applyFilters}
+          onPress={commitFilters}
         />
       </ActionBar>
     </>

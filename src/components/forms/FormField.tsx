@@ -38,6 +38,13 @@ export function FormField<Values extends FieldValues, Output>({
   );
 }
 
+/** Grows with its text, so the form scrolls and the field does not. */
+export function MultilineField<Values extends FieldValues, Output>(
+  props: FormFieldProps<Values, Output>,
+) {
+  return <FormField multiline scrollEnabled={false} {...props} />;
+}
+
 export function EmailField<Values extends FieldValues, Output>(
   props: FormFieldProps<Values, Output>,
 ) {

@@ -11,7 +11,7 @@ import {
 import { spacing, TOUCH_TARGET, type ColorName } from '@/theme';
 import { Row } from './Flex';
 
-interface HeaderProps {
+interface TitledProps {
   title: string;
 }
 
@@ -20,7 +20,7 @@ export function TabHeader({
   title,
   color,
   children,
-}: PropsWithChildren<HeaderProps & { color?: ColorName }>) {
+}: PropsWithChildren<TitledProps & { color?: ColorName }>) {
   return (
     <Row wrap spread style={styles.tabHeader}>
       <Heading variant="title" color={color}>
@@ -36,7 +36,7 @@ export function BackHeader({
   title,
   isModal,
   children,
-}: PropsWithChildren<HeaderProps & { isModal?: boolean }>) {
+}: PropsWithChildren<TitledProps & { isModal?: boolean }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -61,7 +61,7 @@ export function BackHeader({
 export function SectionHeader({
   title,
   link,
-}: HeaderProps & { link?: LabelledAction }) {
+}: TitledProps & { link?: LabelledAction }) {
   return (
     <Row spread>
       <Heading style={styles.sectionTitle}>{title}</Heading>

@@ -8,9 +8,13 @@ import {
   type BalanceNutrient,
 } from '@domain/plans/planNutrients';
 import { Card, Column, Row } from '@/components/layout';
-import { FootprintSheet } from '@/components/recipe/RecipeBadges';
+import { FootprintSheet } from '@/components/recipe/FootprintSheet';
 import { AppText, Caption, ProgressBar, Touchable } from '@/components/ui';
-import { formatNumber, formatPercent } from '@/i18n/formatNumber';
+import {
+  formatNumber,
+  formatPercent,
+  markLowerBound,
+} from '@/i18n/formatNumber';
 import { formatNutrient } from '@/i18n/formatRecipe';
 import { capitalizeText } from '@/i18n/formatText';
 import { spacing } from '@/theme';
@@ -43,7 +47,7 @@ export function BalanceTiles({ balance }: { balance: WeekBalance }) {
   return (
     <Row style={styles.tiles}>
       <FigureTile
-        value={`${incomplete ? '≥' : ''}${formatNumber(dailyAverage, 0)}`}
+        value={markLowerBound(formatNumber(dailyAverage, 0), incomplete)}
         label={t('balance.kcalPerDay')}
       />
       <FigureTile
@@ -90,11 +94,9 @@ export function NutrientBars({ balance }: { balance: WeekBalance }) {
               color={needsAttention ? 'energy' : 'brand'}
               style={styles.fill}
             />
-            <AppText
-              variant="label"
-              style={
-                styles.percent
-              }>{`${incomplete ? '≥ ' : ''}${formatPercent(share)}`}</AppText>
+            <AppText variant="label" style={styles.percent}>
+              {markLowerBound(formatPercent(share), incomplete)}
+            </AppText>
           </Row>
         );
       })}

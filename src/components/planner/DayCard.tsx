@@ -8,7 +8,7 @@ import { Card, Row } from '@/components/layout';
 import { Badge, Caption, Heading } from '@/components/ui';
 import type { MealDrag } from '@/hooks/useMealDrag';
 import { formatWeekday } from '@/i18n/formatDate';
-import { formatNumber } from '@/i18n/formatNumber';
+import { formatNumber, markLowerBound } from '@/i18n/formatNumber';
 import { joinParts } from '@/i18n/formatText';
 import { createStylesHook, radius, spacing } from '@/theme';
 import { MealRow } from './MealRow';
@@ -39,7 +39,7 @@ export function DayCard({
   const totals = computeDayTotals(meals, day);
   const totalLabels = (['kcal', 'protein'] as const).map(key =>
     t(`amounts.${key}`, {
-      amount: `${totals.incomplete ? '≥ ' : ''}${formatNumber(totals[key], 0)}`,
+      amount: markLowerBound(formatNumber(totals[key], 0), totals.incomplete),
     }),
   );
 

@@ -1,7 +1,8 @@
 import { useAtom } from 'jotai';
 import { FilterSheet } from '@/components/filters/FilterSheet';
+import type { FillActions } from '@/hooks/useFillMenu';
 import { openSlotAtom, planSheetAtom } from '@/store/atoms/planner';
-import { PlanMenu, type FillActions } from './PlanMenu';
+import { PlanMenu } from './PlanMenu';
 import { PlanOptionsSheet } from './PlanOptionsSheet';
 import { SlotSheet } from './SlotSheet';
 
@@ -10,7 +11,7 @@ export function PlannerSheets(
 ) {
   const [sheet, setSheet] = useAtom(planSheetAtom);
   const [openSlot, setOpenSlot] = useAtom(openSlotAtom);
-  const closeSheet = () => setSheet(null);
+  const dismissSheet = () => setSheet(null);
   const openOptions = () => setSheet('options');
   return (
     <>
@@ -18,18 +19,18 @@ export function PlannerSheets(
         <PlanMenu
           {...actions}
           onOpenOptions={openOptions}
-          onClose={closeSheet}
+          onClose={dismissSheet}
         />
       )}
       {sheet === 'options' && (
         <PlanOptionsSheet
           onOpenFilters={() => setSheet('filters')}
           onGenerate={() => actions.onFill({ kind: 'personal' })}
-          onClose={closeSheet}
+          onClose={dismissSheet}
         />
       )}
       {sheet === 'filters' && (
-        <FilterSheet onApply={openOptions} onClose={closeSheet} />
+        <FilterSheet onApply={openOptions} onClose={dismissSheet} />
       )}
       {openSlot && (
         <SlotSheet address={openSlot} onClose={() => setOpenSlot(null)} />

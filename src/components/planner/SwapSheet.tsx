@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +10,8 @@ import {
   RecipeOptions,
 } from '@/components/recipe/RecipeChooser';
 import { SegmentTabs } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
 import { usePlanEditor } from '@/hooks/usePlanEditor';
-import { createRecipeQuery } from '@/hooks/useRecipe';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useRecipeLoader } from '@/hooks/useRecipe';
 import { useSwapSuggestions } from '@/hooks/useSwapSuggestions';
 import { formatSlot } from '@/i18n/formatDate';
 import { appliedFiltersAtom } from '@/store/atoms/filters';
@@ -65,8 +62,6 @@ export function SwapSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
-  const queryClient = useQueryClient();
   const filters = useAtomValue(appliedFiltersAtom);
   const { weekStart, entries } = useAtomValue(selectedWeekPlanAtom);
   const { assignRecipe } = usePlanEditor(weekStart);
@@ -78,15 +73,13 @@ export function SwapSheet({
       message: t('planner.slotChanged', { slot }),
     });
   }
-  const chooseById = useAction(async (id: string) =>
-    chooseRecipe(await queryClient.fetchQuery(createRecipeQuery(api, id))),
-  );
+  const chooseById = useRecipeLoader(chooseRecipe);
 
   return (
     <RecipeChooser
       title={slot}
       parameters={filters}
-      onChoose={({ id }) => chooseById.mutate(id)}
+      onChoose={({ id }) => chooseById(id)}
       onClose={onClose}>
       <SwapOptions address={address} onChoose={chooseRecipe} />
     </RecipeChooser>

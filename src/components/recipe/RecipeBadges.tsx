@@ -4,24 +4,14 @@ import { StyleSheet } from 'react-native';
 import { listRichNutrients } from '@domain/nutrition/nutrients';
 import type { Recipe } from '@domain/recipes/types';
 import { Row } from '@/components/layout';
-import { Sheet } from '@/components/sheets';
-import { AppText, Badge, Touchable } from '@/components/ui';
+import { Badge, Touchable } from '@/components/ui';
 import { formatNumber } from '@/i18n/formatNumber';
 import { formatRecipeTime } from '@/i18n/formatRecipe';
 import { spacing } from '@/theme';
 import { DietBadge } from './DietBadge';
+import { FootprintSheet } from './FootprintSheet';
 
 const RICH_BADGE_COUNT = 1;
-
-export function FootprintSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <Sheet title={t('recipe.footprintTitle')} onClose={onClose}>
-      <AppText>{t('recipe.footprintMethod')}</AppText>
-      <AppText color="quietText">{t('recipe.footprintCaveat')}</AppText>
-    </Sheet>
-  );
-}
 
 export function RecipeBadges({ recipe }: { recipe: Recipe }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react';
+import { type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RecipeSummary } from '@domain/recipes/types';
@@ -7,8 +7,8 @@ import { SearchField } from '@/components/forms';
 import { Column } from '@/components/layout';
 import { SheetBody, SheetHeader, TallSheet } from '@/components/sheets';
 import { AppText, Button, Icon } from '@/components/ui';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useRecipeSearch } from '@/hooks/useRecipeSearch';
+import { useSearchText } from '@/hooks/useSearchText';
 import { formatTimeAndEnergy } from '@/i18n/formatRecipe';
 import { joinParts } from '@/i18n/formatText';
 import type { SearchParameters } from '@/services/recipesApi';
@@ -104,17 +104,12 @@ function ChooserContent({
   children,
 }: PropsWithChildren<RecipeChooserProps>) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(searchText.trim());
+  const { q, fieldProps } = useSearchText();
   return (
     <>
       <SheetHeader title={title} onClose={onClose} />
       <Column inset>
-        <SearchField
-          label={t('planner.searchRecipes')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField label={t('planner.searchRecipes')} {...fieldProps} />
       </Column>
       <SheetBody>
         {q === '' && children ? (

@@ -65,11 +65,11 @@ export function LineMatches({ estimate, onCorrect }: LineMatchesProps) {
   const { t } = useTranslation();
   const [openLine, setOpenLine] = useState<IngredientLine | null>(null);
   const title = t('recipeForm.whichFood');
-  const closeSheet = () => setOpenLine(null);
+  const dismissSheet = () => setOpenLine(null);
 
   function correctLine(line: IngredientLine, ingredientId: string | null) {
     onCorrect(line.text, ingredientId);
-    closeSheet();
+    dismissSheet();
   }
 
   return (
@@ -85,8 +85,8 @@ export function LineMatches({ estimate, onCorrect }: LineMatchesProps) {
         ))}
       </MenuGroup>
       {openLine && (
-        <TallSheet title={title} onClose={closeSheet}>
-          <SheetHeader title={title} onClose={closeSheet} />
+        <TallSheet title={title} onClose={dismissSheet}>
+          <SheetHeader title={title} onClose={dismissSheet} />
           <SheetBody>
             <AppText color="quietText">{openLine.text}</AppText>
             <IngredientAutocomplete

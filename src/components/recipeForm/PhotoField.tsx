@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import { Button, Picture } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
-import { useRuntime } from '@/hooks/useRuntime';
+import { usePhotoUpload } from '@/hooks/usePhotoUpload';
 import { radius } from '@/theme';
 
 interface PhotoFieldProps {
@@ -15,17 +13,7 @@ interface PhotoFieldProps {
 
 export function PhotoField({ value, isCatalogue, onChange }: PhotoFieldProps) {
   const { t } = useTranslation();
-  const { api, device } = useRuntime();
-  const { showToast } = useFeedback();
-  const upload = useAction(async () => {
-    const image = await device
-      .pickPhoto()
-      .catch(() => showToast(t('recipeForm.photoFailed')));
-    if (image) {
-      const { uploadPicture } = isCatalogue ? api.editor : api.recipes;
-      onChange((await uploadPicture(image)).imageUrl);
-    }
-  });
+  const photoUpload = usePhotoUpload(isCatalogue, onChange);
   return (
     <Row gap="lg">
       <Picture path={value} style={styles.picture} />
@@ -34,8 +22,8 @@ export function PhotoField({ value, isCatalogue, onChange }: PhotoFieldProps) {
           variant="outline"
           icon="image"
           label={value ? t('recipeForm.changePhoto') : t('recipeForm.addPhoto')}
-          isBusy={upload.isPending}
-          onPress={upload.mutate}
+          isBusy={photoUpload.isPending}
+          onPress={photoUpload.mutate}
         />
         {value ? (
           <Button

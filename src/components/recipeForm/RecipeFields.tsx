@@ -4,7 +4,12 @@ import { StyleSheet } from 'react-native';
 import { buildSteps } from '@domain/parsing/buildSteps';
 import { splitStepBlock } from '@domain/parsing/pastedText';
 import { MEAL_SLOTS, SEASONS } from '@domain/recipes/tags';
-import { FormField, MultipleChoice, WordListField } from '@/components/forms';
+import {
+  FormField,
+  MultilineField,
+  MultipleChoice,
+  WordListField,
+} from '@/components/forms';
 import { Row } from '@/components/layout';
 import { useFieldBinding, type FormControl } from '@/hooks/useSchemaForm';
 import { joinParts } from '@/i18n/formatText';
@@ -33,14 +38,12 @@ function StepsField({ control }: RecipeFieldsProps) {
     timerCount > 0 && t('recipeForm.timerCount', { count: timerCount }),
   ]);
   return (
-    <FormField
+    <MultilineField
       control={control}
       name="stepsText"
       label={t('recipe.tabs.steps')}
       placeholder={t('recipeForm.stepsPlaceholder')}
       hint={summary}
-      multiline
-      scrollEnabled={false}
     />
   );
 }
@@ -75,23 +78,19 @@ export function RecipeFields({
           style={styles.number}
         />
       </Row>
-      <FormField
+      <MultilineField
         control={control}
         name="linesText"
         label={t('recipe.tabs.ingredients')}
         placeholder={t('recipeForm.linesPlaceholder')}
         autoCapitalize="none"
-        multiline
-        scrollEnabled={false}
       />
       <EstimatePanel control={control} />
       <StepsField control={control} />
-      <FormField
+      <MultilineField
         control={control}
         name="description"
         label={t('recipeForm.description')}
-        multiline
-        scrollEnabled={false}
       />
       <MultipleChoice
         label={t('recipeForm.meals')}

@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { MenuRow, type MenuItem } from '@/components/ui';
+import { MenuRow, type MenuAction } from '@/components/ui';
 import { Sheet } from './Sheet';
 
 interface ActionSheetProps {
   title: string;
   /** `false` entries are left out. */
-  actions: (MenuItem | false)[];
+  actions: (MenuAction | false)[];
   onClose: () => void;
 }
 

@@ -2,17 +2,10 @@ import { useAtom } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toggleItem } from '@domain/collections';
-import type { ShoppingItem } from '@domain/shopping/types';
+import { countProgress } from '@domain/shopping/countProgress';
 import { AppText, Caption, Icon, Touchable } from '@/components/ui';
 import { foldedSectionsAtom, type ListSection } from '@/store/atoms/shopping';
 import { createStylesHook, spacing } from '@/theme';
-
-export function countProgress(items: ShoppingItem[]) {
-  return {
-    checked: items.filter(item => item.checked).length,
-    total: items.length,
-  };
-}
 
 export function AisleHeader({ section }: { section: ListSection }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { countProgress } from '@domain/shopping/countProgress';
 import { Row } from '@/components/layout';
 import {
   AppText,
@@ -15,7 +16,6 @@ import { joinParts } from '@/i18n/formatText';
 import { firstListedDayAtom, listSectionsAtom } from '@/store/atoms/shopping';
 import { weekOffsetAtom } from '@/store/atoms/weeks';
 import { spacing } from '@/theme';
-import { countProgress } from './AisleHeader';
 
 export function ListProgress({ onPressWeek }: { onPressWeek: () => void }) {
   const { t } = useTranslation();

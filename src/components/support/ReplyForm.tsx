@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { replySchema } from '@domain/support/tickets';
 import { ErrorNotice } from '@/components/feedback';
-import { FormField } from '@/components/forms';
+import { MultilineField } from '@/components/forms';
 import { Column } from '@/components/layout';
 import { Button } from '@/components/ui';
 import type { useThread } from '@/hooks/useInbox';
@@ -22,12 +22,10 @@ export function ReplyForm({
   useLeaveGuard(formState.isDirty);
   return (
     <Column gap="sm">
-      <FormField
+      <MultilineField
         control={control}
         name="text"
         label={t('support.reply')}
-        multiline
-        scrollEnabled={false}
       />
       <ErrorNotice error={reply.error} onRetry={submitForm} />
       <Button

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { Button } from '@/components/ui';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTicketSending } from '@/hooks/useTicketSending';
 import { profileAtom } from '@/store/atoms/account';
 import { supportMessageAtom } from '@/store/atoms/overlays';
 import { Diagnostics, Screenshot } from './TicketDetails';
@@ -24,7 +24,7 @@ interface SupportFormProps {
 
 export function SupportForm({ screen, screenshot, onClose }: SupportFormProps) {
   const { t } = useTranslation();
-  const { api, device, store } = useRuntime();
+  const { device, store } = useRuntime();
   const profile = useAtomValue(profileAtom);
   const getTicketId = useIdempotencyKey();
   const [hasScreenshot, setHasScreenshot] = useState(false);
@@ -37,10 +37,7 @@ export function SupportForm({ screen, screenshot, onClose }: SupportFormProps) {
     appVersion: device.getAppVersion(),
     system: device.getSystemDescription(),
   };
-  const send = useMutation({
-    mutationFn: api.support.createTicket,
-    onSuccess: () => store.set(supportMessageAtom, ''),
-  });
+  const send = useTicketSending();
 
   useEffect(
     () =>

@@ -13,11 +13,11 @@ export function SupportSheetHost() {
     return null;
   }
   const title = t('support.title');
-  const closeSheet = () => setContext(null);
+  const dismissSheet = () => setContext(null);
   return (
-    <TallSheet title={title} onClose={closeSheet}>
-      <SheetHeader title={title} onClose={closeSheet} />
-      <SupportForm {...context} onClose={closeSheet} />
+    <TallSheet title={title} onClose={dismissSheet}>
+      <SheetHeader title={title} onClose={dismissSheet} />
+      <SupportForm {...context} onClose={dismissSheet} />
     </TallSheet>
   );
 }

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import type { LabelledAction } from './TextLink';
 import { Touchable } from './Touchable';
 
-export interface MenuItem extends LabelledAction {
+export interface MenuAction extends LabelledAction {
   icon: IconName;
   detail?: string;
   badge?: string;
@@ -23,7 +23,7 @@ export function MenuRow({
   isDestructive,
   hasChevron = !isDestructive,
   ...touchableProps
-}: MenuItem & { hasChevron?: boolean }) {
+}: MenuAction & { hasChevron?: boolean }) {
   const styles = useStyles();
   return (
     <Touchable style={styles.row} {...touchableProps}>

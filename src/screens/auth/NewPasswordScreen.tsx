@@ -4,9 +4,8 @@ import { ErrorNotice } from '@/components/feedback';
 import { FormField, PasswordField } from '@/components/forms';
 import { BackHeader, Screen, ScrollBody } from '@/components/layout';
 import { AppText, Button } from '@/components/ui';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSignIn } from '@/hooks/useSignIn';
+import { useSignInByCode } from '@/hooks/useSignIn';
 import type { AuthRoutes, ScreenProps } from '@/types/navigation';
 
 export function NewPasswordScreen({
@@ -14,14 +13,13 @@ export function NewPasswordScreen({
   route,
 }: ScreenProps<AuthRoutes, 'NewPassword'>) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
   const { email } = route.params;
   const { control, handleSubmit } = useSchemaForm(resetConfirmationSchema, {
     email,
     code: '',
     password: '',
   });
-  const reset = useSignIn(api.signIn.resetPassword);
+  const reset = useSignInByCode();
 
   return (
     <Screen>

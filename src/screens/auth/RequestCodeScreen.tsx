@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { resetRequestSchema } from '@domain/account/schemas';
 import { ErrorNotice } from '@/components/feedback';
 import { EmailField } from '@/components/forms';
 import { BackHeader, Screen, ScrollBody } from '@/components/layout';
 import { AppText, Button } from '@/components/ui';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useResetCodeRequest } from '@/hooks/usePasswordRequests';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { AuthRoutes, ScreenProps } from '@/types/navigation';
 
@@ -14,15 +13,12 @@ export function RequestCodeScreen({
   route,
 }: ScreenProps<AuthRoutes, 'RequestCode'>) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
   const { control, handleSubmit } = useSchemaForm(resetRequestSchema, {
     email: route.params.email,
   });
-  const request = useMutation({
-    mutationFn: api.signIn.requestResetCode,
-    onSuccess: (_result, email) =>
-      navigation.navigate('NewPassword', { email }),
-  });
+  const request = useResetCodeRequest(email =>
+    navigation.navigate('NewPassword', { email }),
+  );
   const submitForm = handleSubmit(({ email }) => request.mutate(email));
 
   return (

@@ -6,10 +6,9 @@ import { ErrorNotice } from '@/components/feedback';
 import { EmailField, PasswordField } from '@/components/forms';
 import { BackHeader, Column, Screen, ScrollBody } from '@/components/layout';
 import { AppText, Button, Heading, SegmentTabs } from '@/components/ui';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSignIn } from '@/hooks/useSignIn';
-import { guestPreferencesAtom, profileAtom } from '@/store/atoms/account';
+import { profileAtom } from '@/store/atoms/account';
 import type { AuthRoutes, ScreenProps } from '@/types/navigation';
 
 const MODES = ['register', 'signIn'] as const;
@@ -19,9 +18,7 @@ export function SignInScreen({
   route,
 }: ScreenProps<AuthRoutes, 'SignIn'>) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
   const { reason } = route.params;
-  const preferences = useAtomValue(guestPreferencesAtom);
   const [mode, setMode] = useState<(typeof MODES)[number]>(
     reason === 'signIn' || reason === 'expired' ? 'signIn' : 'register',
   );
@@ -33,12 +30,7 @@ export function SignInScreen({
       password: '',
     },
   );
-  const signIn = useSignIn(
-    (credentials: { email: string; password: string }) =>
-      isRegistering
-        ? api.signIn.registerAccount({ ...credentials, preferences })
-        : api.signIn.logIn(credentials),
-  );
+  const signIn = useSignIn(isRegistering);
   const submitForm = form.handleSubmit(
     values => signIn.isPending || signIn.mutate(values),
   );

@@ -13,7 +13,7 @@ import { SearchField } from '@/components/forms';
 import { Column, Screen, ScrollRow, TabHeader } from '@/components/layout';
 import { Chip, IconButton, LinkCard } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchText } from '@/hooks/useSearchText';
 import type { SearchParameters } from '@/services/recipesApi';
 import { appliedFiltersAtom } from '@/store/atoms/filters';
 import { spacing } from '@/theme';
@@ -35,9 +35,8 @@ export function DiscoverScreen({
 }: ScreenProps<DiscoverRoutes, 'Discover'>) {
   const { t } = useTranslation();
   const filters = useAtomValue(appliedFiltersAtom);
-  const [searchText, setSearchText] = useState('');
   const [isFiltering, setIsFiltering] = useState(false);
-  const q = useDebouncedValue(searchText.trim());
+  const { q, fieldProps } = useSearchText();
   const openFilters = () => setIsFiltering(true);
   const openArticles = () => navigation.navigate('Articles');
   const openPreset = (preset: PresetName) =>
@@ -54,11 +53,7 @@ export function DiscoverScreen({
       </TabHeader>
       <Column gap="md" style={styles.controls}>
         <Column inset>
-          <SearchField
-            label={t('discover.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <SearchField label={t('discover.search')} {...fieldProps} />
         </Column>
         <ScrollRow>
           <Chip
@@ -96,7 +91,7 @@ export function DiscoverScreen({
       ) : (
         <TextSearch
           parameters={{ ...filters, q }}
-          onLeave={() => setSearchText('')}
+          onLeave={() => fieldProps.onChangeText('')}
         />
       )}
       {isFiltering && (

@@ -19,10 +19,8 @@ import {
   MenuRow,
   SegmentTabs,
 } from '@/components/ui';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useDocumentList } from '@/hooks/useEditorQueries';
+import { useSearchText } from '@/hooks/useSearchText';
 import { formatDay } from '@/i18n/formatDate';
 import { capitalizeText, joinParts } from '@/i18n/formatText';
 import { spacing } from '@/theme';
@@ -78,23 +76,14 @@ function DocumentList({
   onCreate: () => void;
 }) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
   const [status, setStatus] = useState<ContentStatus>();
-  const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(searchText.trim());
-  useRefetchOnFocus('editorList');
-  const query = usePagedQuery(['editorList', kind, status, q], cursor =>
-    api.editor.listDocuments(kind, { q, status, cursor }),
-  );
+  const { q, fieldProps } = useSearchText();
+  const query = useDocumentList(kind, { q, status });
   return (
     <>
       <Column gap="sm" style={styles.controls}>
         <Column inset>
-          <SearchField
-            label={t('editor.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <SearchField label={t('editor.search')} {...fieldProps} />
         </Column>
         <FilterChipBar
           label={t('editor.status')}

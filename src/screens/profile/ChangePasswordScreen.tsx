@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { passwordChangeSchema } from '@domain/account/schemas';
 import { ErrorNotice } from '@/components/feedback';
@@ -7,24 +6,20 @@ import { PasswordField } from '@/components/forms';
 import { BackHeader, Screen, ScrollBody } from '@/components/layout';
 import { AppText, Button } from '@/components/ui';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useRuntime } from '@/hooks/useRuntime';
+import { usePasswordReplacement } from '@/hooks/usePasswordRequests';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();
-  const { api } = useRuntime();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
   const { control, handleSubmit } = useSchemaForm(passwordChangeSchema, {
     currentPassword: '',
     password: '',
   });
-  const change = useMutation({
-    mutationFn: api.account.changePassword,
-    onSuccess() {
-      showToast(t('profile.passwordChanged'));
-      navigation.goBack();
-    },
+  const change = usePasswordReplacement(() => {
+    showToast(t('profile.passwordChanged'));
+    navigation.goBack();
   });
 
   return (

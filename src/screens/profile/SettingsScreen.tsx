@@ -100,7 +100,7 @@ export function SettingsScreen({
           <MenuRow
             icon="info"
             label={t('about.title')}
-            onPress={() => navigation.navigate('About')}
+            onPress={() => navigation.navigate('AppInfo')}
           />
         </MenuGroup>
         {role && (

@@ -22,7 +22,7 @@ const HERO_HEIGHT = 270;
 // The toolbar and the rounded edge of the content cover this much of the picture.
 const COVERED_HERO_HEIGHT = 84;
 
-function RecipeDetail({
+function LoadedRecipe({
   recipe,
   plannedServings,
 }: {
@@ -104,7 +104,7 @@ export function RecipeScreen({ route }: ScreenProps<RootRoutes, 'Recipe'>) {
       {!query.data && <BackHeader title="" />}
       <QueryView query={query}>
         {recipe => (
-          <RecipeDetail
+          <LoadedRecipe
             recipe={recipe}
             plannedServings={route.params.servings}
           />

@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 
-export interface Toast {
+export interface ToastContent {
   message: string;
   action?: { label: string; onPress: () => void };
 }
@@ -24,7 +24,7 @@ export interface Prompt<Request> {
   resolve: (isAccepted: boolean) => void;
 }
 
-export const toastAtom = atom<Toast | null>(null);
+export const toastAtom = atom<ToastContent | null>(null);
 export const confirmationAtom = atom<Prompt<Confirmation> | null>(null);
 export const signInPromptAtom = atom<Prompt<SignInReason> | null>(null);
 export const paywallPromptAtom = atom<Prompt<PaywallReason> | null>(null);

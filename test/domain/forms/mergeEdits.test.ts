@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { mergeEdits } from '@/components/editor/documentForm';
+import { mergeEdits } from '@domain/editor/mergeEdits';
 import { QUICK_RUN } from '../recipes/builders';
 
 const base = { title: 'Dal', servings: '2', tags: ['dinner'] };

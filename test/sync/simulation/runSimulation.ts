@@ -11,7 +11,9 @@ const CONCURRENT_HISTORY_COUNT = 4;
 async function createGuestStorage(server, recipeIds) {
   const phone = await startPhone(server);
   await phone.synchronize();
-  const recipes = await Promise.all(recipeIds.map(phone.api.recipes.getRecipe));
+  const recipes = await Promise.all(
+    recipeIds.map(phone.api.recipes.readRecipe),
+  );
   const usedIds = recipes.flatMap(({ containedIds }) => containedIds);
   phone.store.set(ingredientIndexAtom, ({ version, items }) => ({
     version,
