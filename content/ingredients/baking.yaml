@@ -179,6 +179,7 @@ rose-water:
   name: rose water
   aliases: [rosewater]
   aisle: baking
+  links: [rose]
   estimate: { '14411': 1 }
   footprint: other-fruit
   density: 1

@@ -109,7 +109,7 @@ gluten-free-bread:
   name: gluten-free bread
   aliases: [gluten-free toast]
   aisle: bakery
-  links: [rice, corn, egg, yeast, potato]
+  links: [rice, corn, egg, yeast, potato, tapioca]
   animal: [product]
   usda: '28337'
   fdcId: 174100
@@ -147,7 +147,7 @@ fruit-loaf:
   name: fruit loaf
   aliases: [raisin bread]
   aisle: bakery
-  links: [bread, grape, milk, soy, yeast, raisins]
+  links: [bread, grape, milk, soy, yeast, raisins, sultanas, currants]
   animal: [product]
   usda: '18414'
   fdcId: 172817
@@ -196,7 +196,7 @@ ciabatta:
   name: ciabatta
   aliases: [ciabatta bread, ciabatta loaf]
   aisle: bakery
-  links: [bread, yeast]
+  links: [bread, yeast, olive-oil]
   usda: '18033'
   fdcId: 174913
   footprint: wheat-and-rye
@@ -207,7 +207,7 @@ ciabatta:
 focaccia:
   name: focaccia
   aisle: bakery
-  links: [bread, yeast]
+  links: [bread, yeast, olive-oil]
   usda: '18973'
   fdcId: 167945
   footprint: wheat-and-rye
@@ -299,7 +299,7 @@ bagel:
   plural: bagels
   aliases: [plain bagel]
   aisle: bakery
-  links: [bread, barley, sesame-seeds, yeast]
+  links: [bread, barley, sesame-seeds, yeast, malt]
   usda: '18408'
   fdcId: 175051
   footprint: wheat-and-rye
@@ -363,7 +363,7 @@ croissant:
   name: croissant
   plural: croissants
   aisle: bakery
-  links: [wheat, butter, egg, yeast]
+  links: [wheat, butter, egg, yeast, pastry]
   animal: [product]
   usda: '18239'
   fdcId: 174987
@@ -566,7 +566,7 @@ fresh-breadcrumbs:
   name: fresh breadcrumbs
   aliases: [white breadcrumbs, soft breadcrumbs, fresh bread crumbs, fresh white breadcrumbs]
   aisle: baking
-  links: [white-bread]
+  links: [white-bread, breadcrumbs]
   usda: '18069'
   fdcId: 174924
   footprint: wheat-and-rye
@@ -579,7 +579,7 @@ panko:
   name: panko breadcrumbs
   aliases: [panko, panko bread crumbs, Japanese breadcrumbs]
   aisle: baking
-  links: [bread, yeast, soy]
+  links: [bread, yeast, soy, breadcrumbs]
   estimate: { '18079': 1 }
   footprint: wheat-and-rye
   plant: wheat
@@ -618,7 +618,7 @@ stuffing-mix:
   name: stuffing mix
   aliases: [sage and onion stuffing]
   aisle: baking
-  links: [bread, onion, celery, soy, chicken]
+  links: [bread, onion, celery, soy, chicken, sage]
   animal: [meat]
   usda: '18081'
   fdcId: 174930
@@ -666,7 +666,7 @@ puff-pastry:
   name: puff pastry
   aliases: [ready-rolled puff pastry, all-butter puff pastry, puff pastry sheet]
   aisle: chilled
-  links: [wheat, butter]
+  links: [wheat, butter, pastry]
   animal: [product]
   usda: '18337'
   fdcId: 172790
@@ -679,7 +679,7 @@ vegan-puff-pastry:
   name: vegan puff pastry
   aliases: [dairy-free puff pastry]
   aisle: chilled
-  links: [wheat]
+  links: [wheat, pastry]
   usda: '18337'
   fdcId: 172790
   footprint: wheat-and-rye
@@ -691,7 +691,7 @@ shortcrust-pastry:
   name: shortcrust pastry
   aliases: [pie crust, pie dough, pie shell, pastry case, ready-rolled shortcrust pastry]
   aisle: chilled
-  links: [wheat, butter]
+  links: [wheat, butter, pastry]
   animal: [product]
   usda: '18446'
   fdcId: 175065
@@ -704,7 +704,7 @@ vegan-shortcrust-pastry:
   name: vegan shortcrust pastry
   aliases: [dairy-free shortcrust pastry, vegan pie crust]
   aisle: chilled
-  links: [wheat]
+  links: [wheat, pastry]
   usda: '18446'
   fdcId: 175065
   footprint: wheat-and-rye
@@ -728,13 +728,19 @@ filo-pastry:
   name: filo pastry
   aliases: [filo, phyllo, phyllo dough, phyllo pastry]
   aisle: chilled
-  links: [wheat]
+  links: [wheat, pastry]
   usda: '18338'
   fdcId: 172791
   footprint: wheat-and-rye
   plant: wheat
   weights: { sheet: 38, package: 270 }
   unit: g
+
+pastry:
+  name: pastry
+  aisle: chilled
+  links: [wheat]
+  family: true
 
 rye-crispbread:
   name: rye crispbread
@@ -788,7 +794,7 @@ butter-crackers:
   name: butter crackers
   aliases: [Ritz crackers]
   aisle: other
-  links: [crackers, milk]
+  links: [crackers, milk, butter]
   animal: [product]
   usda: '18229'
   fdcId: 174982
@@ -859,7 +865,7 @@ prawn-crackers:
   name: prawn crackers
   aliases: [shrimp crackers, krupuk]
   aisle: other
-  links: [crustaceans, wheat]
+  links: [crustaceans, wheat, prawn]
   animal: [fish]
   usda: '25070'
   fdcId: 173160
@@ -1017,7 +1023,7 @@ vanilla-wafer:
   plural: vanilla wafers
   aliases: [Nilla wafers]
   aisle: other
-  links: [wheat, egg, milk, soy, sugar]
+  links: [wheat, egg, milk, soy, sugar, vanilla]
   animal: [product]
   usda: '18213'
   fdcId: 174974
@@ -1031,7 +1037,7 @@ rich-tea-biscuit:
   plural: rich tea biscuits
   aliases: [Marie biscuits, Maria cookies]
   aisle: other
-  links: [wheat, barley, milk, sugar]
+  links: [wheat, barley, milk, sugar, malt]
   animal: [product]
   usda: '28351'
   fdcId: 171867

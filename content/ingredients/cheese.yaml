@@ -83,7 +83,7 @@ parmesan:
   name: Parmesan
   aliases: [Parmesan cheese, Parmigiano, Parmigiano Reggiano, Parmigiano Reggiano cheese, Parmesan rind, parmesean, parmesean cheese, parm, hard cheese]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   usda: '01033'
   fdcId: 170848
@@ -96,7 +96,7 @@ grana-padano:
   name: Grana Padano
   aliases: [Grana Padano cheese]
   aisle: chilled
-  links: [cheese, egg]
+  links: [cheese, egg, rennet]
   animal: [meat, product]
   estimate: { '01033': 1 }
   footprint: cheese
@@ -108,7 +108,7 @@ pecorino:
   name: Pecorino
   aliases: [Pecorino cheese, Pecorino Romano, Pecorino Romano cheese, Romano cheese]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   usda: '01038'
   fdcId: 171249
@@ -133,7 +133,7 @@ gruyere:
   name: Gruyère
   aliases: [Gruyère cheese]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   usda: '01023'
   fdcId: 171242
@@ -146,7 +146,7 @@ comte:
   name: Comté
   aliases: [Comté cheese, Beaufort, Beaufort cheese, Appenzeller]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   estimate: { '01023': 1 }
   footprint: cheese
@@ -157,7 +157,7 @@ emmental:
   name: Emmental
   aliases: [Emmental cheese, Emmenthal, Emmentaler, Swiss cheese, Jarlsberg]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   usda: '01040'
   fdcId: 171251
@@ -170,7 +170,7 @@ manchego:
   name: Manchego
   aliases: [Manchego cheese]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   estimate: { '01023': 0.5, '01009': 0.5 }
   footprint: cheese
@@ -182,7 +182,7 @@ gorgonzola:
   name: Gorgonzola
   aliases: [Gorgonzola cheese]
   aisle: chilled
-  links: [cheese, blue-cheese]
+  links: [cheese, blue-cheese, rennet]
   animal: [meat, product]
   estimate: { '01004': 1 }
   footprint: cheese
@@ -193,7 +193,7 @@ roquefort:
   name: Roquefort
   aliases: [Roquefort cheese]
   aisle: chilled
-  links: [cheese, blue-cheese]
+  links: [cheese, blue-cheese, rennet]
   animal: [meat, product]
   usda: '01039'
   fdcId: 171250
@@ -278,7 +278,7 @@ buffalo-mozzarella:
   name: buffalo mozzarella
   aliases: [mozzarella di bufala]
   aisle: chilled
-  links: [cheese, mozzarella]
+  links: [cheese, mozzarella, rennet]
   animal: [meat, product]
   estimate: { '01026': 1 }
   footprint: cheese
@@ -303,7 +303,7 @@ burrata:
   name: burrata
   aliases: [burrata cheese]
   aisle: chilled
-  links: [cheese, mozzarella, cream]
+  links: [cheese, mozzarella, cream, rennet]
   animal: [meat, product]
   estimate: { '01026': 0.6, '01053': 0.3 }
   footprint: cheese
@@ -326,7 +326,7 @@ ricotta:
 ricotta-salata:
   name: ricotta salata
   aisle: chilled
-  links: [cheese]
+  links: [cheese, ricotta, rennet]
   animal: [meat, product]
   estimate: { '01227': 1 }
   footprint: cheese
@@ -482,7 +482,7 @@ camembert:
   name: Camembert
   aliases: [Camembert cheese]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   usda: '01007'
   fdcId: 172178
@@ -495,7 +495,7 @@ gouda:
   name: Gouda
   aliases: [Gouda cheese, smoked Gouda]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   usda: '01022'
   fdcId: 171241
@@ -521,7 +521,7 @@ fontina:
   name: Fontina
   aliases: [Fontina cheese]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   usda: '01020'
   fdcId: 170843
@@ -534,7 +534,7 @@ taleggio:
   name: Taleggio
   aliases: [Taleggio cheese]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   estimate: { '01034': 1 }
   footprint: cheese
@@ -545,7 +545,7 @@ reblochon:
   name: Reblochon
   aliases: [Reblochon cheese, Vacherin, Vacherin Mont d'Or, Époisses, Morbier]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   estimate: { '01034': 1 }
   footprint: cheese
@@ -557,7 +557,7 @@ raclette:
   name: raclette
   aliases: [raclette cheese]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   estimate: { '01020': 1 }
   footprint: cheese
@@ -569,7 +569,7 @@ asiago:
   name: Asiago
   aliases: [Asiago cheese]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   estimate: { '01035': 1 }
   footprint: cheese
@@ -580,7 +580,7 @@ provolone:
   name: provolone
   aliases: [provolone cheese]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   usda: '01035'
   fdcId: 170850
@@ -631,7 +631,7 @@ pepper-jack:
   name: pepper Jack
   aliases: [pepper Jack cheese]
   aisle: chilled
-  links: [cheese, chilli]
+  links: [cheese, chilli, jalapeno]
   animal: [product]
   estimate: { '01025': 1 }
   footprint: cheese
@@ -693,7 +693,7 @@ cotija:
   name: cotija
   aliases: [cotija cheese, queso cotija]
   aisle: chilled
-  links: [cheese]
+  links: [cheese, rennet]
   animal: [meat, product]
   usda: '01267'
   fdcId: 170898

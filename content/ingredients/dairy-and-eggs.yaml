@@ -130,7 +130,7 @@ whole-milk-powder:
   name: whole milk powder
   aliases: [full-cream milk powder]
   aisle: baking
-  links: [milk]
+  links: [milk, milk-powder, whole-milk]
   animal: [product]
   usda: '01212'
   fdcId: 173454
@@ -142,7 +142,7 @@ malted-milk-powder:
   name: malted milk powder
   aliases: [malted milk, Horlicks, malt powder]
   aisle: drinks
-  links: [milk, barley, wheat]
+  links: [milk, barley, wheat, malt, milk-powder]
   animal: [product]
   usda: '14311'
   fdcId: 173220
@@ -359,7 +359,7 @@ low-fat-greek-yoghurt:
   name: low-fat Greek yoghurt
   aliases: [low-fat Greek yogurt]
   aisle: chilled
-  links: [milk, yoghurt]
+  links: [milk, yoghurt, greek-yoghurt]
   animal: [product]
   usda: '01287'
   fdcId: 170903
@@ -372,7 +372,7 @@ fat-free-greek-yoghurt:
   name: fat-free Greek yoghurt
   aliases: [nonfat Greek yogurt, fat-free Greek yogurt, 0% Greek yoghurt]
   aisle: chilled
-  links: [milk, yoghurt]
+  links: [milk, yoghurt, greek-yoghurt]
   animal: [product]
   usda: '01256'
   fdcId: 170894
@@ -397,7 +397,7 @@ vanilla-yoghurt:
   name: vanilla yoghurt
   aliases: [vanilla yogurt]
   aisle: chilled
-  links: [milk, yoghurt]
+  links: [milk, yoghurt, vanilla]
   animal: [product]
   usda: '01119'
   fdcId: 170888
@@ -432,7 +432,7 @@ custard:
   name: custard
   aliases: [ready-made custard, crème anglaise, vanilla custard]
   aisle: chilled
-  links: [milk, egg]
+  links: [milk, egg, vanilla]
   animal: [product]
   estimate: { '01211': 0.78, '01125': 0.08, '19335': 0.11, '20027': 0.03 }
   footprint: milk
@@ -457,7 +457,7 @@ vanilla-ice-cream:
   name: vanilla ice cream
   aliases: [ice cream]
   aisle: frozen
-  links: [milk, egg, cream]
+  links: [milk, egg, cream, vanilla]
   animal: [product]
   usda: '19095'
   fdcId: 167575
@@ -495,7 +495,7 @@ whey-protein-powder:
   name: whey protein powder
   aliases: [whey protein, protein powder, casein]
   aisle: other
-  links: [milk, soy]
+  links: [milk, soy, whey]
   animal: [product]
   usda: '14066'
   fdcId: 173180

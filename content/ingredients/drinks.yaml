@@ -98,7 +98,7 @@ elderflower-cordial:
   name: elderflower cordial
   aliases: [elderflower syrup]
   aisle: drinks
-  links: [sulphites, lemon]
+  links: [sulphites, lemon, elderflower]
   estimate: { '19335': 0.5, '09152': 0.05 }
   footprint: other-fruit
   density: 1.22
@@ -382,7 +382,7 @@ beer:
   name: beer
   aliases: [lager, ale, pale ale, light beer]
   aisle: drinks
-  links: [alcohol, barley, wheat]
+  links: [alcohol, barley, wheat, malt]
   usda: '14003'
   fdcId: 168746
   footprint: barley
@@ -508,7 +508,7 @@ aniseed-spirit:
   name: aniseed spirit
   aliases: [pastis, Pernod, ouzo, absinthe, raki]
   aisle: drinks
-  links: [alcohol]
+  links: [alcohol, aniseed, star-anise]
   estimate: { '14037': 1 }
   footprint: wine
   density: 0.95

@@ -285,7 +285,7 @@ smoked-salmon:
 hot-smoked-salmon:
   name: hot-smoked salmon
   aisle: meat-and-fish
-  links: [fish, salmon]
+  links: [fish, salmon, smoked-salmon]
   animal: [fish]
   estimate: { '15237': 0.98, '02047': 0.018 }
   footprint: fish
@@ -378,7 +378,7 @@ pickled-herring:
   name: pickled herring
   aliases: [rollmop, marinated herring]
   aisle: meat-and-fish
-  links: [fish, herring, onion, mustard]
+  links: [fish, herring, onion, mustard, vinegar]
   animal: [fish]
   usda: '15041'
   fdcId: 175118
@@ -417,7 +417,7 @@ fresh-sardine:
   plural: fresh sardines
   aliases: [whole sardine]
   aisle: meat-and-fish
-  links: [fish]
+  links: [fish, sardines]
   animal: [fish]
   estimate: { '15039': 1 }
   footprint: fish

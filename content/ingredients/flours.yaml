@@ -142,7 +142,7 @@ oat-flour:
 gluten-free-oat-flour:
   name: gluten-free oat flour
   aisle: baking
-  links: [oat]
+  links: [oat, gluten-free-oats]
   estimate: { '20132': 1 }
   footprint: oats
   plant: oat
@@ -153,7 +153,7 @@ gluten-free-flour:
   name: gluten-free flour
   aliases: [gluten-free plain flour, gluten-free all-purpose flour, gluten-free flour blend, gluten-free multi purpose flour]
   aisle: baking
-  links: [rice, potato, corn, buckwheat]
+  links: [rice, potato, corn, buckwheat, tapioca]
   estimate: { '20061': 0.6, '20027': 0.35, '20011': 0.05 }
   footprint: rice
   plant: rice
@@ -186,7 +186,7 @@ rice-flour:
 brown-rice-flour:
   name: brown rice flour
   aisle: baking
-  links: [rice]
+  links: [rice, brown-rice]
   usda: '20090'
   fdcId: 168898
   footprint: rice
@@ -198,7 +198,7 @@ glutinous-rice-flour:
   name: glutinous rice flour
   aliases: [sweet rice flour, mochiko, sticky rice flour]
   aisle: baking
-  links: [rice]
+  links: [rice, glutinous-rice]
   estimate: { '20054': 1 }
   footprint: rice
   plant: rice
@@ -266,7 +266,7 @@ precooked-cornmeal:
   name: precooked cornmeal
   aliases: [masarepa, arepa flour, harina PAN]
   aisle: baking
-  links: [corn]
+  links: [corn, cornmeal]
   estimate: { '20522': 1 }
   footprint: maize
   plant: corn
@@ -343,7 +343,7 @@ tapioca-flour:
   name: tapioca flour
   aliases: [tapioca starch, cassava starch]
   aisle: baking
-  links: [cassava]
+  links: [cassava, tapioca]
   estimate: { '20068': 1 }
   footprint: cassava
   density: 0.51

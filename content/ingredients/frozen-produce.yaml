@@ -66,7 +66,7 @@ frozen-berries:
   name: frozen mixed berries
   aliases: [frozen berry, frozen berries, frozen summer fruits, frozen forest fruits]
   aisle: frozen
-  links: [strawberry, raspberry, blueberry, blackberry]
+  links: [strawberry, raspberry, blueberry, blackberry, mixed-berries]
   estimate: { '09318': 0.25, '09302': 0.25, '09054': 0.25, '09048': 0.25 }
   footprint: berries-and-grapes
   plant: mixed berries

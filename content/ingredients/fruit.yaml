@@ -141,7 +141,7 @@ clementine:
   plural: clementines
   aliases: [easy peeler]
   aisle: produce
-  links: [orange]
+  links: [orange, mandarin]
   usda: '09218'
   fdcId: 169105
   footprint: citrus
@@ -599,6 +599,7 @@ cherry:
   plural: cherries
   aliases: [sweet cherry, black cherry]
   aisle: produce
+  links: [stone-fruit]
   usda: '09070'
   fdcId: 171719
   footprint: other-fruit
@@ -626,6 +627,7 @@ peach:
   plural: peaches
   aliases: [white peach, yellow peach, flat peach, peach half]
   aisle: produce
+  links: [stone-fruit]
   usda: '09236'
   fdcId: 169928
   footprint: other-fruit
@@ -651,6 +653,7 @@ apricot:
   name: apricot
   plural: apricots
   aisle: produce
+  links: [stone-fruit]
   usda: '09021'
   fdcId: 171697
   footprint: other-fruit
@@ -664,6 +667,7 @@ plum:
   plural: plums
   aliases: [greengage, damson, victoria plum]
   aisle: produce
+  links: [stone-fruit]
   usda: '09279'
   fdcId: 169949
   footprint: other-fruit
@@ -671,6 +675,11 @@ plum:
   density: 0.7
   weights: { each: 66 }
   unit: each
+
+stone-fruit:
+  name: stone fruit
+  aisle: produce
+  family: true
 
 fig:
   name: fig

@@ -559,7 +559,7 @@ polenta:
   name: polenta
   aliases: [quick-cook polenta, instant polenta, coarse cornmeal]
   aisle: grains
-  links: [corn]
+  links: [corn, cornmeal]
   usda: '20422'
   fdcId: 168929
   footprint: maize
@@ -608,7 +608,7 @@ popcorn-kernels:
   name: popcorn kernels
   aliases: [popping corn, unpopped popcorn]
   aisle: grains
-  links: [corn]
+  links: [corn, popcorn]
   estimate: { '20014': 1 }
   footprint: maize
   plant: corn
@@ -737,14 +737,20 @@ sorghum:
 
 tapioca-pearls:
   name: tapioca pearls
-  aliases: [tapioca, sago, sabudana, pearl tapioca]
+  aliases: [sago, sabudana, pearl tapioca]
   aisle: grains
-  links: [cassava]
+  links: [cassava, tapioca]
   usda: '20068'
   fdcId: 169717
   footprint: cassava
   density: 0.64
   unit: g
+
+tapioca:
+  name: tapioca
+  aisle: grains
+  links: [cassava]
+  family: true
 
 granola:
   name: granola
@@ -787,7 +793,7 @@ cornflakes:
   name: cornflakes
   aliases: [corn flakes]
   aisle: grains
-  links: [corn, barley]
+  links: [corn, barley, malt]
   estimate: { '20422': 0.9, '19335': 0.08, '02047': 0.012 }
   footprint: maize
   plant: corn
@@ -798,7 +804,7 @@ cornflakes:
 bran-flakes:
   name: bran flakes
   aisle: grains
-  links: [wheat, barley]
+  links: [wheat, barley, malt, wheat-bran]
   estimate: { '20080': 0.65, '20077': 0.2, '19335': 0.14, '02047': 0.01 }
   footprint: wheat-and-rye
   plant: wheat
@@ -809,7 +815,7 @@ crisped-rice-cereal:
   name: crisped rice cereal
   aliases: [Rice Krispies, crispy rice cereal, rice pops, Rice Krispies cereal]
   aisle: grains
-  links: [rice, barley]
+  links: [rice, barley, malt]
   estimate: { '20444': 0.9, '19335': 0.08, '02047': 0.01 }
   footprint: rice
   plant: rice
@@ -821,7 +827,7 @@ wholewheat-cereal-biscuit:
   plural: wholewheat cereal biscuits
   aliases: [Weetabix]
   aisle: grains
-  links: [wheat, barley]
+  links: [wheat, barley, malt]
   usda: '42237'
   fdcId: 169040
   footprint: wheat-and-rye

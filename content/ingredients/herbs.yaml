@@ -150,7 +150,7 @@ tarragon:
 
 oregano:
   name: fresh oregano
-  aliases: [oregano leaf, oregano leaves, oregano sprig]
+  aliases: [oregano leaf, oregano leaves, oregano sprig, oregano]
   aisle: produce
   estimate: { '02027': 0.25 }
   footprint: other-vegetables
@@ -267,6 +267,7 @@ fenugreek-leaves:
   name: fresh fenugreek leaves
   aliases: [methi, fresh methi, fenugreek leaves]
   aisle: produce
+  links: [fenugreek]
   estimate: { '11457': 1 }
   footprint: other-vegetables
   plant: fenugreek
@@ -312,7 +313,7 @@ bay-leaf:
 
 dried-oregano:
   name: dried oregano
-  aliases: [oregano, mexican oregano, greek oregano]
+  aliases: [mexican oregano, greek oregano]
   aisle: spices
   links: [oregano]
   usda: '02027'
@@ -466,6 +467,7 @@ dried-fenugreek-leaves:
   name: dried fenugreek leaves
   aliases: [kasuri methi, kasoori methi, dried methi]
   aisle: spices
+  links: [fenugreek-leaves]
   estimate: { '02029': 1 }
   footprint: other-vegetables
   plant: fenugreek
@@ -487,10 +489,16 @@ dried-rose-petals:
   name: dried rose petals
   aliases: [rose petal]
   aisle: spices
+  links: [rose]
   estimate: { '02008': 1 }
   footprint: other-vegetables
   density: 0.05
   unit: tsp
+
+rose:
+  name: rose flavouring
+  aisle: spices
+  family: true
 
 mixed-herbs:
   name: dried mixed herbs

@@ -64,7 +64,7 @@ bone-in-chicken-thigh:
   plural: bone-in chicken thighs
   aliases: [skin-on chicken thigh]
   aisle: meat-and-fish
-  links: [chicken]
+  links: [chicken, chicken-thigh]
   animal: [meat]
   usda: '05091'
   fdcId: 172385
@@ -128,7 +128,7 @@ chicken-carcass:
 chicken-liver:
   name: chicken livers
   aisle: meat-and-fish
-  links: [chicken]
+  links: [chicken, offal]
   animal: [meat]
   usda: '05027'
   fdcId: 171060
@@ -141,7 +141,7 @@ giblets:
   name: giblets
   aliases: [chicken giblets, gizzards, chicken gizzards, chicken hearts]
   aisle: meat-and-fish
-  links: [chicken]
+  links: [chicken, offal]
   animal: [meat]
   usda: '05020'
   fdcId: 171057
@@ -389,7 +389,7 @@ lean-beef-mince:
   name: lean beef mince
   aliases: [lean ground beef, lean minced beef, 5% beef mince, ground round, ground sirloin]
   aisle: meat-and-fish
-  links: [beef]
+  links: [beef, beef-mince]
   animal: [meat]
   usda: '23557'
   fdcId: 171790
@@ -563,7 +563,7 @@ bresaola:
 tripe:
   name: tripe
   aisle: meat-and-fish
-  links: [beef]
+  links: [beef, offal]
   animal: [meat]
   usda: '13341'
   fdcId: 170599
@@ -574,7 +574,7 @@ beef-liver:
   name: beef liver
   aliases: [ox liver]
   aisle: meat-and-fish
-  links: [beef]
+  links: [beef, offal]
   animal: [meat]
   usda: '13325'
   fdcId: 169451
@@ -812,7 +812,7 @@ pork-liver:
   name: pork liver
   aliases: [pig's liver]
   aisle: meat-and-fish
-  links: [pork]
+  links: [pork, offal]
   animal: [meat]
   usda: '10110'
   fdcId: 167862
@@ -999,11 +999,11 @@ pig-trotter:
   unit: g
 
 sausage:
-  name: sausage
-  plural: sausages
-  aliases: [pork sausage, breakfast sausage, sausagemeat, sausage meat, chipolata, pigs in blankets]
+  name: pork sausage
+  plural: pork sausages
+  aliases: [breakfast sausage, sausagemeat, sausage meat, chipolata, pigs in blankets]
   aisle: meat-and-fish
-  links: [pork, wheat, sulphites]
+  links: [pork, wheat, sulphites, sausages]
   animal: [meat]
   usda: '07063'
   fdcId: 172934
@@ -1011,6 +1011,14 @@ sausage:
   density: 0.95
   weights: { each: 57 }
   unit: g
+
+sausages:
+  name: sausages of any meat
+  aliases: [sausage]
+  aisle: meat-and-fish
+  links: [meat]
+  animal: [meat]
+  family: true
 
 scotch-egg:
   name: Scotch egg
@@ -1028,7 +1036,7 @@ merguez:
   name: merguez
   aliases: [merguez sausage]
   aisle: meat-and-fish
-  links: [lamb, beef, chilli, garlic, sulphites]
+  links: [lamb, beef, chilli, garlic, sulphites, ground-cumin, sausages]
   animal: [meat]
   estimate: { '17224': 0.98, '02047': 0.015 }
   footprint: lamb
@@ -1041,7 +1049,7 @@ italian-sausage:
   plural: Italian sausages
   aliases: [hot Italian sausage, sweet Italian sausage]
   aisle: meat-and-fish
-  links: [pork, garlic, sulphites]
+  links: [pork, garlic, sulphites, fennel-seeds, sausages]
   animal: [meat]
   usda: '07036'
   fdcId: 171631
@@ -1054,7 +1062,7 @@ smoked-sausage:
   name: smoked sausage
   aliases: [kielbasa, Polish sausage, andouille, andouille sausage]
   aisle: meat-and-fish
-  links: [pork, beef, garlic, mustard]
+  links: [pork, beef, garlic, mustard, sausages]
   animal: [meat]
   usda: '07970'
   fdcId: 173879
@@ -1068,7 +1076,7 @@ frankfurter:
   plural: frankfurters
   aliases: [hot dog, wiener, franks]
   aisle: meat-and-fish
-  links: [pork, beef, chicken, mustard, celery, milk]
+  links: [pork, beef, chicken, mustard, celery, milk, sausages]
   animal: [meat, product]
   usda: '07962'
   fdcId: 173875
@@ -1080,7 +1088,7 @@ chorizo:
   name: chorizo
   aliases: [chorizo sausage, cooking chorizo, Spanish chorizo, chourico]
   aisle: meat-and-fish
-  links: [pork, garlic, chilli, milk, paprika]
+  links: [pork, garlic, chilli, milk, paprika, sausages]
   animal: [meat, product]
   usda: '07019'
   fdcId: 173859
@@ -1094,7 +1102,7 @@ chinese-sausage:
   plural: Chinese sausages
   aliases: [lap cheong]
   aisle: meat-and-fish
-  links: [pork, soy-sauce, alcohol]
+  links: [pork, soy-sauce, alcohol, sausages]
   animal: [meat]
   estimate: { '07019': 1 }
   footprint: pork
@@ -1106,7 +1114,7 @@ salami:
   name: salami
   aliases: [soppressata, saucisson, finocchiona]
   aisle: meat-and-fish
-  links: [pork, beef, garlic, milk]
+  links: [pork, beef, garlic, milk, sausages]
   animal: [meat, product]
   usda: '07072'
   fdcId: 174582
@@ -1117,7 +1125,7 @@ salami:
 pepperoni:
   name: pepperoni
   aisle: meat-and-fish
-  links: [pork, beef, garlic, chilli, mustard, paprika]
+  links: [pork, beef, garlic, chilli, mustard, paprika, sausages]
   animal: [meat]
   usda: '07057'
   fdcId: 174575
@@ -1130,7 +1138,7 @@ mortadella:
   name: mortadella
   aliases: [bologna]
   aisle: meat-and-fish
-  links: [pork, beef, garlic, tree-nuts, pistachio]
+  links: [pork, beef, garlic, tree-nuts, pistachio, sausages]
   animal: [meat]
   usda: '07050'
   fdcId: 174573
@@ -1142,7 +1150,7 @@ nduja:
   name: nduja
   aliases: [sobrasada]
   aisle: meat-and-fish
-  links: [pork, chilli]
+  links: [pork, chilli, sausages]
   animal: [meat]
   estimate: { '10005': 0.8, '02028': 0.15, '02047': 0.03 }
   footprint: pork
@@ -1153,7 +1161,7 @@ black-pudding:
   name: black pudding
   aliases: [blood sausage, morcilla]
   aisle: meat-and-fish
-  links: [pork, oat, barley, wheat, onion]
+  links: [pork, oat, barley, wheat, onion, sausages]
   animal: [meat]
   usda: '07005'
   fdcId: 171618
@@ -1164,7 +1172,7 @@ black-pudding:
 white-pudding:
   name: white pudding
   aisle: meat-and-fish
-  links: [pork, beef, oat, barley, wheat, onion]
+  links: [pork, beef, oat, barley, wheat, onion, sausages]
   animal: [meat]
   estimate: { '07005': 1 }
   footprint: pork
@@ -1174,7 +1182,7 @@ white-pudding:
 haggis:
   name: haggis
   aisle: meat-and-fish
-  links: [lamb, beef, pork, oat, gluten, onion]
+  links: [lamb, beef, pork, oat, gluten, onion, offal]
   animal: [meat]
   estimate: { '07005': 1 }
   footprint: lamb
@@ -1185,7 +1193,7 @@ liver-pate:
   name: liver pâté
   aliases: [pâté, chicken liver pâté]
   aisle: meat-and-fish
-  links: [pork, chicken, milk, egg, onion, sulphites]
+  links: [pork, chicken, milk, egg, onion, sulphites, offal]
   animal: [meat, product]
   usda: '07053'
   fdcId: 172928
@@ -1196,7 +1204,7 @@ liver-pate:
 foie-gras:
   name: foie gras
   aisle: meat-and-fish
-  links: [duck, goose]
+  links: [duck, goose, offal]
   animal: [meat]
   usda: '05282'
   fdcId: 171100

@@ -85,7 +85,7 @@ king-oyster-mushroom:
   plural: king oyster mushrooms
   aliases: [king trumpet mushroom, eryngii]
   aisle: produce
-  links: [mushroom]
+  links: [mushroom, oyster-mushroom]
   estimate: { '11987': 1 }
   footprint: other-vegetables
   plant: oyster mushroom
@@ -190,7 +190,7 @@ dried-shiitake:
   name: dried shiitake mushrooms
   aliases: [dried shiitake, dried chinese mushroom]
   aisle: tins
-  links: [mushroom]
+  links: [mushroom, shiitake-mushroom]
   usda: '11268'
   fdcId: 168436
   footprint: other-vegetables
@@ -203,7 +203,7 @@ dried-porcini:
   name: dried porcini
   aliases: [dried porcini mushroom, dried mushroom, dried cep, dried wild mushroom]
   aisle: tins
-  links: [mushroom]
+  links: [mushroom, porcini]
   estimate: { '11268': 1 }
   footprint: other-vegetables
   plant: porcini
@@ -242,10 +242,16 @@ black-truffle:
   plural: black truffles
   aliases: [winter truffle, summer truffle, fresh truffle]
   aisle: produce
-  links: [mushroom]
+  links: [mushroom, truffle]
   estimate: { '11240': 1 }
   footprint: other-vegetables
   plant: truffle
   density: 0.5
   weights: { each: 25 }
   unit: g
+
+truffle:
+  name: truffle
+  aisle: produce
+  links: [mushroom]
+  family: true

@@ -649,7 +649,7 @@ sweetened-shredded-coconut:
   name: sweetened shredded coconut
   aliases: [sweetened coconut, sweetened flaked coconut, sweetened coconut flakes]
   aisle: nuts
-  links: [coconut, sugar, sulphites]
+  links: [coconut, sugar, sulphites, desiccated-coconut]
   usda: '12179'
   fdcId: 168586
   footprint: other-fruit
@@ -684,7 +684,7 @@ light-coconut-milk:
 coconut-cream:
   name: coconut cream
   aisle: tins
-  links: [coconut]
+  links: [coconut, coconut-milk]
   estimate: { '12115': 0.75 }
   footprint: other-fruit
   plant: coconut
@@ -721,7 +721,7 @@ cream-of-coconut:
 coconut-milk-powder:
   name: coconut milk powder
   aisle: tins
-  links: [coconut, milk]
+  links: [coconut, milk, coconut-milk]
   animal: [product]
   estimate: { '12177': 0.8, '20027': 0.2 }
   footprint: other-fruit

@@ -2,6 +2,7 @@ olive-oil:
   name: olive oil
   aliases: [light olive oil, mild olive oil, pure olive oil]
   aisle: sauces
+  links: [olive-plant]
   usda: '04053'
   fdcId: 171413
   footprint: olive-oil
@@ -125,6 +126,7 @@ grapeseed-oil:
   name: grapeseed oil
   aliases: [grape seed oil]
   aisle: sauces
+  links: [grape]
   usda: '04517'
   fdcId: 171028
   footprint: rapeseed-oil
@@ -143,7 +145,7 @@ safflower-oil:
 rice-bran-oil:
   name: rice bran oil
   aisle: sauces
-  links: [rice]
+  links: [rice, rice-bran]
   usda: '04037'
   fdcId: 171013
   footprint: rapeseed-oil
@@ -253,7 +255,7 @@ lemon-oil:
 truffle-oil:
   name: truffle oil
   aisle: sauces
-  links: [mushroom, olive-oil]
+  links: [mushroom, olive-oil, truffle]
   estimate: { '04053': 1 }
   footprint: olive-oil
   density: 0.92
@@ -443,7 +445,7 @@ sherry-vinegar:
 tarragon-vinegar:
   name: tarragon vinegar
   aisle: sauces
-  links: [vinegar, white-wine-vinegar]
+  links: [vinegar, white-wine-vinegar, tarragon]
   estimate: { '02048': 1 }
   footprint: wine
   density: 1.01
@@ -463,7 +465,7 @@ white-balsamic-vinegar:
   name: white balsamic vinegar
   aliases: [white balsamic]
   aisle: sauces
-  links: [vinegar, sulphites, grape]
+  links: [vinegar, sulphites, grape, balsamic-vinegar]
   estimate: { '02069': 1 }
   footprint: wine
   density: 1.07
@@ -512,7 +514,7 @@ black-vinegar:
 malt-vinegar:
   name: malt vinegar
   aisle: sauces
-  links: [vinegar, barley]
+  links: [vinegar, barley, malt]
   estimate: { '02048': 1 }
   footprint: barley
   density: 1.01

@@ -614,7 +614,7 @@ rice-paper:
   plural: rice paper wrappers
   aliases: [rice paper, rice paper sheets, summer roll wrappers, banh trang]
   aisle: grains
-  links: [rice, cassava]
+  links: [rice, cassava, tapioca]
   estimate: { '20061': 0.5, '20068': 0.45, '02047': 0.01 }
   footprint: rice
   plant: rice
@@ -652,7 +652,7 @@ spring-roll-wrappers:
   plural: spring roll wrappers
   aliases: [spring roll pastry, lumpia wrappers]
   aisle: frozen
-  links: [wheat]
+  links: [wheat, pastry]
   estimate: { '20481': 0.76, '04582': 0.03, '02047': 0.012 }
   footprint: wheat-and-rye
   plant: wheat

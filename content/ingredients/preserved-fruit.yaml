@@ -54,7 +54,7 @@ tinned-mandarins:
   name: tinned mandarins
   aliases: [canned mandarin orange]
   aisle: tins
-  links: [orange]
+  links: [orange, mandarin]
   usda: '09383'
   fdcId: 168184
   footprint: citrus
@@ -92,7 +92,7 @@ raisins:
   name: raisins
   aliases: [black raisin, seedless raisin]
   aisle: nuts
-  links: [grape]
+  links: [grape, dried-fruit]
   usda: '09298'
   fdcId: 168165
   footprint: berries-and-grapes
@@ -129,9 +129,9 @@ currants:
 
 mixed-dried-fruit:
   name: mixed dried fruit
-  aliases: [dried fruit, dried mixed fruit]
+  aliases: [dried mixed fruit]
   aisle: nuts
-  links: [grape, orange, lemon, sulphites, raisins]
+  links: [grape, orange, lemon, sulphites, raisins, sultanas, currants]
   estimate: { '09297': 0.5, '09298': 0.25, '09085': 0.15, '09426': 0.1 }
   footprint: berries-and-grapes
   plant: grape
@@ -139,11 +139,17 @@ mixed-dried-fruit:
   weights: { handful: 30 }
   unit: g
 
+dried-fruit:
+  name: dried fruit
+  aisle: nuts
+  family: true
+
 date:
   name: date
   plural: dates
   aliases: [pitted date, stoned date, dried date, deglet noor date]
   aisle: nuts
+  links: [dried-fruit]
   usda: '09087'
   fdcId: 171726
   footprint: other-fruit
@@ -169,7 +175,7 @@ dried-apricots:
   name: dried apricots
   aliases: [ready to eat dried apricot]
   aisle: nuts
-  links: [apricot, sulphites]
+  links: [apricot, sulphites, dried-fruit]
   usda: '09032'
   fdcId: 173941
   footprint: other-fruit
@@ -181,7 +187,7 @@ dried-apricots:
 dried-figs:
   name: dried figs
   aisle: nuts
-  links: [fig, sulphites]
+  links: [fig, sulphites, dried-fruit]
   usda: '09094'
   fdcId: 174665
   footprint: other-fruit
@@ -194,7 +200,7 @@ prunes:
   name: prunes
   aliases: [dried plum, pitted prune]
   aisle: nuts
-  links: [plum]
+  links: [plum, dried-fruit]
   usda: '09291'
   fdcId: 168162
   footprint: other-fruit
@@ -207,7 +213,7 @@ dried-cranberries:
   name: dried cranberries
   aliases: [dried cranberry, craisins]
   aisle: nuts
-  links: [cranberry]
+  links: [cranberry, dried-fruit]
   usda: '09079'
   fdcId: 171723
   footprint: berries-and-grapes
@@ -220,7 +226,7 @@ dried-cherries:
   name: dried cherries
   aliases: [dried cherry, dried sour cherry, dried tart cherry]
   aisle: nuts
-  links: [cherry]
+  links: [cherry, dried-fruit]
   usda: '09044'
   fdcId: 171708
   footprint: other-fruit
@@ -233,7 +239,7 @@ dried-blueberries:
   name: dried blueberries
   aliases: [dried blueberry]
   aisle: nuts
-  links: [blueberry]
+  links: [blueberry, dried-fruit]
   usda: '09163'
   fdcId: 168158
   footprint: berries-and-grapes
@@ -245,7 +251,7 @@ dried-blueberries:
 dried-mango:
   name: dried mango
   aisle: nuts
-  links: [mango, sulphites]
+  links: [mango, sulphites, dried-fruit]
   usda: '09178'
   fdcId: 169091
   footprint: other-fruit
@@ -258,7 +264,7 @@ dried-apple:
   name: dried apple
   aliases: [dried apple ring]
   aisle: nuts
-  links: [apple, sulphites]
+  links: [apple, sulphites, dried-fruit]
   usda: '09011'
   fdcId: 171691
   footprint: apples
@@ -270,7 +276,7 @@ dried-apple:
 dried-pear:
   name: dried pear
   aisle: nuts
-  links: [pear, sulphites]
+  links: [pear, sulphites, dried-fruit]
   usda: '09259'
   fdcId: 169121
   footprint: other-fruit
@@ -283,7 +289,7 @@ goji-berries:
   name: goji berries
   aliases: [goji berry, dried goji berry, wolfberry]
   aisle: nuts
-  links: [sulphites, berries, nightshades]
+  links: [sulphites, berries, nightshades, dried-fruit]
   usda: '09110'
   fdcId: 173032
   footprint: berries-and-grapes
@@ -296,7 +302,7 @@ barberries:
   name: barberries
   aliases: [dried barberry, barberry, zereshk]
   aisle: nuts
-  links: [berries]
+  links: [berries, dried-fruit]
   estimate: { '09085': 1 }
   footprint: berries-and-grapes
   plant: barberry

@@ -29,12 +29,18 @@ olive:
   plural: olives
   aliases: [pitted olive, mixed olives]
   aisle: tins
+  links: [olive-plant]
   estimate: { '09193': 0.5, '09195': 0.5 }
   footprint: other-fruit
   plant: olive
   density: 0.57
   weights: { each: 3.5, handful: 35, jar: 160 }
   unit: g
+
+olive-plant:
+  name: olive fruit and oil
+  aisle: tins
+  family: true
 
 black-olive:
   name: black olive
@@ -106,7 +112,7 @@ gherkin:
   plural: gherkins
   aliases: [dill pickle, pickle, pickled cucumber, pickled gherkin]
   aisle: tins
-  links: [cucumber, mustard]
+  links: [cucumber, mustard, dill, vinegar]
   usda: '11937'
   fdcId: 168558
   footprint: other-vegetables
@@ -145,7 +151,7 @@ pickled-onion:
   plural: pickled onions
   aliases: [cocktail onion, silverskin onion]
   aisle: tins
-  links: [onion, barley, sulphites]
+  links: [onion, barley, sulphites, malt-vinegar]
   estimate: { '11285': 0.95, '19335': 0.04, '02047': 0.005 }
   footprint: onions-and-leeks
   plant: onion
@@ -157,7 +163,7 @@ pickled-red-onion:
   name: pickled red onion
   aliases: [pink pickled onion]
   aisle: tins
-  links: [onion, sulphites]
+  links: [onion, sulphites, red-onion, vinegar]
   estimate: { '11282': 0.8, '02048': 0.14, '19335': 0.05, '02047': 0.01 }
   footprint: onions-and-leeks
   plant: onion
@@ -168,7 +174,7 @@ pickled-beetroot:
   name: pickled beetroot
   aliases: [pickled beet]
   aisle: tins
-  links: [beetroot, barley]
+  links: [beetroot, barley, malt-vinegar]
   usda: '11609'
   fdcId: 170480
   footprint: root-vegetables
@@ -181,7 +187,7 @@ pickled-red-cabbage:
   name: pickled red cabbage
   aliases: [pickled cabbage]
   aisle: tins
-  links: [cabbage, barley]
+  links: [cabbage, barley, malt-vinegar, red-cabbage]
   estimate: { '11112': 0.8, '02053': 0.17, '19335': 0.02, '02047': 0.01 }
   footprint: brassicas
   plant: cabbage
@@ -192,7 +198,7 @@ pickled-jalapenos:
   name: pickled jalapeños
   aliases: [jarred jalapeno, pickled jalapeno pepper]
   aisle: tins
-  links: [chilli]
+  links: [chilli, jalapeno, vinegar]
   usda: '11632'
   fdcId: 170080
   footprint: other-vegetables
@@ -205,7 +211,7 @@ pickled-chillies:
   name: pickled chillies
   aliases: [pepperoncini, guindilla, pickled chilli, pickled pepper]
   aisle: tins
-  links: [chilli, sulphites]
+  links: [chilli, sulphites, vinegar]
   usda: '31034'
   fdcId: 169766
   footprint: other-vegetables
@@ -218,7 +224,7 @@ pickled-ginger:
   name: pickled ginger
   aliases: [sushi ginger, gari, beni shoga]
   aisle: tins
-  links: [ginger]
+  links: [ginger, vinegar]
   usda: '31033'
   fdcId: 169765
   footprint: root-vegetables
@@ -243,7 +249,7 @@ pickled-radish:
   name: pickled radish
   aliases: [takuan, danmuji, pickled daikon]
   aisle: tins
-  links: [radish]
+  links: [radish, daikon, vinegar]
   usda: '43142'
   fdcId: 169889
   footprint: root-vegetables
@@ -255,7 +261,7 @@ pickled-radish:
 pickled-turnip:
   name: pickled turnip
   aisle: tins
-  links: [turnip, beetroot]
+  links: [turnip, beetroot, vinegar]
   estimate: { '11564': 0.85, '02053': 0.13, '02047': 0.02 }
   footprint: root-vegetables
   plant: turnip
@@ -305,7 +311,7 @@ roasted-red-peppers:
   name: roasted red peppers
   aliases: [roasted pepper, jarred roasted red pepper, jarred red pepper, piquillo pepper, roasted red bell pepper]
   aisle: tins
-  links: [bell-pepper]
+  links: [bell-pepper, red-pepper]
   estimate: { '11943': 1 }
   footprint: other-vegetables
   plant: sweet pepper
@@ -318,7 +324,7 @@ pimento:
   plural: pimentos
   aliases: [pimiento]
   aisle: tins
-  links: [bell-pepper]
+  links: [bell-pepper, red-pepper]
   usda: '11943'
   fdcId: 168559
   footprint: other-vegetables
@@ -343,7 +349,7 @@ marinated-artichokes:
   name: marinated artichokes
   aliases: [marinated artichoke heart, chargrilled artichoke, artichokes in oil]
   aisle: tins
-  links: [globe-artichoke, garlic, sulphites]
+  links: [globe-artichoke, garlic, sulphites, olive-oil, artichoke-hearts]
   estimate: { '11008': 0.89, '04053': 0.1, '02047': 0.01 }
   footprint: other-vegetables
   plant: artichoke
@@ -438,7 +444,7 @@ tinned-green-chillies:
   name: tinned green chillies
   aliases: [canned green chile, diced green chile, diced green chilies]
   aisle: tins
-  links: [chilli]
+  links: [chilli, green-chilli]
   usda: '11980'
   fdcId: 168577
   footprint: other-vegetables
@@ -464,7 +470,7 @@ crispy-fried-onions:
   name: crispy fried onions
   aliases: [crispy onion, french fried onion, crispy shallot, fried shallot, crispy fried shallot]
   aisle: tins
-  links: [onion, wheat]
+  links: [onion, wheat, shallot]
   estimate: { '11284': 0.35, '20481': 0.2, '04055': 0.43, '02047': 0.012 }
   footprint: onions-and-leeks
   plant: onion

@@ -4,6 +4,12 @@ beans:
   links: [pulses]
   family: true
 
+white-beans:
+  name: white beans
+  aisle: tins
+  links: [beans]
+  family: true
+
 legumes:
   name: legumes
   aisle: tins
@@ -62,9 +68,9 @@ kidney-beans:
 
 cannellini-beans:
   name: cannellini beans
-  aliases: [white beans, white kidney beans, canned white beans, tinned cannellini beans, great northern beans, cannellini]
+  aliases: [white kidney beans, canned white beans, tinned cannellini beans, great northern beans, cannellini]
   aisle: tins
-  links: [beans]
+  links: [beans, white-beans]
   estimate: { '16050': 0.82, '02047': 0.005 }
   footprint: other-pulses
   plant: white-bean
@@ -76,7 +82,7 @@ haricot-beans:
   name: haricot beans
   aliases: [navy beans, canned navy beans]
   aisle: tins
-  links: [beans]
+  links: [beans, white-beans]
   estimate: { '16038': 0.82, '02047': 0.005 }
   footprint: other-pulses
   plant: white-bean
@@ -88,7 +94,7 @@ butter-beans:
   name: butter beans
   aliases: [lima beans, butterbeans, gigantes beans, canned butter beans]
   aisle: tins
-  links: [beans]
+  links: [beans, white-beans]
   estimate: { '16072': 0.95, '02047': 0.005 }
   footprint: other-pulses
   plant: butter-bean
@@ -173,7 +179,7 @@ tinned-fava-beans:
   name: ful medames beans
   aliases: [tinned fava beans, canned fava beans, foul medames]
   aisle: tins
-  links: [beans]
+  links: [beans, broad-beans]
   estimate: { '16053': 0.99, '02047': 0.005 }
   footprint: other-pulses
   plant: broad-bean
@@ -418,7 +424,7 @@ puy-lentils:
   name: Puy lentils
   aliases: [French lentils, French green lentils, lentilles vertes]
   aisle: grains
-  links: [lentil]
+  links: [lentil, green-lentils]
   usda: '16069'
   fdcId: 172420
   footprint: other-pulses
@@ -642,7 +648,7 @@ dried-fava-beans:
   name: dried split fava beans
   aliases: [dried fava beans, dried broad beans, split fava beans]
   aisle: grains
-  links: [beans]
+  links: [beans, broad-beans]
   usda: '16052'
   fdcId: 175205
   footprint: other-pulses

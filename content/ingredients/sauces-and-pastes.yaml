@@ -181,7 +181,7 @@ doubanjiang:
   name: chilli bean paste
   aliases: [doubanjiang, chili bean paste, toban djan, chilli bean sauce, chili bean sauce]
   aisle: sauces
-  links: [beans, soy, wheat, chilli]
+  links: [beans, soy, wheat, chilli, broad-beans]
   estimate: { '16112': 0.5, '11819': 0.38, '02047': 0.09 }
   footprint: tofu
   density: 1.15
@@ -301,7 +301,7 @@ dijon-mustard:
   name: Dijon mustard
   aliases: [Dijon, French mustard, Grey Poupon]
   aisle: sauces
-  links: [mustard, sulphites]
+  links: [mustard, sulphites, vinegar]
   estimate: { '02046': 0.83, '02024': 0.14, '02047': 0.03 }
   footprint: other-vegetables
   staple: true
@@ -312,7 +312,7 @@ wholegrain-mustard:
   name: wholegrain mustard
   aliases: [grain mustard, whole grain mustard, grainy mustard, coarse mustard, stone-ground mustard]
   aisle: sauces
-  links: [mustard, sulphites]
+  links: [mustard, sulphites, vinegar]
   estimate: { '02046': 0.8, '02024': 0.18, '02047': 0.018 }
   footprint: other-vegetables
   density: 1.05
@@ -322,7 +322,7 @@ english-mustard:
   name: English mustard
   aliases: [hot mustard]
   aisle: sauces
-  links: [mustard, wheat]
+  links: [mustard, wheat, ground-turmeric]
   estimate: { '02046': 0.66, '02024': 0.2, '19335': 0.08, '02047': 0.06 }
   footprint: other-vegetables
   density: 1.05
@@ -332,7 +332,7 @@ ketchup:
   name: ketchup
   aliases: [tomato ketchup, catsup]
   aisle: sauces
-  links: [tomato, onion, celery]
+  links: [tomato, onion, celery, vinegar]
   usda: '11935'
   fdcId: 168556
   footprint: tomatoes
@@ -344,7 +344,7 @@ brown-sauce:
   name: brown sauce
   aliases: [HP sauce]
   aisle: sauces
-  links: [tomato, barley, rye, tamarind, date]
+  links: [tomato, barley, rye, tamarind, date, malt-vinegar]
   estimate: { '27048': 1 }
   footprint: tomatoes
   density: 1.15
@@ -364,7 +364,7 @@ barbecue-sauce:
   name: barbecue sauce
   aliases: [BBQ sauce, barbeque sauce]
   aisle: sauces
-  links: [tomato, mustard, onion, garlic, celery]
+  links: [tomato, mustard, onion, garlic, celery, vinegar]
   usda: '06150'
   fdcId: 174523
   footprint: tomatoes
@@ -375,7 +375,7 @@ worcestershire-sauce:
   name: Worcestershire sauce
   aliases: [Worcestershire, Worcester sauce, Lea and Perrins]
   aisle: sauces
-  links: [anchovy, barley, tamarind, onion, garlic]
+  links: [anchovy, barley, tamarind, onion, garlic, malt-vinegar]
   animal: [fish]
   usda: '06971'
   fdcId: 171610
@@ -387,7 +387,7 @@ vegan-worcestershire-sauce:
   name: vegan Worcestershire sauce
   aliases: [vegetarian Worcestershire sauce, Henderson's Relish]
   aisle: sauces
-  links: [barley, soy, wheat, tamarind, onion, garlic]
+  links: [barley, soy, wheat, tamarind, onion, garlic, malt-vinegar]
   estimate: { '06971': 1 }
   footprint: other-vegetables
   density: 1.15
@@ -407,7 +407,7 @@ hot-sauce:
   name: hot sauce
   aliases: [hot pepper sauce, chilli sauce, chili sauce, pepper sauce, hot chilli sauce]
   aisle: sauces
-  links: [chilli, garlic]
+  links: [chilli, garlic, vinegar]
   usda: '06168'
   fdcId: 174527
   footprint: other-vegetables
@@ -418,7 +418,7 @@ tabasco:
   name: Tabasco
   aliases: [Tabasco sauce]
   aisle: sauces
-  links: [chilli]
+  links: [chilli, vinegar]
   usda: '06169'
   fdcId: 174528
   footprint: other-vegetables
@@ -429,7 +429,7 @@ sriracha:
   name: sriracha
   aliases: [sriracha sauce, sriracha hot sauce, sriracha hot chilli sauce]
   aisle: sauces
-  links: [chilli, garlic, sulphites]
+  links: [chilli, garlic, sulphites, hot-sauce]
   usda: '06631'
   fdcId: 171186
   footprint: other-vegetables
@@ -440,7 +440,7 @@ sweet-chilli-sauce:
   name: sweet chilli sauce
   aliases: [sweet chili sauce, Thai sweet chilli sauce, sweet chile sauce]
   aisle: sauces
-  links: [chilli, garlic]
+  links: [chilli, garlic, vinegar]
   estimate: { '19335': 0.48, '11819': 0.1, '11215': 0.03, '20027': 0.02, '02047': 0.028 }
   footprint: other-vegetables
   density: 1.25
@@ -450,7 +450,7 @@ chilli-garlic-sauce:
   name: chilli garlic sauce
   aliases: [chili garlic sauce, chile garlic sauce]
   aisle: sauces
-  links: [chilli, garlic, sulphites]
+  links: [chilli, garlic, sulphites, hot-sauce]
   estimate: { '11819': 0.7, '11215': 0.1, '02047': 0.055 }
   footprint: other-vegetables
   density: 1.05
@@ -470,7 +470,7 @@ chilli-crisp:
   name: chilli crisp
   aliases: [chili crisp, crispy chilli oil, chili crunch]
   aisle: sauces
-  links: [chilli, onion, garlic, soy, peanut, sesame-seeds]
+  links: [chilli, onion, garlic, soy, peanut, sesame-seeds, sichuan-pepper]
   estimate: { '04044': 0.62, '11962': 0.2, '11284': 0.1, '02047': 0.035 }
   footprint: soybean-oil
   density: 0.95
@@ -480,7 +480,7 @@ peri-peri-sauce:
   name: peri-peri sauce
   aliases: [piri-piri sauce]
   aisle: sauces
-  links: [chilli, garlic, onion, lemon]
+  links: [chilli, garlic, onion, lemon, hot-sauce]
   estimate: { '06168': 0.7, '09152': 0.15, '11282': 0.1, '04506': 0.05 }
   footprint: other-vegetables
   density: 1.05
@@ -500,7 +500,7 @@ plum-sauce:
 sweet-and-sour-sauce:
   name: sweet and sour sauce
   aisle: sauces
-  links: [tomato, onion, bell-pepper, soy-sauce]
+  links: [tomato, onion, bell-pepper, soy-sauce, vinegar]
   usda: '27050'
   fdcId: 174066
   footprint: other-vegetables
@@ -512,7 +512,7 @@ harissa:
   name: harissa
   aliases: [harissa paste, rose harissa, rose harissa paste]
   aisle: sauces
-  links: [chilli, garlic, bell-pepper, ground-cumin, ground-coriander]
+  links: [chilli, garlic, bell-pepper, ground-cumin, ground-coriander, caraway-seeds]
   estimate: { '11821': 0.45, '11962': 0.14, '04506': 0.12, '11215': 0.05, '02014': 0.015, '02047': 0.025 }
   footprint: other-vegetables
   density: 1.05
@@ -522,7 +522,7 @@ chipotle-paste:
   name: chipotle paste
   aliases: [chipotle chilli paste]
   aisle: sauces
-  links: [chilli, tomato, onion, garlic]
+  links: [chilli, tomato, onion, garlic, chipotle]
   estimate: { '11962': 0.15, '11546': 0.2, '11282': 0.15, '19335': 0.08, '04582': 0.04, '02047': 0.025 }
   footprint: other-vegetables
   density: 1.1
@@ -533,12 +533,18 @@ chipotle-in-adobo:
   plural: chipotles in adobo
   aliases: [chipotle pepper in adobo, chipotle in adobo sauce, chipotle pepper in adobo sauce, chipotle chile in adobo, adobo sauce, canned chipotle chilli, chipotle pepper]
   aisle: sauces
-  links: [chilli, tomato, onion, garlic, wheat]
+  links: [chilli, tomato, onion, garlic, wheat, chipotle]
   estimate: { '11632': 0.6, '11546': 0.2, '19335': 0.04, '04582': 0.025 }
   footprint: other-vegetables
   density: 1.05
   weights: { each: 15, can: 200 }
   unit: tbsp
+
+chipotle:
+  name: chipotle
+  aisle: sauces
+  links: [jalapeno]
+  family: true
 
 aji-amarillo-paste:
   name: ají amarillo paste
@@ -554,7 +560,7 @@ jerk-paste:
   name: jerk paste
   aliases: [jerk marinade, jerk sauce]
   aisle: sauces
-  links: [chilli, onion, garlic, ginger, soy-sauce, ground-cinnamon]
+  links: [chilli, onion, garlic, ginger, soy-sauce, ground-cinnamon, thyme, ground-allspice]
   estimate: { '11291': 0.4, '11819': 0.2, '02001': 0.06, '19334': 0.08, '02047': 0.07 }
   footprint: other-vegetables
   density: 1.1
@@ -564,7 +570,7 @@ thai-red-curry-paste:
   name: Thai red curry paste
   aliases: [red curry paste, Thai curry paste]
   aisle: sauces
-  links: [shrimp-paste, fish, chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime]
+  links: [shrimp-paste, fish, chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime, curry]
   animal: [fish]
   estimate: { '11962': 0.14, '11215': 0.16, '11677': 0.15, '11216': 0.15, '02047': 0.08 }
   footprint: other-vegetables
@@ -575,7 +581,7 @@ thai-green-curry-paste:
   name: Thai green curry paste
   aliases: [green curry paste]
   aisle: sauces
-  links: [shrimp-paste, fish, chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime]
+  links: [shrimp-paste, fish, chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime, curry]
   animal: [fish]
   estimate: { '11670': 0.4, '11215': 0.16, '11677': 0.15, '11216': 0.18, '02047': 0.08 }
   footprint: other-vegetables
@@ -586,7 +592,7 @@ thai-yellow-curry-paste:
   name: Thai yellow curry paste
   aliases: [yellow curry paste]
   aisle: sauces
-  links: [shrimp-paste, chilli, garlic, onion, coriander, mustard, ground-turmeric, lemongrass, galangal, ground-cumin, ground-coriander]
+  links: [shrimp-paste, chilli, garlic, onion, coriander, mustard, ground-turmeric, lemongrass, galangal, ground-cumin, ground-coriander, curry]
   animal: [fish]
   estimate: { '11962': 0.08, '02015': 0.07, '11215': 0.16, '11677': 0.15, '11216': 0.15, '02047': 0.08 }
   footprint: other-vegetables
@@ -597,7 +603,7 @@ massaman-curry-paste:
   name: massaman curry paste
   aliases: [massaman paste]
   aisle: sauces
-  links: [shrimp-paste, peanut, chilli, garlic, onion, lemongrass, galangal, ground-cumin, ground-coriander, ground-cinnamon]
+  links: [shrimp-paste, peanut, chilli, garlic, onion, lemongrass, galangal, ground-cumin, ground-coriander, ground-cinnamon, curry, ground-cardamom]
   animal: [fish]
   estimate: { '11962': 0.1, '02015': 0.07, '11215': 0.16, '11677': 0.15, '04582': 0.06, '02047': 0.08 }
   footprint: other-vegetables
@@ -608,7 +614,7 @@ panang-curry-paste:
   name: panang curry paste
   aliases: [panang paste]
   aisle: sauces
-  links: [shrimp-paste, peanut, chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime]
+  links: [shrimp-paste, peanut, chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime, curry]
   animal: [fish]
   estimate: { '11962': 0.14, '11215': 0.16, '11677': 0.15, '11216': 0.15, '02047': 0.08 }
   footprint: other-vegetables
@@ -618,7 +624,7 @@ panang-curry-paste:
 laksa-paste:
   name: laksa paste
   aisle: sauces
-  links: [shrimp-paste, fish, tree-nuts, chilli, garlic, onion, ground-turmeric, lemongrass, galangal]
+  links: [shrimp-paste, fish, tree-nuts, chilli, garlic, onion, ground-turmeric, lemongrass, galangal, curry, ground-coriander]
   animal: [fish]
   estimate: { '11962': 0.08, '11215': 0.1, '11677': 0.25, '04582': 0.18, '02047': 0.07 }
   footprint: other-vegetables
@@ -640,7 +646,7 @@ vegan-thai-red-curry-paste:
   name: vegan Thai red curry paste
   aliases: [vegan red curry paste, vegetarian red curry paste]
   aisle: sauces
-  links: [chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime]
+  links: [chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime, curry]
   estimate: { '11962': 0.14, '11215': 0.16, '11677': 0.15, '11216': 0.15, '02047': 0.07 }
   footprint: other-vegetables
   density: 1.05
@@ -650,7 +656,7 @@ vegan-thai-green-curry-paste:
   name: vegan Thai green curry paste
   aliases: [vegan green curry paste, vegetarian green curry paste]
   aisle: sauces
-  links: [chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime]
+  links: [chilli, garlic, onion, coriander, lemongrass, galangal, ground-cumin, ground-coriander, lime, curry]
   estimate: { '11670': 0.4, '11215': 0.16, '11677': 0.15, '11216': 0.18, '02047': 0.07 }
   footprint: other-vegetables
   density: 1.05
@@ -660,7 +666,7 @@ vegan-thai-yellow-curry-paste:
   name: vegan Thai yellow curry paste
   aliases: [vegan yellow curry paste]
   aisle: sauces
-  links: [chilli, garlic, onion, coriander, mustard, ground-turmeric, lemongrass, galangal, ground-cumin, ground-coriander]
+  links: [chilli, garlic, onion, coriander, mustard, ground-turmeric, lemongrass, galangal, ground-cumin, ground-coriander, curry]
   estimate: { '11962': 0.08, '02015': 0.07, '11215': 0.16, '11677': 0.15, '11216': 0.15, '02047': 0.07 }
   footprint: other-vegetables
   density: 1.05
@@ -670,7 +676,7 @@ vegan-massaman-curry-paste:
   name: vegan massaman curry paste
   aliases: [vegan massaman paste]
   aisle: sauces
-  links: [chilli, garlic, onion, peanut, lemongrass, galangal, ground-cumin, ground-coriander, ground-cinnamon]
+  links: [chilli, garlic, onion, peanut, lemongrass, galangal, ground-cumin, ground-coriander, ground-cinnamon, curry, ground-cardamom]
   estimate: { '11962': 0.1, '02015': 0.07, '11215': 0.16, '11677': 0.15, '04582': 0.06, '02047': 0.07 }
   footprint: other-vegetables
   density: 1.05
@@ -680,11 +686,17 @@ curry-paste:
   name: curry paste
   aliases: [Indian curry paste, madras paste, madras curry paste, balti paste, rogan josh paste]
   aisle: sauces
-  links: [chilli, garlic, ginger, onion, mustard, tomato, tamarind, ground-turmeric, ground-cumin, ground-coriander]
+  links: [chilli, garlic, ginger, onion, mustard, tomato, tamarind, ground-turmeric, ground-cumin, ground-coriander, curry, fenugreek-seeds]
   estimate: { '02015': 0.22, '04582': 0.24, '11546': 0.1, '02047': 0.045 }
   footprint: other-vegetables
   density: 1.05
   unit: tbsp
+
+curry:
+  name: curry pastes and powders
+  aliases: [curry]
+  aisle: sauces
+  family: true
 
 tikka-paste:
   name: tikka paste
@@ -710,7 +722,7 @@ japanese-curry-roux:
   name: Japanese curry roux
   aliases: [curry roux, Japanese curry cubes]
   aisle: sauces
-  links: [wheat, soy, milk, mustard, celery, onion, garlic, chilli, ground-turmeric, ground-cumin, ground-coriander]
+  links: [wheat, soy, milk, mustard, celery, onion, garlic, chilli, ground-turmeric, ground-cumin, ground-coriander, curry, fenugreek-seeds]
   animal: [product]
   estimate: { '04615': 0.34, '20481': 0.33, '02015': 0.12, '19335': 0.1, '02047': 0.1 }
   footprint: palm-oil
@@ -730,7 +742,7 @@ pomegranate-molasses:
 mango-chutney:
   name: mango chutney
   aisle: sauces
-  links: [garlic, chilli, ginger, mustard, mango]
+  links: [garlic, chilli, ginger, mustard, mango, vinegar]
   estimate: { '09176': 0.45, '19335': 0.48, '02047': 0.02 }
   footprint: other-fruit
   density: 1.3
@@ -740,7 +752,7 @@ chutney:
   name: chutney
   aliases: [fruit chutney, Branston pickle, ploughman's pickle]
   aisle: sauces
-  links: [onion, apple, barley, mustard, sulphites]
+  links: [onion, apple, barley, mustard, sulphites, malt-vinegar]
   estimate: { '09003': 0.35, '11282': 0.2, '19335': 0.3, '02047': 0.02 }
   footprint: other-fruit
   density: 1.2
@@ -750,7 +762,7 @@ piccalilli:
   name: piccalilli
   aliases: [mustard pickle]
   aisle: sauces
-  links: [mustard, cauliflower, onion, gherkin, wheat, barley, sulphites]
+  links: [mustard, cauliflower, onion, gherkin, wheat, barley, sulphites, malt-vinegar, ground-turmeric]
   estimate: { '11945': 0.7 }
   footprint: other-fruit
   density: 1.2
@@ -760,7 +772,7 @@ onion-chutney:
   name: onion chutney
   aliases: [caramelised onion chutney, onion marmalade, onion jam]
   aisle: sauces
-  links: [onion, sulphites, barley]
+  links: [onion, sulphites, barley, malt-vinegar]
   estimate: { '11282': 0.5, '19335': 0.45, '02047': 0.006 }
   footprint: other-vegetables
   density: 1.2
@@ -792,7 +804,7 @@ horseradish-sauce:
 
 prepared-horseradish:
   name: prepared horseradish
-  aliases: [jarred horseradish, horseradish]
+  aliases: [jarred horseradish]
   aisle: sauces
   links: [sulphites, horseradish-root]
   usda: '02055'
@@ -815,7 +827,7 @@ wasabi:
 mint-sauce:
   name: mint sauce
   aisle: sauces
-  links: [barley, mint]
+  links: [barley, mint, malt-vinegar]
   estimate: { '02065': 0.25, '02053': 0.45, '19335': 0.2, '02047': 0.012 }
   footprint: other-vegetables
   density: 1.05
@@ -877,7 +889,7 @@ enchilada-sauce:
   name: enchilada sauce
   aliases: [red enchilada sauce]
   aisle: sauces
-  links: [tomato, chilli, onion, garlic, wheat]
+  links: [tomato, chilli, onion, garlic, wheat, ground-cumin]
   usda: '27063'
   fdcId: 174074
   footprint: tomatoes
@@ -913,7 +925,7 @@ pesto:
   name: pesto
   aliases: [basil pesto, green pesto, pesto sauce, pesto Genovese]
   aisle: sauces
-  links: [basil, pine-nuts, cashew, parmesan, grana-padano, garlic]
+  links: [basil, pine-nuts, cashew, parmesan, grana-padano, garlic, olive-oil]
   animal: [meat, product]
   usda: '06626'
   fdcId: 171579
@@ -926,7 +938,7 @@ red-pesto:
   name: red pesto
   aliases: [sun-dried tomato pesto, pesto rosso]
   aisle: sauces
-  links: [tomato, bell-pepper, basil, pine-nuts, cashew, grana-padano, garlic]
+  links: [tomato, bell-pepper, basil, pine-nuts, cashew, grana-padano, garlic, olive-oil]
   animal: [meat, product]
   estimate: { '11955': 0.15, '11546': 0.2, '04506': 0.28, '12087': 0.05, '01033': 0.05, '02047': 0.015 }
   footprint: olive-oil
@@ -938,7 +950,7 @@ vegetarian-pesto:
   name: vegetarian pesto
   aliases: [vegetarian basil pesto]
   aisle: sauces
-  links: [basil, pine-nuts, cashew, vegetarian-hard-cheese, garlic]
+  links: [basil, pine-nuts, cashew, vegetarian-hard-cheese, garlic, olive-oil]
   animal: [product]
   estimate: { '02044': 0.35, '04053': 0.36, '12087': 0.07, '01033': 0.08, '02047': 0.018 }
   footprint: olive-oil
@@ -950,7 +962,7 @@ vegan-pesto:
   name: vegan pesto
   aliases: [dairy-free pesto, vegan basil pesto]
   aisle: sauces
-  links: [basil, pine-nuts, cashew, garlic, soy, tofu]
+  links: [basil, pine-nuts, cashew, garlic, soy, tofu, olive-oil]
   estimate: { '02044': 0.36, '04053': 0.36, '12087': 0.1, '12147': 0.02, '02047': 0.02 }
   footprint: olive-oil
   density: 1.05
@@ -961,7 +973,7 @@ tapenade:
   name: tapenade
   aliases: [olive tapenade, black olive tapenade]
   aisle: sauces
-  links: [olive, anchovy, garlic, capers]
+  links: [olive, anchovy, garlic, capers, olive-oil]
   animal: [fish]
   estimate: { '09193': 0.7, '04053': 0.17, '02054': 0.08, '15002': 0.05 }
   footprint: olive-oil
@@ -972,7 +984,7 @@ chimichurri:
   name: chimichurri
   aliases: [chimichurri sauce]
   aisle: sauces
-  links: [garlic, chilli, red-wine-vinegar, parsley]
+  links: [garlic, chilli, red-wine-vinegar, parsley, olive-oil, oregano]
   estimate: { '11297': 0.35, '04053': 0.42, '02048': 0.16, '11215': 0.05, '02047': 0.015 }
   footprint: olive-oil
   density: 0.95
@@ -981,7 +993,7 @@ chimichurri:
 ajvar:
   name: ajvar
   aisle: sauces
-  links: [bell-pepper, aubergine, garlic, chilli]
+  links: [bell-pepper, aubergine, garlic, chilli, red-pepper]
   estimate: { '11821': 0.75, '11209': 0.14, '04506': 0.07, '19335': 0.02, '02047': 0.015 }
   footprint: other-vegetables
   density: 1.05
@@ -991,7 +1003,7 @@ romesco:
   name: romesco sauce
   aliases: [romesco]
   aisle: sauces
-  links: [almond, hazelnut, bell-pepper, tomato, garlic, bread, sherry-vinegar]
+  links: [almond, hazelnut, bell-pepper, tomato, garlic, bread, sherry-vinegar, olive-oil, red-pepper]
   estimate: { '11821': 0.6, '12061': 0.2, '04053': 0.15 }
   footprint: other-vegetables
   density: 1.05
@@ -1046,7 +1058,7 @@ hummus:
   name: hummus
   aliases: [houmous, hommus, humous]
   aisle: chilled
-  links: [chickpea, tahini, garlic, lemon]
+  links: [chickpea, tahini, garlic, lemon, olive-oil]
   estimate: { '16057': 0.55, '12166': 0.13, '04582': 0.1, '09152': 0.05, '11215': 0.01, '02047': 0.009 }
   footprint: other-pulses
   plant: chickpea
@@ -1092,7 +1104,7 @@ baba-ganoush:
   name: baba ganoush
   aliases: [baba ghanoush]
   aisle: chilled
-  links: [aubergine, tahini, garlic, lemon]
+  links: [aubergine, tahini, garlic, lemon, olive-oil]
   estimate: { '11210': 0.76, '12166': 0.12, '04053': 0.05, '09152': 0.05, '02047': 0.009 }
   footprint: other-vegetables
   plant: aubergine
@@ -1104,7 +1116,7 @@ mayonnaise:
   name: mayonnaise
   aliases: [mayo, mayonaise, Hellmann's]
   aisle: sauces
-  links: [egg, mustard]
+  links: [egg, mustard, vinegar]
   animal: [product]
   usda: '04025'
   fdcId: 171009
@@ -1139,7 +1151,7 @@ vegan-mayonnaise:
   name: vegan mayonnaise
   aliases: [vegan mayo, egg-free mayonnaise, egg-free mayo, Vegenaise]
   aisle: sauces
-  links: [mustard, soy]
+  links: [mustard, soy, vinegar]
   estimate: { '04582': 0.68, '02053': 0.06, '20027': 0.03, '19335': 0.025, '02047': 0.012 }
   footprint: rapeseed-oil
   density: 0.93
@@ -1149,7 +1161,7 @@ aioli:
   name: aioli
   aliases: [garlic mayonnaise, garlic mayo, alioli]
   aisle: sauces
-  links: [mayonnaise, garlic, lemon]
+  links: [mayonnaise, garlic, lemon, olive-oil]
   animal: [product]
   estimate: { '04025': 0.95, '11215': 0.05 }
   footprint: rapeseed-oil
@@ -1182,7 +1194,7 @@ salad-cream:
   name: salad cream
   aliases: [Miracle Whip]
   aisle: sauces
-  links: [egg, mustard]
+  links: [egg, mustard, vinegar]
   animal: [product]
   estimate: { '04018': 1 }
   footprint: rapeseed-oil
@@ -1193,7 +1205,7 @@ vinaigrette:
   name: vinaigrette
   aliases: [French dressing, salad dressing, vinaigrette dressing, sherry vinaigrette]
   aisle: sauces
-  links: [mustard, sulphites, garlic]
+  links: [mustard, sulphites, garlic, olive-oil, vinegar]
   usda: '04135'
   fdcId: 171417
   footprint: rapeseed-oil
@@ -1203,7 +1215,7 @@ vinaigrette:
 italian-dressing:
   name: Italian dressing
   aisle: sauces
-  links: [garlic, onion, bell-pepper, sulphites]
+  links: [garlic, onion, bell-pepper, sulphites, vinegar]
   usda: '04114'
   fdcId: 171019
   footprint: rapeseed-oil

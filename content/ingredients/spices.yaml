@@ -120,6 +120,7 @@ black-pepper:
   name: black pepper
   aliases: [ground black pepper, freshly ground black pepper, cracked black pepper, ground pepper, coarse black pepper, cracked pepper, freshly ground pepper]
   aisle: spices
+  links: [peppercorns]
   usda: '02030'
   fdcId: 170931
   footprint: other-vegetables
@@ -130,7 +131,7 @@ black-pepper:
 
 black-peppercorns:
   name: black peppercorns
-  aliases: [peppercorn, whole black peppercorn, pepper corn]
+  aliases: [whole black peppercorn]
   aisle: spices
   links: [black-pepper]
   usda: '02030'
@@ -140,6 +141,12 @@ black-peppercorns:
   density: 0.58
   weights: { each: 0.05 }
   unit: tsp
+
+peppercorns:
+  name: peppercorns and ground pepper
+  aliases: [peppercorn, pepper corn]
+  aisle: spices
+  family: true
 
 white-pepper:
   name: white pepper
@@ -168,6 +175,7 @@ pink-peppercorns:
   name: pink peppercorns
   aliases: [pink pepper]
   aisle: spices
+  links: [peppercorns]
   estimate: { '02030': 1 }
   footprint: other-vegetables
   plant: pink pepper
@@ -179,6 +187,7 @@ sichuan-pepper:
   name: Sichuan peppercorns
   aliases: [sichuan pepper, szechuan pepper, szechuan peppercorn, szechwan pepper, sansho]
   aisle: spices
+  links: [peppercorns]
   estimate: { '02030': 1 }
   footprint: other-vegetables
   plant: sichuan pepper
@@ -401,6 +410,7 @@ star-anise:
   name: star anise
   aliases: [whole star anise]
   aisle: spices
+  links: [anise]
   estimate: { '02002': 1 }
   footprint: other-vegetables
   plant: star anise
@@ -410,14 +420,20 @@ star-anise:
 
 aniseed:
   name: aniseed
-  aliases: [anise seed, anise]
+  aliases: [anise seed]
   aisle: spices
+  links: [anise]
   usda: '02002'
   fdcId: 171316
   footprint: other-vegetables
   plant: anise
   density: 0.42
   unit: tsp
+
+anise:
+  name: anise
+  aisle: spices
+  family: true
 
 fennel-seeds:
   name: fennel seeds
@@ -466,14 +482,21 @@ dill-seeds:
 
 fenugreek-seeds:
   name: fenugreek seeds
-  aliases: [fenugreek, ground fenugreek, methi seeds]
+  aliases: [ground fenugreek, methi seeds]
   aisle: spices
+  links: [fenugreek]
   usda: '02019'
   fdcId: 171324
   footprint: other-vegetables
   plant: fenugreek
   density: 0.74
   unit: tsp
+
+fenugreek:
+  name: fenugreek leaf and seed
+  aliases: [fenugreek]
+  aisle: spices
+  family: true
 
 mustard-seeds:
   name: mustard seeds
@@ -601,7 +624,7 @@ paprika:
   name: paprika
   aliases: [sweet paprika, hungarian paprika, mild paprika, ground paprika]
   aisle: spices
-  links: [nightshades]
+  links: [nightshades, capsicums]
   usda: '02028'
   fdcId: 171329
   footprint: other-vegetables
@@ -664,7 +687,7 @@ mild-chilli-powder:
   name: mild chilli powder
   aliases: [chili powder, dark chili powder, chili seasoning]
   aisle: spices
-  links: [chilli, garlic, onion, ground-cumin, oregano]
+  links: [chilli, garlic, onion, ground-cumin, oregano, paprika]
   usda: '02009'
   fdcId: 171319
   footprint: other-vegetables
@@ -722,7 +745,7 @@ chipotle-powder:
   name: chipotle powder
   aliases: [chipotle chili powder, chipotle chilli powder, ground chipotle, chipotle flakes, chipotle chilli flakes]
   aisle: spices
-  links: [chilli]
+  links: [chilli, chipotle]
   estimate: { '02031': 1 }
   footprint: other-vegetables
   plant: chilli
@@ -734,7 +757,7 @@ dried-chilli:
   plural: dried red chillies
   aliases: [dried chilli, dried chillies, dried red chile, dried chile, dried chili, dried red chili, chile de arbol, arbol chile, dried red pepper, cascabel chilli]
   aisle: spices
-  links: [chilli]
+  links: [chilli, red-chilli]
   usda: '11962'
   fdcId: 168570
   footprint: other-vegetables
@@ -824,7 +847,7 @@ dried-onion:
 garam-masala:
   name: garam masala
   aisle: spices
-  links: [ground-cumin, ground-coriander, black-pepper, ground-cinnamon, ground-cardamom, cloves, ginger]
+  links: [ground-cumin, ground-coriander, black-pepper, ground-cinnamon, ground-cardamom, cloves, ginger, nutmeg]
   estimate: { '02013': 0.35, '02014': 0.3, '02030': 0.1, '02010': 0.1, '02006': 0.1, '02011': 0.05 }
   footprint: other-vegetables
   staple: true
@@ -835,7 +858,7 @@ curry-powder:
   name: curry powder
   aliases: [mild curry powder, medium curry powder, hot curry powder, madras curry powder]
   aisle: spices
-  links: [mustard, celery, chilli, garlic, onion, ginger, ground-cumin, ground-coriander, ground-turmeric, fenugreek-seeds]
+  links: [mustard, celery, chilli, garlic, onion, ginger, ground-cumin, ground-coriander, ground-turmeric, fenugreek-seeds, curry, fennel-seeds, black-pepper, ground-cinnamon]
   usda: '02015'
   fdcId: 170924
   footprint: other-vegetables
@@ -847,7 +870,7 @@ chaat-masala:
   name: chaat masala
   aliases: [chat masala]
   aisle: spices
-  links: [amchur, asafoetida, ground-cumin, chilli, ginger, black-pepper, salt]
+  links: [amchur, asafoetida, ground-cumin, chilli, ginger, black-pepper, salt, ground-coriander]
   estimate: { '02047': 0.3, '02014': 0.25, '02013': 0.25, '02030': 0.1, '02021': 0.1 }
   footprint: other-vegetables
   density: 0.6
@@ -857,7 +880,7 @@ tandoori-masala:
   name: tandoori masala
   aliases: [tandoori spice mix, tandoori seasoning, tikka seasoning]
   aisle: spices
-  links: [chilli, garlic, onion, ginger, mustard, celery, ground-cumin, ground-coriander, ground-turmeric]
+  links: [chilli, garlic, onion, ginger, mustard, celery, ground-cumin, ground-coriander, ground-turmeric, black-pepper, ground-cinnamon, paprika, fenugreek-seeds]
   estimate: { '02013': 0.3, '02014': 0.2, '02028': 0.2, '02020': 0.1, '02021': 0.1, '02047': 0.1 }
   footprint: other-vegetables
   density: 0.48
@@ -867,7 +890,7 @@ sambar-powder:
   name: sambar powder
   aliases: [sambar masala, sambhar masala]
   aisle: spices
-  links: [chilli, mustard, asafoetida, chickpea, lentil, ground-coriander, ground-cumin, fenugreek-seeds, ground-turmeric]
+  links: [chilli, mustard, asafoetida, chickpea, lentil, ground-coriander, ground-cumin, fenugreek-seeds, ground-turmeric, black-pepper]
   estimate: { '02013': 0.4, '02031': 0.2, '16056': 0.2, '02014': 0.1, '02019': 0.05, '02043': 0.05 }
   footprint: other-vegetables
   density: 0.48
@@ -897,7 +920,7 @@ five-spice:
   name: Chinese five-spice
   aliases: [five spice, five spice powder, chinese five spice powder, chinese 5 spice, 5 spice]
   aisle: spices
-  links: [star-anise, fennel-seeds, ground-cinnamon, cloves, black-pepper]
+  links: [star-anise, fennel-seeds, ground-cinnamon, cloves, black-pepper, sichuan-pepper]
   estimate: { '02002': 0.25, '02018': 0.25, '02010': 0.25, '02011': 0.1, '02030': 0.15 }
   footprint: other-vegetables
   density: 0.44
@@ -927,7 +950,7 @@ mixed-spice:
   name: mixed spice
   aliases: [ground mixed spice, pumpkin pie spice, pumpkin spice, apple pie spice, gingerbread spice]
   aisle: spices
-  links: [ground-cinnamon, ginger, nutmeg, cloves, ground-allspice]
+  links: [ground-cinnamon, ginger, nutmeg, cloves, ground-allspice, ground-coriander]
   usda: '02035'
   fdcId: 171332
   footprint: other-vegetables
@@ -938,7 +961,7 @@ ras-el-hanout:
   name: ras el hanout
   aliases: [ras el hanout spice mix]
   aisle: spices
-  links: [ground-cumin, ground-coriander, ground-cinnamon, ginger, chilli, black-pepper, ground-turmeric, ground-cardamom]
+  links: [ground-cumin, ground-coriander, ground-cinnamon, ginger, chilli, black-pepper, ground-turmeric, ground-cardamom, nutmeg, cloves]
   estimate: { '02013': 0.25, '02014': 0.25, '02010': 0.15, '02021': 0.15, '02028': 0.1, '02043': 0.1 }
   footprint: other-vegetables
   density: 0.45
@@ -948,7 +971,7 @@ baharat:
   name: baharat
   aliases: [lebanese seven spice, seven spice]
   aisle: spices
-  links: [black-pepper, ground-cumin, ground-coriander, ground-cinnamon, ground-allspice, paprika, ground-cardamom]
+  links: [black-pepper, ground-cumin, ground-coriander, ground-cinnamon, ground-allspice, paprika, ground-cardamom, nutmeg, cloves]
   estimate: { '02030': 0.2, '02014': 0.2, '02013': 0.15, '02010': 0.15, '02001': 0.15, '02028': 0.15 }
   footprint: other-vegetables
   density: 0.45
@@ -978,7 +1001,7 @@ berbere:
   name: berbere
   aliases: [berbere spice, berbere spice mix]
   aisle: spices
-  links: [chilli, garlic, onion, ginger, fenugreek-seeds, paprika, ground-cardamom, ground-cumin, ground-coriander, ground-cinnamon]
+  links: [chilli, garlic, onion, ginger, fenugreek-seeds, paprika, ground-cardamom, ground-cumin, ground-coriander, ground-cinnamon, black-pepper, cloves]
   estimate: { '02028': 0.45, '02031': 0.2, '02013': 0.1, '02021': 0.08, '02019': 0.06, '02020': 0.06, '02047': 0.05 }
   footprint: other-vegetables
   density: 0.48
@@ -988,7 +1011,7 @@ cajun-seasoning:
   name: Cajun seasoning
   aliases: [cajun spice, creole seasoning, cajun spice mix, blackening seasoning]
   aisle: spices
-  links: [chilli, garlic, onion, celery, mustard, paprika]
+  links: [chilli, garlic, onion, celery, mustard, paprika, black-pepper, ground-cumin, oregano, thyme]
   estimate: { '02028': 0.35, '02020': 0.15, '02026': 0.15, '02031': 0.1, '02027': 0.1, '02047': 0.15 }
   footprint: other-vegetables
   density: 0.55
@@ -998,7 +1021,7 @@ jerk-seasoning:
   name: jerk seasoning
   aliases: [jerk spice, jamaican jerk seasoning]
   aisle: spices
-  links: [chilli, garlic, onion, ginger, ground-allspice, thyme, mustard, celery, ground-cinnamon]
+  links: [chilli, garlic, onion, ginger, ground-allspice, thyme, mustard, celery, ground-cinnamon, black-pepper, nutmeg]
   estimate: { '02001': 0.25, '02026': 0.15, '02020': 0.1, '02031': 0.1, '02042': 0.1, '19335': 0.15, '02047': 0.15 }
   footprint: other-vegetables
   density: 0.55
@@ -1008,7 +1031,7 @@ taco-seasoning:
   name: taco seasoning
   aliases: [fajita seasoning, taco seasoning mix, taco spice mix]
   aisle: spices
-  links: [chilli, garlic, onion, ground-cumin, wheat, corn]
+  links: [chilli, garlic, onion, ground-cumin, wheat, corn, paprika, oregano]
   usda: '02075'
   fdcId: 172243
   footprint: other-vegetables
@@ -1020,7 +1043,7 @@ old-bay-seasoning:
   name: Old Bay seasoning
   aliases: [old bay, seafood seasoning]
   aisle: spices
-  links: [celery, mustard, chilli, paprika]
+  links: [celery, mustard, chilli, paprika, black-pepper, bay-leaf]
   estimate: { '02047': 0.55, '02007': 0.2, '02028': 0.15, '02030': 0.05, '02024': 0.05 }
   footprint: other-vegetables
   density: 0.5
@@ -1059,7 +1082,7 @@ everything-bagel-seasoning:
 pickling-spice:
   name: pickling spice
   aisle: spices
-  links: [mustard, chilli, coriander-seeds, ginger, black-pepper]
+  links: [mustard, chilli, coriander-seeds, ginger, black-pepper, cloves]
   estimate: { '02013': 0.35, '02024': 0.35, '02001': 0.15, '02030': 0.15 }
   footprint: other-vegetables
   density: 0.45

@@ -141,7 +141,7 @@ ham-stock:
   name: ham stock
   aliases: [pork stock, pork broth]
   aisle: tins
-  links: [celery, onion, pork, carrot, wheat]
+  links: [celery, onion, pork, carrot, wheat, ham]
   animal: [meat]
   estimate: { '06008': 1 }
   footprint: other-vegetables
@@ -185,7 +185,7 @@ shellfish-stock:
   name: shellfish stock
   aliases: [seafood stock, shrimp stock, prawn stock]
   aisle: tins
-  links: [celery, onion, fish, crustaceans, molluscs, wheat]
+  links: [celery, onion, fish, crustaceans, molluscs, wheat, prawn]
   animal: [fish]
   estimate: { '06174': 1 }
   footprint: other-vegetables
@@ -230,7 +230,7 @@ dashi-powder:
   name: dashi powder
   aliases: [instant dashi, hondashi, dashi granules, dashi no moto]
   aisle: tins
-  links: [tuna, milk, kombu]
+  links: [tuna, milk, kombu, dashi]
   animal: [fish, product]
   estimate: { '15018': 0.25, '19335': 0.3, '02047': 0.36 }
   footprint: fish

@@ -226,7 +226,7 @@ rice-syrup:
   name: rice syrup
   aliases: [brown rice syrup, rice malt syrup]
   aisle: baking
-  links: [rice, barley]
+  links: [rice, barley, malt]
   estimate: { '19350': 1 }
   footprint: cane-sugar
   density: 1.4
@@ -234,14 +234,20 @@ rice-syrup:
 
 malt-extract:
   name: malt extract
-  aliases: [barley malt syrup, malt syrup, malt]
+  aliases: [barley malt syrup, malt syrup]
   aisle: baking
-  links: [barley]
+  links: [barley, malt]
   usda: '19352'
   fdcId: 169660
   footprint: cane-sugar
   density: 1.4
   unit: tbsp
+
+malt:
+  name: malt
+  aisle: baking
+  links: [barley]
+  family: true
 
 sugar-syrup:
   name: sugar syrup
@@ -507,7 +513,7 @@ filled-chocolate-bar:
   name: filled chocolate bar
   aliases: [Mars bar, Maltesers, Twix, KitKat]
   aisle: baking
-  links: [milk-chocolate, barley, wheat, egg]
+  links: [milk-chocolate, barley, wheat, egg, malt]
   animal: [product]
   estimate: { '19135': 1 }
   footprint: dark-chocolate
@@ -778,7 +784,7 @@ vanilla-frosting:
   name: vanilla frosting
   aliases: [frosting, buttercream, buttercream icing]
   aisle: baking
-  links: [sugar, butter, soy]
+  links: [sugar, butter, soy, vanilla]
   animal: [product]
   usda: '19230'
   fdcId: 169620

@@ -84,7 +84,7 @@ tinned-plum-tomatoes:
   name: tinned plum tomatoes
   aliases: [whole peeled tomato, peeled plum tomato, canned whole tomato, san marzano tomato, canned plum tomato]
   aisle: tins
-  links: [tomato]
+  links: [tomato, plum-tomato]
   usda: '11531'
   fdcId: 170051
   footprint: tomatoes
@@ -110,7 +110,7 @@ tomatoes-with-green-chillies:
   name: tinned tomatoes with green chillies
   aliases: [rotel, diced tomatoes with green chiles, diced tomatoes and green chilies]
   aisle: tins
-  links: [tomato, chilli]
+  links: [tomato, chilli, green-chilli]
   usda: '11537'
   fdcId: 170053
   footprint: tomatoes

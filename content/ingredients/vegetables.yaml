@@ -513,7 +513,7 @@ taro:
 
 horseradish-root:
   name: horseradish root
-  aliases: [fresh horseradish]
+  aliases: [fresh horseradish, horseradish]
   aisle: produce
   estimate: { '11990': 1 }
   footprint: root-vegetables
@@ -980,6 +980,7 @@ amaranth-leaves:
   name: amaranth leaves
   aliases: [callaloo]
   aisle: produce
+  links: [amaranth]
   usda: '11003'
   fdcId: 168385
   footprint: other-vegetables
@@ -1143,6 +1144,7 @@ frisee:
   name: frisée
   aliases: [curly endive, escarole, frisee lettuce]
   aisle: produce
+  links: [chicory]
   usda: '11213'
   fdcId: 168412
   footprint: other-vegetables
@@ -1155,6 +1157,7 @@ radicchio:
   name: radicchio
   aliases: [treviso, Treviso chicory]
   aisle: produce
+  links: [chicory]
   usda: '11952'
   fdcId: 168564
   footprint: other-vegetables
@@ -1754,7 +1757,7 @@ bell-pepper:
   plural: bell peppers
   aliases: [sweet pepper, capsicum, mixed peppers, peppers]
   aisle: produce
-  links: [nightshades]
+  links: [nightshades, capsicums]
   usda: '11821'
   fdcId: 170108
   footprint: other-vegetables
@@ -1762,6 +1765,12 @@ bell-pepper:
   density: 0.63
   weights: { each: 140, strip: 5 }
   unit: each
+
+capsicums:
+  name: peppers of every kind
+  aisle: produce
+  links: [nightshades]
+  family: true
 
 red-pepper:
   name: red pepper
@@ -1823,7 +1832,7 @@ romano-pepper:
   plural: Romano peppers
   aliases: [pointed pepper, ramiro pepper]
   aisle: produce
-  links: [bell-pepper]
+  links: [bell-pepper, red-pepper]
   usda: '11821'
   fdcId: 170108
   footprint: other-vegetables
@@ -1864,7 +1873,7 @@ chilli:
   plural: chillies
   aliases: [chili, chile, chilies, chilli pepper, chili pepper, chile pepper, hot pepper, hot chili, fresh chilli, spicy food]
   aisle: produce
-  links: [nightshades]
+  links: [nightshades, capsicums]
   usda: '11819'
   fdcId: 170106
   footprint: other-vegetables
@@ -1920,7 +1929,7 @@ jalapeno:
   plural: jalapeños
   aliases: [jalapeno pepper, jalapeno chile, jalapeno chilli]
   aisle: produce
-  links: [chilli]
+  links: [chilli, green-chilli]
   usda: '11979'
   fdcId: 168576
   footprint: other-vegetables
@@ -1934,7 +1943,7 @@ serrano-chilli:
   plural: serrano chillies
   aliases: [serrano, serrano chile, serrano pepper, serrano chili]
   aisle: produce
-  links: [chilli]
+  links: [chilli, green-chilli]
   usda: '11977'
   fdcId: 169395
   footprint: other-vegetables

@@ -68,7 +68,7 @@ barbecue-rub:
   name: barbecue rub
   aliases: [dry rub, barbecue seasoning]
   aisle: spices
-  links: [paprika, garlic, onion, mustard, sugar]
+  links: [paprika, garlic, onion, mustard, sugar, black-pepper]
   estimate: { '02047': 0.25, '02028': 0.3, '02020': 0.1, '19334': 0.35 }
   footprint: other-vegetables
   density: 0.7
@@ -92,7 +92,7 @@ adobo-seasoning:
 biryani-masala:
   name: biryani masala
   aisle: spices
-  links: [garam-masala, chilli]
+  links: [garam-masala, chilli, fennel-seeds]
   estimate: { '02015': 1 }
   footprint: other-vegetables
   density: 0.42
@@ -100,7 +100,7 @@ biryani-masala:
 pav-bhaji-masala:
   name: pav bhaji masala
   aisle: spices
-  links: [garam-masala, chilli, amchur]
+  links: [garam-masala, chilli, amchur, fennel-seeds]
   estimate: { '02015': 1 }
   footprint: other-vegetables
   density: 0.42
@@ -118,7 +118,7 @@ vanilla-cake-mix:
   name: vanilla cake mix
   aliases: [yellow cake mix, white cake mix, cake mix]
   aisle: baking
-  links: [wheat, sugar, milk, soy]
+  links: [wheat, sugar, milk, soy, vanilla]
   animal: [product]
   usda: '18420'
   fdcId: 175055
@@ -198,7 +198,7 @@ crescent-roll-dough:
   name: crescent roll dough
   aliases: [crescent rolls, crescent dough]
   aisle: chilled
-  links: [wheat, milk, soy]
+  links: [wheat, milk, soy, pastry]
   animal: [product]
   estimate: { '18014': 1 }
   footprint: wheat-and-rye
@@ -240,7 +240,7 @@ angel-food-cake:
 pitta-chips:
   name: pitta chips
   aisle: other
-  links: [wheat]
+  links: [wheat, pitta]
   usda: '25037'
   fdcId: 173147
   footprint: wheat-and-rye
@@ -251,7 +251,7 @@ nacho-cheese-tortilla-chips:
   name: nacho cheese tortilla chips
   aliases: [Doritos]
   aisle: other
-  links: [corn, cheese, onion, garlic]
+  links: [corn, cheese, onion, garlic, tortilla-chips]
   animal: [product]
   usda: '19057'
   fdcId: 167559
@@ -298,7 +298,7 @@ oven-chips:
 falafel:
   name: falafel
   aisle: chilled
-  links: [chickpea, onion, garlic, parsley, wheat, coriander]
+  links: [chickpea, onion, garlic, parsley, wheat, coriander, ground-coriander, ground-cumin]
   usda: '16138'
   fdcId: 172455
   footprint: other-pulses
@@ -341,7 +341,7 @@ vanilla-pudding-mix:
   name: vanilla pudding mix
   aliases: [instant vanilla pudding, vanilla instant pudding, instant vanilla pudding mix, vanilla instant pudding mix]
   aisle: baking
-  links: [sugar, corn, milk]
+  links: [sugar, corn, milk, vanilla]
   animal: [product]
   usda: '19202'
   fdcId: 168784
@@ -386,7 +386,7 @@ cherry-pie-filling:
 apple-pie-filling:
   name: apple pie filling
   aisle: tins
-  links: [apple, sugar]
+  links: [apple, sugar, ground-cinnamon]
   usda: '19312'
   fdcId: 168822
   footprint: apples
@@ -416,7 +416,7 @@ sweet-mincemeat:
   name: sweet mincemeat
   aliases: [fruit mince]
   aisle: baking
-  links: [raisins, apple, sugar, suet, almond, sulphites]
+  links: [raisins, apple, sugar, suet, almond, sulphites, sultanas, currants, ground-cinnamon]
   animal: [meat]
   estimate: { '09298': 0.4, '19335': 0.3, '09003': 0.2, '04001': 0.04 }
   footprint: other-fruit
@@ -577,7 +577,7 @@ rum-extract:
   name: rum extract
   aliases: [rum flavouring]
   aisle: baking
-  links: [alcohol]
+  links: [alcohol, rum]
   estimate: { '02050': 1 }
   footprint: other-vegetables
   density: 0.88
@@ -728,7 +728,7 @@ pizza-sauce:
 taco-sauce:
   name: taco sauce
   aisle: sauces
-  links: [tomato, garlic, onion, chilli]
+  links: [tomato, garlic, onion, chilli, ground-cumin]
   estimate: { '06164': 1 }
   footprint: tomatoes
   density: 1.05
@@ -785,7 +785,7 @@ chilli-con-carne:
   name: chilli con carne
   aliases: [chili with beans]
   aisle: tins
-  links: [beef, kidney-beans, chilli, tomato, onion, garlic, wheat, soy]
+  links: [beef, kidney-beans, chilli, tomato, onion, garlic, wheat, soy, ground-cumin]
   animal: [meat]
   usda: '22904'
   fdcId: 172097
@@ -877,7 +877,7 @@ chicken-sausage:
   name: chicken sausage
   aliases: [turkey sausage]
   aisle: meat-and-fish
-  links: [chicken, turkey, wheat, sulphites, pork]
+  links: [chicken, turkey, wheat, sulphites, pork, sausages]
   animal: [meat]
   estimate: { '07919': 1 }
   footprint: poultry
@@ -887,7 +887,7 @@ chicken-sausage:
 beef-sausage:
   name: beef sausage
   aisle: meat-and-fish
-  links: [beef, wheat, sulphites, pork]
+  links: [beef, wheat, sulphites, pork, sausages]
   animal: [meat]
   usda: '07956'
   fdcId: 174618
@@ -898,7 +898,7 @@ beef-sausage:
 bratwurst:
   name: bratwurst
   aisle: meat-and-fish
-  links: [pork, milk]
+  links: [pork, milk, sausages]
   animal: [meat]
   usda: '07013'
   fdcId: 171620
@@ -941,7 +941,7 @@ pork-scratchings:
 lambs-kidney:
   name: lamb's kidney
   aisle: meat-and-fish
-  links: [lamb]
+  links: [lamb, offal]
   animal: [meat]
   usda: '17195'
   fdcId: 174354
@@ -1027,13 +1027,19 @@ wild-boar:
 
 animal-rennet:
   name: animal rennet
-  aliases: [rennet]
   aisle: other
-  links: [meat]
+  links: [meat, rennet]
   animal: [meat]
   estimate: { '02047': 0.15 }
   footprint: beef
   density: 1.1
+
+rennet:
+  name: rennet from animals
+  aliases: [rennet]
+  aisle: other
+  animal: [meat]
+  family: true
 
 collagen-powder:
   name: collagen powder

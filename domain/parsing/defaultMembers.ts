@@ -6,21 +6,43 @@ import type { IngredientSummary } from '../ingredients/types';
  */
 const FAMILY_NAMES_BY_MEMBER_ID = new Map(
   Object.entries({
+    'animal-rennet': ['rennet'],
+    aniseed: ['anise'],
     'black-pepper': ['pepper'],
+    'black-peppercorns': ['peppercorns'],
+    'cannellini-beans': ['white beans'],
+    'chipotle-in-adobo': ['chipotle'],
     'cocoa-powder': ['cocoa', 'cacao'],
     coriander: ['coriander'],
     'dark-chocolate': ['chocolate'],
+    'dried-oregano': ['oregano'],
     'dried-soya-beans': ['soya beans'],
     'egg-noodles': ['noodles'],
+    'fenugreek-seeds': ['fenugreek'],
+    'malt-extract': ['malt'],
     'mixed-berries': ['berries'],
+    'mixed-dried-fruit': ['dried fruit'],
     'mixed-nuts': ['nuts'],
     'mixed-seafood': ['seafood', 'shellfish'],
+    'prepared-horseradish': ['horseradish'],
     'rolled-oats': ['oats'],
+    sausage: ['sausage'],
+    'shortcrust-pastry': ['pastry'],
+    'tapioca-pearls': ['tapioca'],
     'whipping-cream': ['cream'],
     'white-bread': ['bread'],
     'winter-squash': ['squash'],
   }),
 );
+
+/**
+ * In a line these families' names can mean a dish or a sweet ("leftover curry",
+ * "Lindt truffles"), so the matcher does not know them.
+ */
+export const AMBIGUOUS_FAMILY_IDS: ReadonlySet<string> = new Set([
+  'curry',
+  'truffle',
+]);
 
 /** Returns each default member in `ingredients`, with its family's names as aliases. */
 export function listDefaultMembers(

@@ -1,7 +1,7 @@
 import { indexById } from '../collections';
 import { expandLinks } from '../ingredients/links';
 import type { IngredientSummary, IngredientTable } from '../ingredients/types';
-import { listDefaultMembers } from './defaultMembers';
+import { AMBIGUOUS_FAMILY_IDS, listDefaultMembers } from './defaultMembers';
 import { tokenizeFood } from './vocabulary';
 
 /** The tokens from `start` up to `end` that name `ingredient`. */
@@ -51,7 +51,10 @@ export function createPhraseIndex(
   const table = indexById(entries);
   const getKey = createKeyBuilder();
   const ingredientsByKey = new Map<string, IngredientSummary>();
-  for (const ingredient of entries) {
+  const namedEntries = entries.filter(
+    ({ id }) => !AMBIGUOUS_FAMILY_IDS.has(id),
+  );
+  for (const ingredient of namedEntries) {
     for (const name of listNames(ingredient)) {
       ingredientsByKey.set(getKey(name), ingredient);
     }

@@ -4,6 +4,7 @@ import { expandLinks } from '@domain/ingredients/links';
 import type { Ingredient, IngredientTable } from '@domain/ingredients/types';
 import { PIECE_UNITS } from '@domain/ingredients/units';
 import { tokenizeText } from '@domain/text/tokenize';
+import { listUnlinkedForms } from './formRules';
 
 const ANIMAL_FLAGS = ['containsMeat', 'containsFish', 'animalProduct'] as const;
 const WEIGHT_KEYS: string[] = ['each', ...PIECE_UNITS];
@@ -62,6 +63,7 @@ export function listIngredientErrors(
       .filter(ingredient => table.get(ingredient.id) !== ingredient)
       .map(({ id }) => `ingredient ${id}: defined twice`),
     ...listAmbiguousNames(ingredients),
+    ...listUnlinkedForms(ingredients, table),
     ...ingredients.flatMap(ingredient =>
       [...checkIngredient(ingredient, table)].map(
         error => `ingredient ${ingredient.id}: ${error}`,

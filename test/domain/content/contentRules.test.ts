@@ -160,6 +160,14 @@ describe('ingredient rules', () => {
       'name "cilantro" belongs to coriander and okra',
       { aliases: ['cilantro'] },
     ],
+    [
+      '"pickled fennel root" is a form of fennel but does not link to it',
+      { name: 'pickled fennel root' },
+    ],
+    [
+      '"safflower oil" is a form of okra but does not link to it',
+      { aliases: ['safflower'] },
+    ],
     ['no nutrients', { nutrientsPer100g: {} }],
     ['an estimate must not have an fdcId', { nutrientsEstimated: true }],
   ])('report: %s', (expectedError, overrides) => {

@@ -153,6 +153,19 @@ test.each([
   ['100 ml cream', 'whipping-cream'],
   ['2 slices bread', 'white-bread'],
   ['400 g squash', 'winter-squash'],
+  ['1 tsp anise', 'aniseed'],
+  ['2 drops rennet', 'animal-rennet'],
+  ['6 peppercorns', 'black-peppercorns'],
+  ['1 tin white beans', 'cannellini-beans'],
+  ['2 chipotles', 'chipotle-in-adobo'],
+  ['1 tbsp oregano', 'dried-oregano'],
+  ['1 tsp fenugreek', 'fenugreek-seeds'],
+  ['1 tbsp malt', 'malt-extract'],
+  ['100 g dried fruit', 'mixed-dried-fruit'],
+  ['1 tbsp horseradish', 'prepared-horseradish'],
+  ['6 sausages', 'sausage'],
+  ['320 g pastry', 'shortcrust-pastry'],
+  ['50 g tapioca', 'tapioca-pearls'],
 ])('the family name in the line "%s" means %s', (text, expectedId) => {
   expect(resolveIngredientLine(text, matcher).ingredientId).toBe(expectedId);
 });
