@@ -1,13 +1,10 @@
 // react-native-dotenv also inlines `process.env.X` for every key of .env,
 // ignoring `allowlist`. .env holds server secrets, so the plugin runs on the
 // two phone entry points only.
-function createDotenvOverride(entryPath, { allowUndefined }) {
-  const options = { allowlist: ['API_URL'], allowUndefined, quiet: true };
-  return {
-    test: entryPath,
-    plugins: [['module:react-native-dotenv', options]],
-  };
-}
+const dotenvPlugin = [
+  'module:react-native-dotenv',
+  { allowlist: ['API_URL', 'PRIVACY_POLICY_URL'], quiet: true },
+];
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
@@ -16,7 +13,7 @@ module.exports = {
     'react-native-worklets/plugin',
   ],
   overrides: [
-    createDotenvOverride('./index.js', { allowUndefined: false }),
-    createDotenvOverride('./dev/phone/index.tsx', { allowUndefined: true }),
+    { test: './index.js', plugins: [dotenvPlugin, './scripts/checkApiUrl.js'] },
+    { test: './dev/phone/index.tsx', plugins: [dotenvPlugin] },
   ],
 };

@@ -1,4 +1,4 @@
-import { API_URL } from '@env';
+import { API_URL, PRIVACY_POLICY_URL } from '@env';
 import { AppRegistry } from 'react-native';
 import { createNativeDevice } from '@/device/native/createNativeDevice';
 import App from '../../App';
@@ -13,6 +13,7 @@ function DevApp() {
   return (
     <App
       apiUrl={apiUrl}
+      privacyPolicyUrl={PRIVACY_POLICY_URL}
       device={device}
       createSubscriptions={createLocalSubscriptions}
     />
