@@ -1,4 +1,5 @@
-import { string } from 'yup';
+import { array, string } from 'yup';
+import { AISLES } from '../ingredients/aisles';
 import { LIMITS } from '../limits';
 import { nutrientRangeSchema } from '../nutrition/schemas';
 import { DIETS } from '../recipes/diet';
@@ -25,6 +26,10 @@ export const preferencesPatchSchema = object({
   excludedIngredientIds: exclusionsField,
   householdSize: servingsField,
   nutrientDefaults: nutrientRangeSchema.optional().default(undefined),
+});
+
+export const profilePatchSchema = preferencesPatchSchema.shape({
+  aisleOrder: array(createEnumField(AISLES).required()).max(AISLES.length),
 });
 
 export const signInSchema = object({

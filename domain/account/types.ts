@@ -1,3 +1,4 @@
+import type { Aisle } from '../ingredients/aisles';
 import {
   EMPTY_NUTRIENT_RANGE,
   type NutrientRange,
@@ -38,6 +39,8 @@ export interface Profile extends Preferences {
   role: Role;
   tier: 'standard' | 'plus';
   trialUsed: boolean;
+  /** The order of the user's shop. Aisles that it omits follow in the default order. */
+  aisleOrder: Aisle[];
   entitlement: Entitlement;
   createdAt: string;
   updatedAt: string;

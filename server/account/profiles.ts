@@ -25,6 +25,7 @@ export function toProfile(row: ProfileRow): Profile {
     excludedIngredientIds: row.excludedIngredientIds,
     householdSize: row.householdSize,
     nutrientDefaults: row.nutrientDefaults,
+    aisleOrder: row.aisleOrder,
     tier: active ? 'plus' : 'standard',
     trialUsed: row.trialUsed,
     entitlement: { active, period: row.entitlementPeriod, expiresAt },

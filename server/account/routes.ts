@@ -1,8 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import {
-  preferencesPatchSchema,
-  purchaseSchema,
-} from '@domain/account/schemas';
+import { profilePatchSchema, purchaseSchema } from '@domain/account/schemas';
 import { requireProfile } from '../auth/authentication';
 import { endAllSessions } from '../auth/sessions';
 import { resolvePreferences } from '../catalogue/viewerFilters';
@@ -22,9 +19,14 @@ export function createAccountRoutes(services: Services) {
     .get('/profile', context => context.json(requireProfile(context)))
     .patch('/profile', async context => {
       const { uid } = requireProfile(context);
-      const patch = await parseBody(context, preferencesPatchSchema);
+      const { aisleOrder, ...patch } = await parseBody(
+        context,
+        profilePatchSchema,
+      );
       const preferences = resolvePreferences(await getCatalogue(), patch);
-      return context.json(await patchProfile(db, uid, preferences));
+      return context.json(
+        await patchProfile(db, uid, { ...preferences, aisleOrder }),
+      );
     })
     .get('/account/entitlement', context =>
       context.json(requireProfile(context).entitlement),

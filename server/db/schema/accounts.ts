@@ -10,6 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { EntitlementPeriod, Role } from '@domain/account/types';
+import type { Aisle } from '@domain/ingredients/aisles';
 import type { NutrientRange } from '@domain/nutrition/nutrientRange';
 import type { Diet } from '@domain/recipes/diet';
 import { getCurrentTimestamp, isoTimestamp } from './columns';
@@ -24,6 +25,7 @@ export const profiles = pgTable('profiles', {
   excludedIngredientIds: text().array().notNull(),
   householdSize: integer().notNull(),
   nutrientDefaults: jsonb().$type<NutrientRange>().notNull(),
+  aisleOrder: text().array().$type<Aisle[]>().notNull().default([]),
   trialUsed: boolean().notNull().default(false),
   entitlementPeriod: text().$type<EntitlementPeriod>(),
   entitlementExpiresAt: isoTimestamp(),

@@ -1,0 +1,1 @@
+ALTER TABLE "profiles" ADD COLUMN "aisle_order" text[] DEFAULT '{}' NOT NULL;
