@@ -47,11 +47,26 @@ export function matchesNutrientRange(
 const MEALS_PER_DAY = 3;
 const KCAL_TOLERANCE = 0.2;
 
+/** Null is no goal. */
+export type DailyGoals = Record<'kcal' | 'protein', number | null>;
+
+/** A day aims at three times the kcal midpoint, and three times the protein minimum. */
+export function getDailyGoals({
+  kcalMin,
+  kcalMax,
+  proteinMin,
+}: NutrientRange): DailyGoals {
+  return {
+    kcal:
+      kcalMin !== null && kcalMax
+        ? (MEALS_PER_DAY * (kcalMin + kcalMax)) / 2
+        : null,
+    protein: proteinMin ? MEALS_PER_DAY * proteinMin : null,
+  };
+}
+
 /** Converts daily goals to per-serving bounds. A null goal sets no bound. */
-export function convertDailyGoals(goals: {
-  kcal: number | null;
-  protein: number | null;
-}): Partial<NutrientRange> {
+export function convertDailyGoals(goals: DailyGoals): Partial<NutrientRange> {
   const range: Partial<NutrientRange> = {};
   if (goals.kcal !== null) {
     const midpoint = Math.round(goals.kcal / MEALS_PER_DAY);

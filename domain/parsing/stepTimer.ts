@@ -2,7 +2,10 @@ import type { Step } from '../recipes/types';
 import { foldText } from '../text/foldText';
 import { findDurations } from './durations';
 
-type StepTimer = Pick<Step, 'timerSeconds' | 'timerLabel'>;
+export interface TimerPreset {
+  seconds: number;
+  label: string | null;
+}
 
 const MIN_TIMER_SECONDS = 10;
 const MAX_TIMER_SECONDS = 12 * 3600;
@@ -61,27 +64,57 @@ function getSentenceBefore(text: string, index: number): string {
   return foldText(context.split(/[.!?] (?=[A-Z])/).pop() ?? '');
 }
 
-/** Reads the longest wait in a step, labelled with its cooking verb. */
-export function readStepTimer(text: string): StepTimer {
-  const longest = findDurations(text)
-    .filter(
-      ({ seconds }) =>
-        seconds >= MIN_TIMER_SECONDS && seconds <= MAX_TIMER_SECONDS,
-    )
-    .sort(
-      (left, right) => right.seconds - left.seconds || left.index - right.index,
-    )
-    .find(
-      ({ index }) => !NON_TIMER_CONTEXT.test(getSentenceBefore(text, index)),
-    );
-  if (!longest) {
-    return { timerSeconds: null, timerLabel: null };
-  }
-  const label = getSentenceBefore(text, longest.index)
+function findVerbLabel(sentence: string): string | null {
+  const labels = sentence
     // After an article the word is a noun: "the rest", "a whisk".
     .replace(/\b(?:the|a) \w+/g, '')
     .split(' ')
-    .flatMap(word => LABELS_BY_VERB.get(word) ?? [])
-    .pop();
-  return { timerSeconds: longest.seconds, timerLabel: label ?? null };
+    .flatMap(word => LABELS_BY_VERB.get(word) ?? []);
+  return labels.pop() ?? null;
+}
+
+/** Finds each wait in `text`, labelled with its cooking verb. */
+function findTimers(text: string): TimerPreset[] {
+  return findDurations(text).flatMap(({ seconds, index }) => {
+    const sentence = getSentenceBefore(text, index);
+    const isTimer =
+      seconds >= MIN_TIMER_SECONDS &&
+      seconds <= MAX_TIMER_SECONDS &&
+      !NON_TIMER_CONTEXT.test(sentence);
+    return isTimer ? { seconds, label: findVerbLabel(sentence) } : [];
+  });
+}
+
+/** Reads the longest wait in a step, which the recipe stores. */
+export function readStepTimer(
+  text: string,
+): Pick<Step, 'timerSeconds' | 'timerLabel'> {
+  const [longest] = findTimers(text).sort(
+    (left, right) => right.seconds - left.seconds,
+  );
+  return {
+    timerSeconds: longest?.seconds ?? null,
+    timerLabel: longest?.label ?? null,
+  };
+}
+
+/** Lists every wait in a step. The stored timer replaces the wait that is closest to it. */
+export function listStepTimers({
+  text,
+  timerSeconds,
+  timerLabel,
+}: Step): TimerPreset[] {
+  const timers = findTimers(text);
+  if (timerSeconds === null) {
+    return timers;
+  }
+  const stored = { seconds: timerSeconds, label: timerLabel };
+  const getDistance = ({ seconds }: TimerPreset) =>
+    Math.abs(seconds - timerSeconds);
+  const [closest] = [...timers].sort(
+    (left, right) => getDistance(left) - getDistance(right),
+  );
+  return closest
+    ? timers.map(timer => (timer === closest ? stored : timer))
+    : [stored];
 }

@@ -1,5 +1,5 @@
 import { sumBy } from '../collections';
-import type { NutrientRange } from '../nutrition/nutrientRange';
+import { getDailyGoals, type NutrientRange } from '../nutrition/nutrientRange';
 import { NUTRIENTS } from '../nutrition/nutrients';
 import { MEAL_SLOTS, type MealSlot } from '../recipes/tags';
 import type { Recipe } from '../recipes/types';
@@ -54,14 +54,11 @@ function estimateMealKcal(
 export function computeKcalTargets(
   pool: readonly SizedRecipe[],
   meals: readonly Meal<SizedRecipe>[],
-  { kcalMin, kcalMax }: NutrientRange,
+  range: NutrientRange,
 ): KcalTargets {
   const estimates = mapMealSlots(slot => estimateMealKcal(slot, pool, meals));
   const estimatedDayKcal = sumBy(MEAL_SLOTS, slot => estimates[slot]);
-  const hasTarget = kcalMin !== null && kcalMax !== null && kcalMax > 0;
-  const perDay = hasTarget
-    ? (MEAL_SLOTS.length * (kcalMin + kcalMax)) / 2
-    : estimatedDayKcal;
+  const perDay = getDailyGoals(range).kcal ?? estimatedDayKcal;
   return {
     perDay,
     perMeal: mapMealSlots(

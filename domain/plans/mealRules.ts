@@ -3,7 +3,7 @@ import type { Recipe } from '../recipes/types';
 import { DAYS_PER_WEEK, type SlotAddress } from './types';
 
 export const MAX_USES_PER_WEEK = 2;
-export const MAX_DINNER_MINUTES = 45;
+const MAX_DINNER_MINUTES = 45;
 
 /** How far a recipe's meal tags are from a slot; lower is better. */
 export const TAG_MISMATCH = {

@@ -46,7 +46,7 @@ class BoundedHandler extends DomHandler {
 }
 
 /** Parses `html` until it exceeds MAX_NESTING_DEPTH or MAX_ELEMENT_COUNT. */
-export function parseHtml(html: string): Document {
+function parseHtml(html: string): Document {
   const handler = new BoundedHandler();
   new Parser(handler).end(html);
   return handler.root;

@@ -1,0 +1,3 @@
+export function isHttpUrl(url: string): boolean {
+  return /^https?:\/\//i.test(url);
+}
