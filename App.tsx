@@ -1,13 +1,19 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Provider as StoreProvider } from 'jotai';
 import { useEffect, useState } from 'react';
-import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import {
+  StatusBar,
+  StyleSheet,
+  useColorScheme,
+  useWindowDimensions,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { RuntimeContext } from '@/hooks/useRuntime';
+import { LargeTextContext, needsLargeTextLayout } from '@/theme';
 import '@/i18n';
 import { AppShell } from '@/navigation/AppShell';
 import {
@@ -32,18 +38,27 @@ const queryClient = new QueryClient({
 
 export default function App({
   apiUrl,
+  privacyPolicyUrl,
   device,
   createSubscriptions,
 }: RuntimeOptions) {
   const isDark = useColorScheme() === 'dark';
   const colors = isDark ? darkColors : lightColors;
+  const { width, fontScale } = useWindowDimensions();
+  const isLargeText = needsLargeTextLayout(
+    width,
+    device.fontScale ?? fontScale,
+  );
   const [runtime, setRuntime] = useState<Runtime>();
 
   useEffect(() => {
-    void createRuntime({ apiUrl, device, createSubscriptions }).then(
-      setRuntime,
-    );
-  }, [apiUrl, device, createSubscriptions]);
+    void createRuntime({
+      apiUrl,
+      privacyPolicyUrl,
+      device,
+      createSubscriptions,
+    }).then(setRuntime);
+  }, [apiUrl, privacyPolicyUrl, device, createSubscriptions]);
 
   return (
     <GestureHandlerRootView
@@ -55,7 +70,9 @@ export default function App({
             <StoreProvider store={runtime.store}>
               <QueryClientProvider client={queryClient}>
                 <PaletteContext value={colors}>
-                  <AppShell />
+                  <LargeTextContext value={isLargeText}>
+                    <AppShell />
+                  </LargeTextContext>
                 </PaletteContext>
               </QueryClientProvider>
             </StoreProvider>

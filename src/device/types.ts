@@ -54,6 +54,8 @@ export interface Device {
   WebPage: ComponentType<WebPageProps>;
   /** The text input that keeps a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
+  /** For platforms whose window does not report the system's text size. */
+  fontScale?: number;
   /** For platforms whose `Pressable` delays the pressed state by default. */
   pressableProps?: object;
   /** For platforms whose scrolling would cancel a drag that is in progress. */

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { unsavedDocumentsAtom } from '@/store/atoms/editor';
 import { pendingChangeCountAtom } from '@/store/atoms/localCopy';
 import { recipeDraftsAtom } from '@/store/atoms/settings';
 import { useAction } from './useAction';
@@ -20,7 +21,8 @@ export function useAccountActions() {
   const signOut = useAction(async () => {
     const count =
       store.get(pendingChangeCountAtom) +
-      Object.keys(store.get(recipeDraftsAtom)).length;
+      Object.keys(store.get(recipeDraftsAtom)).length +
+      store.get(unsavedDocumentsAtom).length;
     const isConfirmed = await requestConfirmation({
       title: t('profile.signOutTitle'),
       message:

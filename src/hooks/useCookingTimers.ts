@@ -6,20 +6,29 @@ import { isTimerRunningAtom } from '@/store/atoms/overlays';
 const TICK_INTERVAL_MS = 250;
 const ALERT_PATTERN_MS = [0, 600, 400, 600, 1600];
 
-export interface CookingTimer {
+/** Identifies one of a step's timers. */
+interface TimerSource {
   stepIndex: number;
+  timerIndex: number;
+  label: string;
+}
+
+export interface CookingTimer extends TimerSource {
   remainingSeconds: number;
 }
+
+export type CookingTimers = ReturnType<typeof useCookingTimers>;
 
 /** Timers are stored as end times, so time in the background counts. */
 export function useCookingTimers() {
   const setIsTimerRunning = useSetAtom(isTimerRunningAtom);
   const [deadlines, setDeadlines] = useState<
-    { stepIndex: number; endsAtMs: number }[]
+    (TimerSource & { endsAtMs: number })[]
   >([]);
   const [nowMs, setNowMs] = useState(Date.now);
-  const timers: CookingTimer[] = deadlines.map(({ stepIndex, endsAtMs }) => ({
-    stepIndex,
+
+  const timers: CookingTimer[] = deadlines.map(({ endsAtMs, ...source }) => ({
+    ...source,
     remainingSeconds: Math.max(0, Math.ceil((endsAtMs - nowMs) / 1000)),
   }));
   const isRunning = timers.some(timer => timer.remainingSeconds > 0);
@@ -49,17 +58,20 @@ export function useCookingTimers() {
   return {
     timers,
     isRunning,
-    startTimer(stepIndex: number, seconds: number) {
+    startTimer(source: TimerSource, seconds: number) {
       const startMs = Date.now();
       setNowMs(startMs);
       setDeadlines([
         ...deadlines,
-        { stepIndex, endsAtMs: startMs + seconds * 1000 },
+        { ...source, endsAtMs: startMs + seconds * 1000 },
       ]);
     },
-    stopTimer(stepIndex: number) {
+    stopTimer({ stepIndex, timerIndex }: TimerSource) {
       setDeadlines(
-        deadlines.filter(deadline => deadline.stepIndex !== stepIndex),
+        deadlines.filter(
+          other =>
+            other.stepIndex !== stepIndex || other.timerIndex !== timerIndex,
+        ),
       );
     },
   };

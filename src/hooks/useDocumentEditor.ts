@@ -1,47 +1,34 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { listOverlaps, mergeEdits } from '@domain/editor/mergeEdits';
-import type { EditorDocument } from '@domain/editor/types';
 import { type DocumentForm } from '@/components/editor/documentForm';
 import {
   describeBlockers,
   describeConflict,
 } from '@/components/editor/messages';
-import type { DocumentAction, DocumentAddress } from '@/services/editorApi';
+import type { DocumentAction } from '@/services/editorApi';
 import { hasErrorCode } from '@/services/requestError';
 import { useAction } from './useAction';
+import { useDocumentForm, type FormOrigin } from './useDocumentForm';
 import { useFeedback } from './useFeedback';
-import { useLeaveGuard } from './useLeaveGuard';
 import { useRuntime } from './useRuntime';
-import { useSchemaForm } from './useSchemaForm';
 
 export type EditorCommand = DocumentAction | 'save' | 'duplicate';
 
-/** The form of one record, and the commands that save, publish and copy it. */
+/** The commands that save, publish and copy one record. */
 export function useDocumentEditor<Draft, Values extends FieldValues>(
-  { schema, titleKey, toValues, toDraft }: DocumentForm<Draft, Values>,
-  { kind, id: initialId }: DocumentAddress,
-  initialDocument: EditorDocument<Draft> | undefined,
+  definition: DocumentForm<Draft, Values>,
+  origin: FormOrigin<Draft>,
 ) {
   const { t } = useTranslation();
   const { editor } = useRuntime().api;
   const queryClient = useQueryClient();
   const { requestConfirmation, showToast } = useFeedback();
-  const [document, setDocument] = useState(initialDocument);
-  const form = useSchemaForm(schema, toValues(document?.draft));
-  // Not `isDirty`, which counts the registration of an empty field as a change.
-  const isEdited = Object.keys(form.formState.dirtyFields).length > 0;
-  const leaveScreen = useLeaveGuard(isEdited);
-  const address = { kind, id: document?.id ?? initialId };
-
-  function showDocument(latest: EditorDocument<Draft>) {
-    setDocument(latest);
-    form.reset(toValues(latest.draft));
-    return latest;
-  }
+  const { titleKey, toValues, toDraft } = definition;
+  const { form, document, address, isEdited, showDocument, leaveScreen } =
+    useDocumentForm(definition, origin);
 
   async function saveForm() {
     return showDocument(
@@ -58,7 +45,7 @@ export function useDocumentEditor<Draft, Values extends FieldValues>(
     const title = t('editor.copyTitle', { title: values[titleKey] });
     showDocument(
       await editor.saveDraft(
-        { kind, id: uuid.v4() },
+        { ...address, id: uuid.v4() },
         0,
         toDraft({ ...values, [titleKey]: title }),
       ),

@@ -4,10 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { Confirmation } from '@/store/atoms/overlays';
 import { useFeedback } from './useFeedback';
 
+interface LeaveGuardOptions {
+  confirmation?: Confirmation;
+  /** Runs when the guarded screen is about to close. */
+  onLeave?: () => void;
+}
+
 /** Asks before the screen closes while `isGuarded`. Returns a way out that does not ask. */
 export function useLeaveGuard(
   isGuarded: boolean,
-  confirmation?: Confirmation,
+  { confirmation, onLeave }: LeaveGuardOptions = {},
 ): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,6 +29,7 @@ export function useLeaveGuard(
 
   usePreventRemove(isGuarded, async ({ data }) => {
     if (isLeavingRef.current || (await requestConfirmation(request))) {
+      onLeave?.();
       navigation.dispatch(data.action);
     }
   });

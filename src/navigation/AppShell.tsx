@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { ConfirmationHost } from '@/components/feedback/ConfirmationHost';
 import { ToastHost } from '@/components/feedback/ToastHost';
+import { SheetHost } from '@/components/sheets';
 import { SupportSheetHost } from '@/components/support/SupportSheetHost';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useRenewalReporting } from '@/hooks/useRenewalReporting';
@@ -34,10 +34,10 @@ export function AppShell() {
       theme={theme}
       documentTitle={{ enabled: false }}>
       <BackgroundTasks />
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootStack />
         <SupportSheetHost />
-      </BottomSheetModalProvider>
+      </SheetHost>
       <ToastHost />
       <ConfirmationHost />
     </NavigationContainer>

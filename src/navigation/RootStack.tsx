@@ -1,6 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useAtomValue, useStore } from 'jotai';
-import { useEffect } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
+import { renderScreenBoundary } from '@/components/feedback/ScreenBoundary';
+import { SheetHost } from '@/components/sheets';
 import { ArticleScreen } from '@/screens/articles/ArticleScreen';
 import { WebPageScreen } from '@/screens/articles/WebPageScreen';
 import { OwnRecipeScreen } from '@/screens/library/OwnRecipeScreen';
@@ -41,6 +43,13 @@ function usePromptNavigation() {
   }, [paywallPrompt]);
 }
 
+/** Each screen hosts its own sheets, so Sign in or a recipe can open over one. */
+function renderRootScreen(props: PropsWithChildren) {
+  return renderScreenBoundary({
+    children: <SheetHost>{props.children}</SheetHost>,
+  });
+}
+
 export function RootStack() {
   const store = useStore();
   const isOnboarded = useAtomValue(isOnboardedAtom);
@@ -48,7 +57,7 @@ export function RootStack() {
   usePromptNavigation();
 
   return (
-    <Stack.Navigator {...STACK_PROPS}>
+    <Stack.Navigator {...STACK_PROPS} screenLayout={renderRootScreen}>
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />

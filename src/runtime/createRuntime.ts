@@ -20,6 +20,8 @@ export interface RuntimeOptions {
   device: Device;
   /** Without it, the Paywall offers only the trial. */
   createSubscriptions?: CreateSubscriptions;
+  /** Without it, About shows no link to a policy. */
+  privacyPolicyUrl?: string;
   /** The clock that timestamps edits. Defaults to the system clock. */
   clock?: Clock;
 }

@@ -1,4 +1,6 @@
+import type { Profile } from '@domain/account/types';
 import type { ItemList } from '@domain/api/types';
+import type { Aisle } from '@domain/ingredients/aisles';
 import type { Recipe } from '@domain/recipes/types';
 import type {
   IngredientIndex,
@@ -25,6 +27,8 @@ export function createSyncApi(http: Http) {
     putSaves: (items: SaveRecord[]) => http.put('/saved-recipes', { items }),
     putSlots: (weekStart: string, entries: SlotRecord[]) =>
       http.put(`/week-plans/${weekStart}`, { entries }),
+    putAisleOrder: (aisleOrder: Aisle[]) =>
+      http.patch<Profile>('/profile', { aisleOrder }),
     putItems: (items: ItemRecord[]) => http.put('/shopping-items', { items }),
   };
 }

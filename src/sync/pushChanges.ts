@@ -11,7 +11,7 @@ const REFUSAL_CODES: ErrorCode[] = ['invalid_input', 'save_limit', 'too_large'];
 export type OnRefused = (changes: Change[], error: RequestError) => void;
 
 /** True when sending the same change again could never succeed. */
-function isRefusal(error: unknown): error is RequestError {
+export function isRefusal(error: unknown): error is RequestError {
   return isRejection(error) && REFUSAL_CODES.some(code => code === error.code);
 }
 

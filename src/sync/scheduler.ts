@@ -5,6 +5,7 @@ import {
   changeQueueAtom,
   pendingChangeCountAtom,
 } from '@/store/atoms/localCopy';
+import { unsentAisleOrderAtom } from '@/store/atoms/settings';
 import { selectedWeekAtom } from '@/store/atoms/weeks';
 import type { Store } from '@/store/types';
 import type { Synchronize } from './synchronizer';
@@ -65,7 +66,10 @@ export function createSyncScheduler(store: Store, synchronize: Synchronize) {
   }
 
   function handleQueueChange() {
-    if (store.get(pendingChangeCountAtom) > 0) {
+    if (
+      store.get(pendingChangeCountAtom) > 0 ||
+      store.get(unsentAisleOrderAtom)
+    ) {
       scheduleSync(EDIT_DELAY_MS);
     }
   }
@@ -77,6 +81,7 @@ export function createSyncScheduler(store: Store, synchronize: Synchronize) {
       requestSync();
       const subscriptions = [
         store.sub(changeQueueAtom, handleQueueChange),
+        store.sub(unsentAisleOrderAtom, handleQueueChange),
         store.sub(isConnectedAtom, requestSync),
         store.sub(uidAtom, requestSync),
         store.sub(selectedWeekAtom, requestSync),

@@ -5,6 +5,7 @@ import {
   profileAtom,
 } from '@/store/atoms/account';
 import { clockOffsetMsAtom } from '@/store/atoms/connection';
+import { unsavedDocumentsAtom } from '@/store/atoms/editor';
 import { filterOverrideAtom } from '@/store/atoms/filters';
 import { ingredientIndexAtom } from '@/store/atoms/ingredients';
 import {
@@ -13,11 +14,11 @@ import {
   storedRecipesAtom,
 } from '@/store/atoms/localCopy';
 import {
-  aisleOrderAtom,
   itemInputAtom,
   leftoversAtom,
   listStartAtom,
   recipeDraftsAtom,
+  unsentAisleOrderAtom,
 } from '@/store/atoms/settings';
 import type { Persistence } from './persistence';
 
@@ -52,8 +53,9 @@ export async function bindAccountAtoms(
   const bindings = await Promise.all([
     bindValue(`${account}changeQueue`, changeQueueAtom),
     bindValue(`${account}recipeDrafts`, recipeDraftsAtom),
+    bindValue(`${account}unsavedDocuments`, unsavedDocumentsAtom),
     bindValue(`${account}itemInput`, itemInputAtom),
-    bindValue(`${account}aisleOrder`, aisleOrderAtom),
+    bindValue(`${account}aisleOrder`, unsentAisleOrderAtom),
     bindValue(`${account}leftovers`, leftoversAtom),
     bindValue(`${account}listStart`, listStartAtom),
     bindValue(`${cache}snapshot`, snapshotAtom),

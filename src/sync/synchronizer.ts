@@ -10,6 +10,7 @@ import type { Store } from '@/store/types';
 import { dequeueChanges } from './changeQueue';
 import { listChanges } from './collections';
 import { pullIngredientIndex, pullSnapshot } from './pullSnapshot';
+import { pushAisleOrder } from './pushAisleOrder';
 import { pushChanges, type OnRefused } from './pushChanges';
 import { isClockOffsetStale } from './serverClock';
 import { createTaskQueue } from './taskQueue';
@@ -42,6 +43,7 @@ export function createSynchronizer(
     await pullSnapshot(store, api);
     // A change leaves the queue only once the snapshot includes its outcome.
     dequeueChanges(store, listChanges(queue));
+    await pushAisleOrder(store, api);
   }
 
   async function runOnce() {

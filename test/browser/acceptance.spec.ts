@@ -269,7 +269,7 @@ test('9. Offline editing: three ticks and a swap reach a second device', async (
     .findByRole('dialog', 'Monday breakfast')
     .getByRole('tab', { name: 'My recipes' })
     .tap();
-  await phone.tap(/Banana pancakes/);
+  await phone.tap('Choose Banana pancakes');
   await expect(
     phone.findText("You're offline · 4 changes will sync"),
   ).toBeVisible();

@@ -137,3 +137,19 @@ test('an ended session asks to sign in and then completes the action', async ({
 
   await expect(phone.findButton('Household size 3 people')).toBeVisible();
 });
+
+test('a session that ends under a sheet asks to sign in, and keeps the typed text', async ({
+  server,
+  openPhone,
+}) => {
+  const { user, phone } = await openSyncedPhone(server, openPhone);
+  await phone.fill('Add an item', 'lemons');
+  await phone.tap('Add');
+  await phone.tap('Edit Lemons');
+  await phone.fill('Name', 'unwaxed lemons');
+
+  await endAllSessions(server.db, user.profile.uid);
+  await submitSignIn(phone, user);
+
+  await expect(phone.findField('Name')).toHaveValue('unwaxed lemons');
+});

@@ -188,3 +188,16 @@ test('applied filters survive a restart', async ({ openPhone }) => {
 
   await expect(phone.findButton('≥ 30 g protein')).toBeVisible();
 });
+
+test('suggestions for a field at the foot of a sheet scroll into view', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ viewport: { width: 320, height: 568 } });
+  await phone.tap('Filters');
+
+  await phone.fill('Add an ingredient', 'onion');
+
+  await expect(
+    phone.findByRole('dialog').getByRole('button', { name: /onion/i }).last(),
+  ).toBeInViewport();
+});

@@ -185,7 +185,7 @@ test('a meal of a themed plan is replaced in the week view', async ({
   await phone.tap(/^Monday breakfast: /);
   await phone.tap('Swap');
   await phone.fill('Search all recipes', 'banana pancakes');
-  await phone.tap(/Banana pancakes/);
+  await phone.tap('Choose Banana pancakes');
   await phone.tap('Publish changes');
 
   await expect
@@ -232,6 +232,44 @@ test('leaving with unsaved edits asks first', async ({ server, openPhone }) => {
   await phone.tap('Keep editing');
 
   await expect(phone.findField('Title')).toHaveValue('Chole');
+});
+
+test.describe('an unsaved edit', () => {
+  async function editTitle(server, openPhone) {
+    const opened = await openDocument(
+      server,
+      openPhone,
+      'Recipes',
+      'Chana masala',
+    );
+    await opened.phone.fill('Title', 'Chole');
+    return opened;
+  }
+
+  test('survives a restart, and still conflicts with a newer save', async ({
+    server,
+    openPhone,
+  }) => {
+    const { editor, phone } = await editTitle(server, openPhone);
+    await saveAsOtherEditor(editor, { title: 'Chole theirs' });
+
+    await phone.page.goto('/editor');
+    await phone.tapFirst(/^Chole (?!theirs)/);
+    await phone.tap('Save draft');
+    await phone.findByRole('dialog').getByRole('button').first().tap();
+
+    await expect(phone.findField('Title')).toHaveValue('Chole (copy)');
+  });
+
+  test('is gone once it is discarded', async ({ server, openPhone }) => {
+    const { phone } = await editTitle(server, openPhone);
+
+    await phone.tap('Back');
+    await phone.tap('Discard');
+
+    await expect(phone.findButton('Chana masala Published')).toBeVisible();
+    await expect(phone.findButton(/^Chole/)).toHaveCount(0);
+  });
 });
 
 test('an edit of a draft that another editor deleted is saved as a new draft', async ({

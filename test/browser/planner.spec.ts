@@ -1,3 +1,4 @@
+import { convertDailyGoals } from '@domain/nutrition/nutrientRange';
 import { WEEK_SLOTS } from '@domain/plans/slots';
 import { shiftWeek } from '@domain/plans/weekDates';
 import { CURRENT_WEEK, planMeals } from '../support/seedData';
@@ -318,9 +319,50 @@ test('swapping a dinner also swaps its leftovers', async ({
   await phone.tap(/^Monday dinner: /);
   await phone.tap('Swap');
   await phone.fill('Search all recipes', 'aloo gobi');
-  await phone.tap(/^Vegan Aloo gobi/);
+  await phone.tap(/^Choose Aloo gobi/);
 
   await expect(phone.findButton(/^Tuesday lunch: Aloo gobi/)).toContainText(
     'Leftovers from Monday',
+  );
+});
+
+test('a recipe can be read before it is swapped in', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPlanner(server, openPhone, [
+    { recipeId: 'chana-masala' },
+  ]);
+  await phone.tap(/^Monday dinner: /);
+  await phone.tap('Swap');
+  await phone.fill('Search all recipes', 'aloo gobi');
+
+  await phone.tap(/^Vegan Aloo gobi/);
+  await phone.tapTab('Steps');
+  await phone.tap('Back');
+  await phone.tap(/^Choose Aloo gobi/);
+
+  await expect(phone.findButton(/^Monday dinner: Aloo gobi/)).toBeAttached();
+});
+
+test("Week balance compares the week with the user's own goals", async ({
+  server,
+  openPhone,
+}) => {
+  const nutrientDefaults = convertDailyGoals({ kcal: 1600, protein: 90 });
+  const entries = WEEK_SLOTS.map(address => ({
+    ...address,
+    recipeId: 'chana-masala',
+  }));
+  const { kcal } = (await server.guest.get('/recipes/chana-masala')).body
+    .nutrientsPerServing;
+  const phone = await openPlanner(server, openPhone, entries, {
+    preferences: { nutrientDefaults },
+  });
+
+  await phone.tap(/^Week balance/);
+
+  await expect(phone.findByRole('group', 'Your daily goals')).toContainText(
+    `About 1,600 kcal${(3 * kcal).toLocaleString('en')} kcalAt least 90 g protein`,
   );
 });

@@ -165,3 +165,20 @@ test('leaving with a running timer asks first', async ({
 
   await expect(phone.findButton('Stop timer')).toBeVisible();
 });
+
+test('a step with two waits runs both timers', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser();
+  const { id } = await createOwnRecipe(user, {
+    steps: ['Fry for 3 minutes, then simmer for 20 minutes.'],
+  });
+  const phone = await openPhone({ user, path: `/recipes/${id}` });
+  await phone.tap('Start cooking');
+
+  await phone.tap('Start timer');
+  await phone.tap('Start timer');
+
+  await expect(phone.findButton(/ · \d\d:\d\d$/)).toHaveText([/Simmer/, /Fry/]);
+});

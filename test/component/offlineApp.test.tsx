@@ -3,7 +3,7 @@ import * as scaling from '@domain/recipes/scaling';
 import * as amountFormat from '@/i18n/formatAmount';
 import { openStoredRecipe, pressControl, renderApp } from './support/renderApp';
 
-beforeEach(renderApp);
+beforeEach(() => renderApp({ privacyPolicyUrl: 'https://policy.invalid/' }));
 afterEach(() => jest.restoreAllMocks());
 
 it.each([
@@ -13,8 +13,8 @@ it.each([
   ['My recipes', '1/20'],
   ['Profile', 'Contact support'],
 ])('opens the tab %s, which shows %s', async (name, expectedText) => {
-  await pressControl('tab', name);
-  expect(screen.getByRole('tab', { name })).toBeSelected();
+  await pressControl('button', name);
+  expect(screen.getByRole('button', { name })).toBeSelected();
   expect(screen.getAllByText(expectedText)[0]).toBeVisible();
 });
 
@@ -24,7 +24,7 @@ it('opens a stored recipe', async () => {
 });
 
 describe('a tick', () => {
-  beforeEach(() => pressControl('tab', 'Shopping'));
+  beforeEach(() => pressControl('button', 'Shopping'));
 
   it('shows at once and joins the waiting changes', async () => {
     await pressControl('checkbox', 'Walnuts');
@@ -42,7 +42,7 @@ describe('a tick', () => {
 
 describe('the Paywall without Subscriptions', () => {
   beforeEach(async () => {
-    await pressControl('tab', 'Profile');
+    await pressControl('button', 'Profile');
     await pressControl('button', /Plus/);
   });
 
@@ -78,4 +78,11 @@ describe('a screen that crashes', () => {
     await pressControl('button', 'Contact support');
     expect(screen.getByRole('button', { name: /^Send/ })).toBeVisible();
   });
+});
+
+it("links the build's privacy policy from About", async () => {
+  await pressControl('button', 'Profile');
+  await pressControl('button', 'About Lovage');
+  await pressControl('button', 'Privacy policy');
+  expect(screen.getByText('policy.invalid')).toBeVisible();
 });

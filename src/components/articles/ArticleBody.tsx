@@ -1,15 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import Markdown, { type RenderRules } from 'react-native-markdown-display';
 import type { ArticleView } from '@domain/articles/types';
+import { isHttpUrl } from '@domain/text/isHttpUrl';
 import { Column } from '@/components/layout';
 import { RecipeListCard } from '@/components/recipe/RecipeListCard';
 import { AppText, Heading } from '@/components/ui';
-import { createStylesHook, fonts, spacing, textStyles } from '@/theme';
+import {
+  createStylesHook,
+  fonts,
+  MAX_FONT_SCALES,
+  spacing,
+  textStyles,
+} from '@/theme';
 
-// A remote image would tell its host who reads the article.
-const RULES: RenderRules = { image: () => null };
+const RULES: RenderRules = {
+  // A remote image would tell its host who reads the article.
+  image: () => null,
+  // Nested text inherits the limit.
+  textgroup: (node, children, parents) => (
+    <Text
+      key={node.key}
+      maxFontSizeMultiplier={
+        parents.some(({ type }) => type.startsWith('heading'))
+          ? MAX_FONT_SCALES.heading
+          : MAX_FONT_SCALES.text
+      }>
+      {children}
+    </Text>
+  ),
+};
 
 export function ArticleBody({
   article,
@@ -21,7 +42,7 @@ export function ArticleBody({
   const navigation = useNavigation();
 
   function openLink(url: string) {
-    if (/^https?:\/\//i.test(url)) {
+    if (isHttpUrl(url)) {
       navigation.navigate('WebPage', { url });
     }
     // Returning true would also hand the address to the operating system.

@@ -1,64 +1,45 @@
-import { useTranslation } from 'react-i18next';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { listStepTimers } from '@domain/parsing/stepTimer';
 import type { IngredientLine, Step } from '@domain/recipes/types';
-import { Card, Row, ScrollBody } from '@/components/layout';
+import { Card, ScrollBody } from '@/components/layout';
 import { LineList } from '@/components/recipe/LineList';
-import { AppText, Button } from '@/components/ui';
-import type { CookingTimer } from '@/hooks/useCookingTimers';
-import { formatCountdown } from '@/i18n/formatDate';
+import { AppText } from '@/components/ui';
+import type { CookingTimers } from '@/hooks/useCookingTimers';
 import { spacing } from '@/theme';
+import { TimerCard } from './TimerCard';
 
 interface StepPageProps {
   step: Step;
+  stepIndex: number;
   /** All lines of the recipe, scaled to the chosen servings. */
   lines: IngredientLine[];
-  timer: CookingTimer | undefined;
-  onStartTimer: (seconds: number) => void;
-  onStopTimer: () => void;
+  cookingTimers: CookingTimers;
 }
 
 export function StepPage({
   step,
+  stepIndex,
   lines,
-  timer,
-  onStartTimer,
-  onStopTimer,
+  cookingTimers,
 }: StepPageProps) {
-  const { t } = useTranslation();
-  const { timerSeconds } = step;
+  const presets = useMemo(() => listStepTimers(step), [step]);
   const stepLines = step.lineIndexes.flatMap(index => lines[index] ?? []);
+
   return (
     <ScrollBody tabIndex={0} contentContainerStyle={styles.page}>
       <AppText variant="step" maxFontSizeMultiplier={1.4}>
         {step.text}
       </AppText>
-      {timerSeconds !== null && (
-        <Card style={styles.card}>
-          <Row wrap spread>
-            <AppText
-              role="timer"
-              variant="strong"
-              maxFontSizeMultiplier={1.2}
-              style={styles.countdown}>
-              {formatCountdown(timer?.remainingSeconds ?? timerSeconds)}
-            </AppText>
-            {timer ? (
-              <Button
-                variant="outline"
-                icon="square"
-                label={t('cooking.stopTimer')}
-                onPress={onStopTimer}
-              />
-            ) : (
-              <Button
-                icon="play"
-                label={t('cooking.startTimer')}
-                onPress={() => onStartTimer(timerSeconds)}
-              />
-            )}
-          </Row>
-        </Card>
-      )}
+      {presets.map((preset, timerIndex) => (
+        <TimerCard
+          key={timerIndex}
+          preset={preset}
+          stepIndex={stepIndex}
+          timerIndex={timerIndex}
+          cookingTimers={cookingTimers}
+        />
+      ))}
       {stepLines.length > 0 && (
         <Card isFilled style={styles.card}>
           <LineList lines={stepLines} />
@@ -71,5 +52,4 @@ export function StepPage({
 const styles = StyleSheet.create({
   page: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
   card: { paddingHorizontal: spacing.lg },
-  countdown: { fontSize: 38, lineHeight: 56, fontVariant: ['tabular-nums'] },
 });

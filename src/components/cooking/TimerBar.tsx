@@ -1,62 +1,59 @@
 import { useTranslation } from 'react-i18next';
-import type { Step } from '@domain/recipes/types';
 import { Notice } from '@/components/feedback';
-import { Row } from '@/components/layout';
+import { Column, ScrollRow } from '@/components/layout';
 import { Chip } from '@/components/ui';
-import type { CookingTimer } from '@/hooks/useCookingTimers';
+import type { CookingTimer, CookingTimers } from '@/hooks/useCookingTimers';
 import { formatCountdown } from '@/i18n/formatDate';
 import { joinParts } from '@/i18n/formatText';
 
 interface TimerBarProps {
-  timers: CookingTimer[];
-  steps: Step[];
+  cookingTimers: CookingTimers;
   onShowStep: (stepIndex: number) => void;
-  onDismiss: (stepIndex: number) => void;
+}
+
+function getTimerKey({ stepIndex, timerIndex }: CookingTimer): string {
+  return `${stepIndex}:${timerIndex}`;
 }
 
 /** Every running and finished timer, whichever step is showing. */
 export function TimerBar({
-  timers,
-  steps,
+  cookingTimers: { timers, stopTimer },
   onShowStep,
-  onDismiss,
 }: TimerBarProps) {
   const { t } = useTranslation();
-  const getLabel = (stepIndex: number) =>
-    steps[stepIndex]?.timerLabel ??
-    t('cooking.step', { number: stepIndex + 1 });
+  const finishedTimers = timers.filter(timer => timer.remainingSeconds === 0);
   const runningTimers = timers.filter(timer => timer.remainingSeconds > 0);
+
   return (
     <>
-      {timers
-        .filter(timer => timer.remainingSeconds === 0)
-        .map(({ stepIndex }) => (
+      {finishedTimers.map(timer => (
+        <Column inset key={getTimerKey(timer)}>
           <Notice
-            key={stepIndex}
             tone="error"
             icon="bell"
-            message={t('cooking.timerFinished', { label: getLabel(stepIndex) })}
+            message={t('cooking.timerFinished', { label: timer.label })}
             action={{
               label: t('common.dismiss'),
-              onPress: () => onDismiss(stepIndex),
+              onPress: () => stopTimer(timer),
             }}
           />
-        ))}
+        </Column>
+      ))}
       {runningTimers.length > 0 && (
-        <Row wrap>
-          {runningTimers.map(({ stepIndex, remainingSeconds }) => (
+        <ScrollRow>
+          {runningTimers.map(timer => (
             <Chip
-              key={stepIndex}
+              key={getTimerKey(timer)}
               isSelected
               icon="clock"
               label={joinParts([
-                getLabel(stepIndex),
-                formatCountdown(remainingSeconds),
+                timer.label,
+                formatCountdown(timer.remainingSeconds),
               ])}
-              onPress={() => onShowStep(stepIndex)}
+              onPress={() => onShowStep(timer.stepIndex)}
             />
           ))}
-        </Row>
+        </ScrollRow>
       )}
     </>
   );

@@ -6,7 +6,14 @@ import { findServingsToCook } from '@domain/plans/plannedMeals';
 import { DAYS_PER_WEEK } from '@domain/plans/types';
 import { shiftWeek } from '@domain/plans/weekDates';
 import { Column } from '@/components/layout';
-import { AppText, Caption, Icon, Picture, Touchable } from '@/components/ui';
+import {
+  AppText,
+  Caption,
+  Decoration,
+  Icon,
+  Picture,
+  Touchable,
+} from '@/components/ui';
 import { formatSlot } from '@/i18n/formatDate';
 import { formatRecipeTime, formatServings } from '@/i18n/formatRecipe';
 import { joinParts } from '@/i18n/formatText';
@@ -52,14 +59,16 @@ export function NextMealCard() {
     <Touchable
       onPress={() => navigation.navigate('Recipe', { id: recipe.id, servings })}
       style={styles.card}>
-      <Picture path={recipe.thumbnailUrl} style={styles.picture} />
+      <Decoration>
+        <Picture path={recipe.thumbnailUrl} style={styles.picture} />
+      </Decoration>
       <Column fill style={styles.text}>
         <AppText variant="captionStrong" color="brand">
           {meal.daysAhead === 0
             ? t(`discover.today.${meal.slot}`)
             : formatSlot(meal)}
         </AppText>
-        <AppText variant="heading" numberOfLines={2} style={styles.title}>
+        <AppText variant="subheading" numberOfLines={2}>
           {recipe.title}
         </AppText>
         <Caption>
@@ -85,6 +94,5 @@ const useStyles = createStylesHook(colors =>
     },
     picture: { width: 92, alignSelf: 'stretch' },
     text: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-    title: { fontSize: 18, lineHeight: 23 },
   }),
 );

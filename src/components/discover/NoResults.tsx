@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { removeFilter } from '@domain/recipes/filters';
 import type { Relaxation } from '@domain/recipes/responses';
 import { StateView } from '@/components/feedback';
-import { ScrollBody } from '@/components/layout';
 import { Button } from '@/components/ui';
 import { excludedIdsAtom } from '@/store/atoms/account';
 import { appliedFiltersAtom } from '@/store/atoms/filters';
@@ -23,22 +22,20 @@ export function NoResults({ relaxations }: { relaxations: Relaxation[] }) {
       ? t('discover.tryOtherWithExclusions')
       : t('discover.tryOther');
   return (
-    <ScrollBody>
-      <StateView
-        icon="search"
-        title={t('discover.noResults')}
-        message={options.length > 0 ? t('discover.loosenOne') : advice}>
-        {options.map(({ filter, total }) => (
-          <Button
-            key={filter}
-            variant="outline"
-            label={`${t(`discover.loosen.${filter}`)} (${total})`}
-            onPress={() =>
-              setFilters(removeFilter(filters, filter, profileExclusions))
-            }
-          />
-        ))}
-      </StateView>
-    </ScrollBody>
+    <StateView
+      icon="search"
+      title={t('discover.noResults')}
+      message={options.length > 0 ? t('discover.loosenOne') : advice}>
+      {options.map(({ filter, total }) => (
+        <Button
+          key={filter}
+          variant="outline"
+          label={`${t(`discover.loosen.${filter}`)} (${total})`}
+          onPress={() =>
+            setFilters(removeFilter(filters, filter, profileExclusions))
+          }
+        />
+      ))}
+    </StateView>
   );
 }

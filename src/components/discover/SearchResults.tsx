@@ -7,7 +7,7 @@ import { AdSlot, isFollowedByAd } from '@/components/ads/AdSlot';
 import { QueryView } from '@/components/feedback';
 import { CardList } from '@/components/layout';
 import { RecipeListCard } from '@/components/recipe/RecipeListCard';
-import { AppText } from '@/components/ui';
+import { LiveText } from '@/components/ui';
 import { useRecipeSearch } from '@/hooks/useRecipeSearch';
 import type { SearchParameters } from '@/services/recipesApi';
 import { spacing } from '@/theme';
@@ -34,9 +34,9 @@ export function SearchResults({
       {({ items, total, relaxations }) => (
         <>
           <View style={styles.summary}>
-            <AppText variant="label" aria-live="polite">
+            <LiveText variant="label">
               {t('discover.recipeCount', { count: total })}
-            </AppText>
+            </LiveText>
             <View style={styles.accessory}>{children}</View>
           </View>
           {total === 0 ? (

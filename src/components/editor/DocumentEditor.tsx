@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { EditorDocument } from '@domain/editor/types';
 import { Notice } from '@/components/feedback';
 import { ActionBar, BackHeader, Row } from '@/components/layout';
 import { Badge, Button, SegmentTabs } from '@/components/ui';
@@ -10,7 +9,7 @@ import {
   useDocumentEditor,
   type EditorCommand,
 } from '@/hooks/useDocumentEditor';
-import type { DocumentAddress } from '@/services/editorApi';
+import type { FormOrigin } from '@/hooks/useDocumentForm';
 import type { DocumentForm } from './documentForm';
 import { DocumentMenu } from './DocumentMenu';
 import { describeBlockers } from './messages';
@@ -19,26 +18,24 @@ const MODES = ['edit', 'preview'] as const;
 
 interface DocumentEditorProps<Draft, Values extends FieldValues> {
   definition: DocumentForm<Draft, Values>;
-  address: DocumentAddress;
-  initialDocument?: EditorDocument<Draft>;
+  origin: FormOrigin<Draft>;
 }
 
 export function DocumentEditor<Draft, Values extends FieldValues>({
   definition,
-  address,
-  initialDocument,
+  origin,
 }: DocumentEditorProps<Draft, Values>) {
   const { t } = useTranslation();
   const { Fields, Preview } = definition;
   const { form, document, isEdited, runningCommand, submitCommand } =
-    useDocumentEditor(definition, address, initialDocument);
+    useDocumentEditor(definition, origin);
   const [mode, setMode] = useState<(typeof MODES)[number]>('edit');
   const status = document?.status ?? 'draft';
   const isLive = status === 'published';
   const hasChanges = isEdited || document?.hasUnpublishedChanges === true;
   const showPreview = form.handleSubmit(() => setMode('preview'));
   const confirmAndSubmit = useConfirmedCommand(
-    address.kind,
+    origin.kind,
     document,
     submitCommand,
   );
@@ -51,10 +48,10 @@ export function DocumentEditor<Draft, Values extends FieldValues>({
 
   return (
     <>
-      <BackHeader title={t(`editor.kinds.${address.kind}.one`)}>
+      <BackHeader title={t(`editor.kinds.${origin.kind}.one`)}>
         {document && (
           <DocumentMenu
-            kind={address.kind}
+            kind={origin.kind}
             document={document}
             onCommand={confirmAndSubmit}
           />

@@ -9,10 +9,16 @@ import { Column, Row } from '@/components/layout';
 import { Caption, Heading, TextLink } from '@/components/ui';
 import { formatUnit } from '@/i18n/formatAmount';
 import { capitalizeText } from '@/i18n/formatText';
+import { useIsLargeText } from '@/theme';
 import type { FieldsProps } from './documentForm';
+
+function useCellStyle() {
+  return useIsLargeText() ? styles.wideCell : styles.cell;
+}
 
 export function WeightFields({ control }: FieldsProps<IngredientDraft>) {
   const { t } = useTranslation();
+  const cellStyle = useCellStyle();
   const weights = useWatch({ control, name: 'weights' });
   const [isExpanded, setIsExpanded] = useState(false);
   const keys = WEIGHT_KEYS.filter(
@@ -27,7 +33,7 @@ export function WeightFields({ control }: FieldsProps<IngredientDraft>) {
           name="density"
           label={t('editor.gramsPer', { unit: formatUnit('ml') })}
           inputMode="decimal"
-          style={styles.cell}
+          style={cellStyle}
         />
         {keys.map(key => (
           <FormField
@@ -40,7 +46,7 @@ export function WeightFields({ control }: FieldsProps<IngredientDraft>) {
                 : t('editor.gramsPer', { unit: formatUnit(key) })
             }
             inputMode="decimal"
-            style={styles.cell}
+            style={cellStyle}
           />
         ))}
       </Row>
@@ -56,6 +62,7 @@ export function WeightFields({ control }: FieldsProps<IngredientDraft>) {
 
 export function NutrientFields({ control }: FieldsProps<IngredientDraft>) {
   const { t } = useTranslation();
+  const cellStyle = useCellStyle();
   return (
     <Column gap="sm">
       <Heading>{t('editor.nutrients')}</Heading>
@@ -68,7 +75,7 @@ export function NutrientFields({ control }: FieldsProps<IngredientDraft>) {
             name={`nutrientsPer100g.${key}`}
             label={`${capitalizeText(t(`nutrients.${key}`))}, ${NUTRIENTS[key].unit}`}
             inputMode="decimal"
-            style={styles.cell}
+            style={cellStyle}
           />
         ))}
       </Row>
@@ -79,4 +86,5 @@ export function NutrientFields({ control }: FieldsProps<IngredientDraft>) {
 const styles = StyleSheet.create({
   grid: { alignItems: 'flex-end' },
   cell: { width: '47%' },
+  wideCell: { width: '100%' },
 });

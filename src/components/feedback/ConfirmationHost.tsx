@@ -22,11 +22,14 @@ export function ConfirmationHost() {
       aria-label={request.title}
       onRequestClose={() => resolve(false)}>
       <View style={styles.backdrop}>
-        <View style={styles.dialog}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.dialog}
+          contentContainerStyle={styles.content}>
           <Heading>{request.title}</Heading>
-          <ScrollView style={styles.message}>
-            <AppText color="quietText">{request.message}</AppText>
-          </ScrollView>
+          <AppText color="quietText" style={styles.message}>
+            {request.message}
+          </AppText>
           <Column gap="xs">
             <Button
               variant={request.isDestructive ? 'danger' : 'primary'}
@@ -39,7 +42,7 @@ export function ConfirmationHost() {
               onPress={() => resolve(false)}
             />
           </Column>
-        </View>
+        </ScrollView>
       </View>
     </Modal>
   );
@@ -58,14 +61,17 @@ const useStyles = createStylesHook(colors =>
       width: '100%',
       maxWidth: 340,
       maxHeight: '90%',
-      gap: spacing.md,
-      padding: spacing.xl,
-      paddingBottom: spacing.md,
+      flexGrow: 0,
       borderRadius: radius.sheet,
       borderWidth: 1,
       borderColor: colors.line,
       backgroundColor: colors.surface,
     },
-    message: { flexGrow: 0, marginBottom: spacing.sm },
+    content: {
+      gap: spacing.md,
+      padding: spacing.xl,
+      paddingBottom: spacing.md,
+    },
+    message: { marginBottom: spacing.sm },
   }),
 );

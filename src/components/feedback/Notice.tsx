@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import {
   AppText,
+  Decoration,
   Icon,
   TextLink,
   TONES,
@@ -15,8 +16,9 @@ import {
   type LabelledAction,
   type Tone,
 } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { describeError } from '@/i18n/describeError';
-import { radius, spacing, useColors } from '@/theme';
+import { radius, spacing, useColors, useIsLargeText } from '@/theme';
 
 interface NoticeProps {
   message: string;
@@ -38,16 +40,29 @@ export function Notice({
 }: NoticeProps) {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  const isLargeText = useIsLargeText();
+  useAnnouncement(tone === 'error' ? message : undefined);
+
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: colors[background] }, style]}>
-      {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors[foreground]} />
-      ) : (
-        <Icon name={icon} size={18} color={foreground} />
-      )}
-      <AppText variant="control" color={foreground} style={styles.message}>
+      style={[
+        styles.notice,
+        !isLargeText && styles.row,
+        { backgroundColor: colors[background] },
+        style,
+      ]}>
+      <Decoration>
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={colors[foreground]} />
+        ) : (
+          <Icon name={icon} size={18} color={foreground} />
+        )}
+      </Decoration>
+      <AppText
+        variant="note"
+        color={foreground}
+        style={[styles.message, !isLargeText && styles.fill]}>
         {message}
       </AppText>
       {action && <TextLink {...action} />}
@@ -77,12 +92,8 @@ export function ErrorNotice({
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.control,
-  },
-  message: { flex: 1, paddingVertical: spacing.sm, fontSize: 14 },
+  notice: { paddingHorizontal: spacing.md, borderRadius: radius.control },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { paddingVertical: spacing.sm },
+  fill: { flex: 1 },
 });

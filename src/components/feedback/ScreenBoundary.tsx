@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScrollBody } from '@/components/layout';
+import { Screen } from '@/components/layout';
 import { Button } from '@/components/ui';
 import { useOpenSupport } from '@/hooks/useOpenSupport';
 import { StateView } from './StateView';
@@ -13,26 +13,24 @@ function CrashView({ resetErrorBoundary }: FallbackProps) {
   const openSupport = useOpenSupport();
   return (
     <Screen>
-      <ScrollBody>
-        <StateView
-          icon="alert-triangle"
-          title={t('common.crashTitle')}
-          message={t('common.crashMessage')}>
-          {navigation.canGoBack() && (
-            <Button label={t('common.goBack')} onPress={navigation.goBack} />
-          )}
-          <Button
-            variant="outline"
-            label={t('common.retry')}
-            onPress={resetErrorBoundary}
-          />
-          <Button
-            variant="plain"
-            label={t('support.contact')}
-            onPress={openSupport}
-          />
-        </StateView>
-      </ScrollBody>
+      <StateView
+        icon="alert-triangle"
+        title={t('common.crashTitle')}
+        message={t('common.crashMessage')}>
+        {navigation.canGoBack() && (
+          <Button label={t('common.goBack')} onPress={navigation.goBack} />
+        )}
+        <Button
+          variant="outline"
+          label={t('common.retry')}
+          onPress={resetErrorBoundary}
+        />
+        <Button
+          variant="plain"
+          label={t('support.contact')}
+          onPress={openSupport}
+        />
+      </StateView>
     </Screen>
   );
 }

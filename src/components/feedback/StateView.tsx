@@ -1,7 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText, Button, Heading, Icon, type IconName } from '@/components/ui';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Button,
+  Decoration,
+  Heading,
+  Icon,
+  type IconName,
+} from '@/components/ui';
 import { describeError } from '@/i18n/describeError';
 import { RequestError } from '@/services/requestError';
 import { createStylesHook, radius, spacing, useColors } from '@/theme';
@@ -21,10 +28,15 @@ export function StateView({
 }: PropsWithChildren<StateViewProps>) {
   const styles = useStyles();
   return (
-    <View style={styles.state}>
-      <View style={styles.emblem}>
-        <Icon name={icon} size={28} color="brand" />
-      </View>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}>
+      <Decoration>
+        <View style={styles.emblem}>
+          <Icon name={icon} size={28} color="brand" />
+        </View>
+      </Decoration>
       <Heading style={styles.centred}>{title}</Heading>
       {message ? (
         <AppText variant="secondary" color="quietText" style={styles.centred}>
@@ -32,7 +44,7 @@ export function StateView({
         </AppText>
       ) : null}
       <View style={styles.actions}>{children}</View>
-    </View>
+    </ScrollView>
   );
 }
 

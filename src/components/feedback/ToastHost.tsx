@@ -1,7 +1,8 @@
 import { useAtom } from 'jotai';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Cell, StackingRow } from '@/components/layout';
 import { AppText, TextLink } from '@/components/ui';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { toastAtom } from '@/store/atoms/overlays';
@@ -35,10 +36,12 @@ export function ToastHost() {
   }
   const { message, action } = toast;
   return (
-    <View role="status" style={[styles.toast, { bottom }]}>
-      <AppText variant="secondary" color="surface" style={styles.message}>
-        {message}
-      </AppText>
+    <StackingRow role="status" style={[styles.toast, { bottom }]}>
+      <Cell>
+        <AppText variant="secondary" color="surface" style={styles.message}>
+          {message}
+        </AppText>
+      </Cell>
       {action && (
         <TextLink
           label={action.label}
@@ -49,7 +52,7 @@ export function ToastHost() {
           }}
         />
       )}
-    </View>
+    </StackingRow>
   );
 }
 
@@ -60,13 +63,11 @@ const useStyles = createStylesHook(colors =>
       position: 'absolute',
       left: spacing.lg,
       right: spacing.lg,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
+      rowGap: 0,
       paddingHorizontal: spacing.lg,
       borderRadius: radius.control,
       backgroundColor: colors.text,
     },
-    message: { flex: 1, paddingVertical: spacing.md },
+    message: { paddingVertical: spacing.md },
   }),
 );

@@ -1,11 +1,11 @@
 import { useAtomValue, useStore } from 'jotai';
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { IngredientSummary } from '@domain/ingredients/types';
 import { matchesQuery } from '@domain/text/matchesQuery';
 import { SearchField } from '@/components/forms';
-import { Card, Column } from '@/components/layout';
+import { Card, ScrollToViewContext } from '@/components/layout';
 import { AppText, Caption, Icon, Touchable } from '@/components/ui';
 import { capitalizeText } from '@/i18n/formatText';
 import {
@@ -78,6 +78,8 @@ export function IngredientAutocomplete({
   const store = useStore();
   const [query, setQuery] = useState(initialQuery);
 
+  const containerRef = useRef<View>(null);
+  const scrollToView = useContext(ScrollToViewContext);
   const isPending = query.trim() !== '';
 
   useEffect(() => {
@@ -92,8 +94,18 @@ export function IngredientAutocomplete({
     }
   }
 
+  /** The keyboard would cover suggestions below a field near the foot of the screen. */
+  function revealSuggestions() {
+    if (isPending && containerRef.current) {
+      scrollToView?.(containerRef.current);
+    }
+  }
+
   return (
-    <Column gap="sm">
+    <View
+      ref={containerRef}
+      onLayout={revealSuggestions}
+      style={styles.container}>
       <SearchField
         label={label}
         isFilled={false}
@@ -105,11 +117,12 @@ export function IngredientAutocomplete({
         }
       />
       {isPending && <Suggestions query={query} onSelect={selectIngredient} />}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
   list: { gap: 0, paddingVertical: 0 },
   suggestion: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },

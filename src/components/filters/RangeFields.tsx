@@ -12,13 +12,14 @@ import {
   type nutrientRangeSchema,
 } from '@domain/nutrition/schemas';
 import { FieldError, TextField } from '@/components/forms';
-import { Card, Column, Row } from '@/components/layout';
+import { Card, Cell, Column, Row, StackingRow } from '@/components/layout';
 import { AppText, Caption, TextLink } from '@/components/ui';
 import { useNumberInputs, type NumberInputs } from '@/hooks/useNumberInputs';
+import { useIsLargeText } from '@/theme';
 
 type RangeInputs = NumberInputs<typeof nutrientRangeSchema>;
 
-function DailyGoals({
+function DailyGoalFields({
   onApply,
 }: {
   onApply: (range: Partial<NutrientRange>) => void;
@@ -56,29 +57,32 @@ function BoundsRow({
   inputs: RangeInputs;
 }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const name = t(`filters.bounds.${nutrient}`);
   const error =
     inputs.getError(`${nutrient}Min`) ?? inputs.getError(`${nutrient}Max`);
   return (
     <Column gap="xs">
-      <Row>
-        <AppText variant="secondary" style={styles.cell}>
-          {name}
-        </AppText>
-        {(['Min', 'Max'] as const).map(end => (
-          <TextField
-            key={end}
-            isLabelHidden
-            label={`${name}: ${t(`filters.ends.${end}`)}`}
-            placeholder={t(`filters.ends.${end}`)}
-            isInvalid={error !== undefined}
-            style={styles.cell}
-            {...inputs.getInputProps(`${nutrient}${end}`)}
-          />
-        ))}
-      </Row>
+      <StackingRow>
+        <Cell>
+          <AppText variant="secondary">{name}</AppText>
+        </Cell>
+        <Row style={!isLargeText && styles.bounds}>
+          {(['Min', 'Max'] as const).map(end => (
+            <TextField
+              key={end}
+              isLabelHidden
+              label={`${name}: ${t(`filters.ends.${end}`)}`}
+              placeholder={t(`filters.ends.${end}`)}
+              isInvalid={error !== undefined}
+              style={styles.cell}
+              {...inputs.getInputProps(`${nutrient}${end}`)}
+            />
+          ))}
+        </Row>
+      </StackingRow>
       {error && (
-        <Column style={styles.error}>
+        <Column style={!isLargeText && styles.error}>
           <FieldError message={error} />
         </Column>
       )}
@@ -99,7 +103,7 @@ export function RangeFields({ inputs }: { inputs: RangeInputs }) {
           onPress={() => setIsGoalsOpen(!isGoalsOpen)}
         />
       </Row>
-      {isGoalsOpen && <DailyGoals onApply={inputs.setValues} />}
+      {isGoalsOpen && <DailyGoalFields onApply={inputs.setValues} />}
       {BOUNDED_NUTRIENTS.map(nutrient => (
         <BoundsRow key={nutrient} nutrient={nutrient} inputs={inputs} />
       ))}
@@ -108,6 +112,7 @@ export function RangeFields({ inputs }: { inputs: RangeInputs }) {
 }
 
 const styles = StyleSheet.create({
+  bounds: { width: '66%' },
   cell: { flex: 1 },
   error: { marginLeft: '34%' },
 });

@@ -1,8 +1,9 @@
 import Slider from '@react-native-community/slider';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/layout';
-import { AppText, IconButton } from '@/components/ui';
+import { AppText, IconButton, LiveText } from '@/components/ui';
 import { spacing, TOUCH_TARGET, useColors } from '@/theme';
 
 const MIN_MINUTES = 10;
@@ -18,6 +19,8 @@ interface TimeSliderProps {
 export function TimeSlider({ maxMinutes, onChange }: TimeSliderProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  // A `value` that follows the drag arrives late and makes the thumb jump back.
+  const [dragStartMinutes, setDragStartMinutes] = useState<number | null>(null);
   const label = t('filters.maxTime');
   const minutes = maxMinutes ?? MAX_MINUTES;
   const valueText =
@@ -28,11 +31,11 @@ export function TimeSlider({ maxMinutes, onChange }: TimeSliderProps) {
     onChange(value >= MAX_MINUTES ? null : Math.round(value));
   return (
     <View>
-      <Row spread>
+      <Row wrap spread>
         <AppText variant="label">{label}</AppText>
-        <AppText variant="label" color="brand" aria-live="polite">
+        <LiveText variant="label" color="brand">
           {valueText}
-        </AppText>
+        </LiveText>
       </Row>
       <Row style={styles.controls}>
         <IconButton
@@ -44,14 +47,18 @@ export function TimeSlider({ maxMinutes, onChange }: TimeSliderProps) {
           onPress={() => setMinutes(minutes - STEP_MINUTES)}
         />
         <Slider
-          aria-label={label}
+          // The native slider is no `View`, so it does not read the `aria-` props.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: valueText }}
           aria-valuenow={minutes}
           aria-valuetext={valueText}
           tapToSeek
           minimumValue={MIN_MINUTES}
           maximumValue={MAX_MINUTES}
           step={STEP_MINUTES}
-          value={minutes}
+          value={dragStartMinutes ?? minutes}
+          onSlidingStart={() => setDragStartMinutes(minutes)}
+          onSlidingComplete={() => setDragStartMinutes(null)}
           onValueChange={setMinutes}
           minimumTrackTintColor={colors.brand}
           maximumTrackTintColor={colors.line}

@@ -2,7 +2,14 @@ import { Picker } from '@react-native-picker/picker';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/layout';
 import { AppText, type ChoiceProps } from '@/components/ui';
-import { createStylesHook, fonts, radius, spacing, useColors } from '@/theme';
+import {
+  createStylesHook,
+  fonts,
+  radius,
+  spacing,
+  textStyles,
+  useColors,
+} from '@/theme';
 
 export function PickerField<Value extends string>({
   label,
@@ -26,7 +33,12 @@ export function PickerField<Value extends string>({
           style={styles.picker}
           itemStyle={styles.wheel}>
           {options.map(option => (
-            <Picker.Item key={option} value={option} label={getLabel(option)} />
+            <Picker.Item
+              key={option}
+              value={option}
+              label={getLabel(option)}
+              fontFamily={fonts.regular}
+            />
           ))}
         </Picker>
       </View>
@@ -46,16 +58,14 @@ const useStyles = createStylesHook(colors =>
     picker: {
       minHeight: 46,
       borderWidth: 0,
-      fontFamily: fonts.regular,
-      fontSize: 16,
+      ...textStyles.input,
       color: colors.text,
       backgroundColor: colors.surface,
     },
     // iOS shows a wheel.
     wheel: {
       height: 120,
-      fontFamily: fonts.regular,
-      fontSize: 16,
+      ...textStyles.input,
       color: colors.text,
     },
   }),

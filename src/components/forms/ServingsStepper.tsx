@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@domain/recipes/scaling';
 import { Row } from '@/components/layout';
-import { AppText, IconButton } from '@/components/ui';
+import { AppText, IconButton, LiveText } from '@/components/ui';
 import { createStylesHook, radius, spacing } from '@/theme';
 
 interface ServingsStepperProps {
@@ -21,7 +21,7 @@ export function ServingsStepper({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row spread role="group" aria-label={label}>
+    <Row wrap spread role="group" aria-label={label}>
       <AppText variant="strong" style={styles.label}>
         {label}
       </AppText>
@@ -34,9 +34,9 @@ export function ServingsStepper({
           disabled={value <= MIN_SERVINGS}
           onPress={() => onChange(value - 1)}
         />
-        <AppText variant="strong" aria-live="polite" style={styles.value}>
+        <LiveText variant="strong" style={styles.value}>
           {value}
-        </AppText>
+        </LiveText>
         <IconButton
           icon="plus"
           size={18}

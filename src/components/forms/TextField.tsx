@@ -15,7 +15,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { AppText, Caption, Icon, type IconName } from '@/components/ui';
-import { createStylesHook, fonts, radius, spacing, useColors } from '@/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import {
+  createStylesHook,
+  radius,
+  spacing,
+  textStyles,
+  useColors,
+} from '@/theme';
 
 /** A sheet supplies the input that keeps it above the keyboard. */
 export const InputComponentContext =
@@ -38,6 +45,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   return message ? (
     <Caption role="alert" color="accent">
       {message}
@@ -122,8 +130,7 @@ const useStyles = createStylesHook(colors =>
       minHeight: 46,
       paddingLeft: 0,
       paddingRight: spacing.sm,
-      fontFamily: fonts.regular,
-      fontSize: 16,
+      ...textStyles.input,
       color: colors.text,
       // The frame shows the focus.
       outlineStyle: 'solid',

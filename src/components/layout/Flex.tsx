@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 interface FlexProps extends ViewProps {
   gap?: keyof typeof spacing;
@@ -38,6 +38,17 @@ export function Row({
       {...flexProps}
     />
   );
+}
+
+/** A row whose children stand one above the other when the system's text is large. */
+export function StackingRow({ gap = 'sm', ...flexProps }: FlexProps) {
+  const Layout = useIsLargeText() ? Column : Row;
+  return <Layout gap={gap} {...flexProps} />;
+}
+
+/** Takes an equal share of a `StackingRow`'s free width. */
+export function Cell(flexProps: FlexProps) {
+  return <Column fill={!useIsLargeText()} {...flexProps} />;
 }
 
 export function ScrollRow({

@@ -8,7 +8,12 @@ import {
   TextLink,
   type LabelledAction,
 } from '@/components/ui';
-import { spacing, TOUCH_TARGET, type ColorName } from '@/theme';
+import {
+  MAX_FONT_SCALES,
+  spacing,
+  TOUCH_TARGET,
+  type ColorName,
+} from '@/theme';
 import { Row } from './Flex';
 
 interface TitledProps {
@@ -47,8 +52,9 @@ export function BackHeader({
         onPress={navigation.goBack}
       />
       <Heading
-        variant="strong"
+        variant="large"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
         aria-hidden={title === ''}
         style={styles.title}>
         {title}
@@ -79,7 +85,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   backHeader: { minHeight: 56, paddingHorizontal: spacing.xs },
-  title: { flex: 1, textAlign: 'center', fontSize: 17 },
+  title: { flex: 1, textAlign: 'center' },
   actions: { minWidth: TOUCH_TARGET, gap: 0, marginLeft: 'auto' },
   sectionTitle: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, Ref } from 'react';
+import { useRef, type PropsWithChildren, type RefObject } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { createStylesHook, spacing } from '@/theme';
+import { ScrollContent } from './ScrollContent';
 
 interface ScreenProps {
   /** Lets a picture extend beneath the status bar. */
@@ -35,22 +36,33 @@ export function Screen({
 }
 
 export function ScrollBody({
+  ref,
   contentContainerStyle,
+  children,
   ...scrollProps
-}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+}: ScrollViewProps & { ref?: RefObject<ScrollView | null> }) {
   const styles = useStyles();
+  const ownRef = useRef<ScrollView>(null);
+  const scrollRef = ref ?? ownRef;
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.body, contentContainerStyle]}
-      {...scrollProps}
-    />
+      contentContainerStyle={styles.container}
+      {...scrollProps}>
+      <ScrollContent
+        scrollRef={scrollRef}
+        style={[styles.body, contentContainerStyle]}>
+        {children}
+      </ScrollContent>
+    </ScrollView>
   );
 }
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.surface },
+    container: { flexGrow: 1 },
     body: {
       flexGrow: 1,
       gap: spacing.lg,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
 import { useTabPreloading } from '@/hooks/useTabPreloading';
 import { toastAtom } from '@/store/atoms/overlays';
-import { createStylesHook, spacing } from '@/theme';
+import { createStylesHook, fonts, spacing } from '@/theme';
 import type { TabRoutes } from '@/types/navigation';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
@@ -49,11 +49,11 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
             style={styles.tab}>
             <Icon name={TAB_ICONS[name]} size={22} color={color} />
             <AppText
-              variant={isSelected ? 'captionStrong' : 'caption'}
+              variant="tab"
               color={color}
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
-              style={styles.label}>
+              style={isSelected && styles.selectedLabel}>
               {t(`tabs.${name}`)}
             </AppText>
           </Touchable>
@@ -72,6 +72,6 @@ const useStyles = createStylesHook(colors =>
       backgroundColor: colors.surface,
     },
     tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
-    label: { fontSize: 12 },
+    selectedLabel: { fontFamily: fonts.semiBold },
   }),
 );

@@ -78,7 +78,11 @@ export function TierTable() {
       </View>
       {rows.map(([feature, standard, plus]) => (
         <View key={feature} role="row" style={styles.row}>
-          <AppText role="rowheader" variant="secondary" style={styles.feature}>
+          <AppText
+            role="rowheader"
+            variant="secondary"
+            maxFontSizeMultiplier={1.5}
+            style={styles.feature}>
             {feature}
           </AppText>
           <TierCell value={standard} />

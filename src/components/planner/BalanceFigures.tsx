@@ -7,7 +7,7 @@ import {
   GOAL_NUTRIENTS,
   type BalanceNutrient,
 } from '@domain/plans/planNutrients';
-import { Card, Column, Row } from '@/components/layout';
+import { Card, Cell, Column, Row, StackingRow } from '@/components/layout';
 import { FootprintSheet } from '@/components/recipe/FootprintSheet';
 import { AppText, Caption, ProgressBar, Touchable } from '@/components/ui';
 import {
@@ -17,7 +17,7 @@ import {
 } from '@/i18n/formatNumber';
 import { formatNutrient } from '@/i18n/formatRecipe';
 import { capitalizeText } from '@/i18n/formatText';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 const BAR_NUTRIENTS: BalanceNutrient[] = [
   ...GOAL_NUTRIENTS,
@@ -28,11 +28,7 @@ const BAR_NUTRIENTS: BalanceNutrient[] = [
 function FigureTile({ value, label }: { value: string; label: string }) {
   return (
     <Card isFilled style={styles.tile}>
-      <AppText
-        variant="title"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1}
-        style={styles.figure}>
+      <AppText variant="figure" numberOfLines={1} maxFontSizeMultiplier={1}>
         {value}
       </AppText>
       <Caption style={styles.centred}>{label}</Caption>
@@ -45,30 +41,37 @@ export function BalanceTiles({ balance }: { balance: WeekBalance }) {
   const [isExplaining, setIsExplaining] = useState(false);
   const { dailyAverage, incomplete } = balance.nutrients.kcal;
   return (
-    <Row style={styles.tiles}>
-      <FigureTile
-        value={markLowerBound(formatNumber(dailyAverage, 0), incomplete)}
-        label={t('balance.kcalPerDay')}
-      />
-      <FigureTile
-        value={String(balance.plantCount)}
-        label={t('balance.plants')}
-      />
-      <Touchable onPress={() => setIsExplaining(true)} style={styles.fill}>
+    <StackingRow style={styles.tiles}>
+      <Cell>
         <FigureTile
-          value={`≈ ${formatNumber(balance.footprintKgPerDay, 1)}`}
-          label={t('balance.footprint')}
+          value={markLowerBound(formatNumber(dailyAverage, 0), incomplete)}
+          label={t('balance.kcalPerDay')}
         />
-      </Touchable>
+      </Cell>
+      <Cell>
+        <FigureTile
+          value={String(balance.plantCount)}
+          label={t('balance.plants')}
+        />
+      </Cell>
+      <Cell>
+        <Touchable onPress={() => setIsExplaining(true)} style={styles.grow}>
+          <FigureTile
+            value={`≈ ${formatNumber(balance.footprintKgPerDay, 1)}`}
+            label={t('balance.footprint')}
+          />
+        </Touchable>
+      </Cell>
       {isExplaining && (
         <FootprintSheet onClose={() => setIsExplaining(false)} />
       )}
-    </Row>
+    </StackingRow>
   );
 }
 
 export function NutrientBars({ balance }: { balance: WeekBalance }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Column role="list" gap="sm">
       {BAR_NUTRIENTS.map(key => {
@@ -78,8 +81,8 @@ export function NutrientBars({ balance }: { balance: WeekBalance }) {
             ? share > 1
             : balance.lowNutrients.some(low => low === key);
         return (
-          <Row key={key} role="listitem" accessible>
-            <Column style={styles.name}>
+          <Row key={key} wrap role="listitem" accessible>
+            <Column style={isLargeText ? styles.wideName : styles.name}>
               <AppText variant="secondary">
                 {key === 'sodium'
                   ? t('balance.saltLimit')
@@ -107,15 +110,17 @@ export function NutrientBars({ balance }: { balance: WeekBalance }) {
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     gap: 0,
     alignItems: 'center',
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
   },
-  figure: { fontSize: 24 },
+
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   centred: { textAlign: 'center' },
   name: { width: '32%' },
+  wideName: { width: '100%' },
   percent: { minWidth: 56, textAlign: 'right' },
 });

@@ -76,7 +76,7 @@ export function DayCard({
   return (
     <Card style={styles.card}>
       <Row wrap spread style={styles.header}>
-        <Row>
+        <Row wrap style={styles.name}>
           <Heading variant="strong">{formatWeekday(day)}</Heading>
           {isToday && <Badge tone="brand" label={t('planner.today')} />}
         </Row>
@@ -91,6 +91,7 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     card: { gap: 0, padding: spacing.sm },
     header: { rowGap: 0, padding: spacing.xs },
+    name: { flexShrink: 1 },
     slot: { paddingHorizontal: spacing.xs, borderRadius: radius.card },
     source: { opacity: 0.3 },
     target: { backgroundColor: colors.brandTint },

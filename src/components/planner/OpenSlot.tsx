@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SlotAddress } from '@domain/plans/types';
-import { Column } from '@/components/layout';
+import { Cell, StackingRow } from '@/components/layout';
 import { AppText, Caption, Icon, Touchable } from '@/components/ui';
 import { useIngredientName } from '@/hooks/useIngredientName';
 import { formatWeekday } from '@/i18n/formatDate';
@@ -21,17 +21,19 @@ export function OpenSlot({ address, excludedId, onPress }: OpenSlotProps) {
   if (excludedId) {
     return (
       <Touchable onPress={onPress} style={[styles.slot, styles.hidden]}>
-        <Column fill>
-          <Caption variant="captionStrong">
-            {t(`meals.${address.slot}`)}
-          </Caption>
-          <AppText variant="label" color="notice">
-            {t('recipe.contains', { name: getName(excludedId) })}
+        <StackingRow fill>
+          <Cell>
+            <Caption variant="captionStrong">
+              {t(`meals.${address.slot}`)}
+            </Caption>
+            <AppText variant="label" color="notice">
+              {t('recipe.contains', { name: getName(excludedId) })}
+            </AppText>
+          </Cell>
+          <AppText variant="label" color="brand">
+            {t('planner.swap')}
           </AppText>
-        </Column>
-        <AppText variant="label" color="brand">
-          {t('planner.swap')}
-        </AppText>
+        </StackingRow>
       </Touchable>
     );
   }

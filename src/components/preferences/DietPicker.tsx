@@ -3,7 +3,7 @@ import { Image, StyleSheet } from 'react-native';
 import { DIETS, type Diet } from '@domain/recipes/diet';
 import { RadioCard } from '@/components/forms';
 import { Column } from '@/components/layout';
-import { AppText, Icon } from '@/components/ui';
+import { AppText, Decoration, Icon } from '@/components/ui';
 import { radius, spacing } from '@/theme';
 import salmonImage from '../../../assets/images/salmon.webp';
 import shakshukaImage from '../../../assets/images/shakshuka.webp';
@@ -31,11 +31,11 @@ export function DietPicker({
           isSelected={diet === value}
           onPress={() => onChange(diet)}
           style={styles.card}>
-          <Image aria-hidden source={IMAGES[diet]} style={styles.image} />
+          <Decoration>
+            <Image aria-hidden source={IMAGES[diet]} style={styles.image} />
+          </Decoration>
           <Column fill>
-            <AppText variant="strong" style={styles.name}>
-              {t(`diets.${diet}.name`)}
-            </AppText>
+            <AppText variant="large">{t(`diets.${diet}.name`)}</AppText>
             <AppText variant="secondary" color="quietText">
               {t(`diets.${diet}.detail`)}
             </AppText>
@@ -54,5 +54,4 @@ export function DietPicker({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   image: { width: 86, height: 86, borderRadius: radius.control },
-  name: { fontSize: 18, lineHeight: 25 },
 });

@@ -2,18 +2,30 @@ import { StyleSheet, View } from 'react-native';
 import type { IngredientLine } from '@domain/recipes/types';
 import { AppText } from '@/components/ui';
 import { useLineFormatter } from '@/hooks/useLineFormatter';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 export function LineList({ lines }: { lines: IngredientLine[] }) {
   const formatLine = useLineFormatter();
+  const isLargeText = useIsLargeText();
   return (
     <View role="list">
       {lines.map(formatLine).map(({ amount, food }, index) => (
         <View key={index} role="listitem" accessible style={styles.line}>
-          <AppText variant="strong" style={styles.amount}>
-            {amount}
-          </AppText>
-          <AppText style={styles.food}>{food}</AppText>
+          {isLargeText ? (
+            <AppText style={styles.food}>
+              {amount ? (
+                <AppText variant="strong">{`${amount} `}</AppText>
+              ) : null}
+              {food}
+            </AppText>
+          ) : (
+            <>
+              <AppText variant="strong" style={styles.amount}>
+                {amount}
+              </AppText>
+              <AppText style={styles.food}>{food}</AppText>
+            </>
+          )}
         </View>
       ))}
     </View>

@@ -38,10 +38,7 @@ export function MacroRings({ nutrients }: { nutrients: Nutrients }) {
   return (
     <Row spread gap="xs" role="group" aria-label={t('recipe.perServing')}>
       <View style={styles.energy}>
-        <AppText
-          variant="strong"
-          maxFontSizeMultiplier={1.1}
-          style={styles.energyValue}>
+        <AppText variant="energy" maxFontSizeMultiplier={1.1}>
           {formatKnownNumber(nutrients.kcal)}
         </AppText>
         <Caption>{t('recipe.kcal')}</Caption>
@@ -84,7 +81,7 @@ const useStyles = createStylesHook(colors =>
       borderRadius: radius.control,
       backgroundColor: colors.noticeTint,
     },
-    energyValue: { fontSize: 22, lineHeight: 28 },
+
     macro: { alignItems: 'center' },
     ring: {
       width: RING_SIZE,

@@ -9,7 +9,7 @@ import {
   type NutrientKey,
 } from '@domain/nutrition/nutrients';
 import type { RecipeFacts } from '@domain/recipes/types';
-import { Column, Row } from '@/components/layout';
+import { Cell, Column, Row, StackingRow } from '@/components/layout';
 import { AppText, Caption, Heading } from '@/components/ui';
 import { formatPercent } from '@/i18n/formatNumber';
 import { formatNutrient } from '@/i18n/formatRecipe';
@@ -31,19 +31,23 @@ function NutrientRow({
   const isLowerBound =
     facts.nutrientsIncomplete || facts.partialNutrients.includes(nutrient);
   return (
-    <Row role="listitem" accessible style={styles.row}>
-      <AppText variant="secondary" style={styles.name}>
-        {capitalizeText(t(`nutrients.${nutrient}`))}
-      </AppText>
-      <AppText variant="label">
-        {formatNutrient(nutrient, amount, isLowerBound)}
-      </AppText>
-      <Caption style={styles.share}>
-        {amount === undefined
-          ? ''
-          : formatPercent(getDailyShare(nutrient, amount))}
-      </Caption>
-    </Row>
+    <StackingRow role="listitem" accessible style={styles.row}>
+      <Cell>
+        <AppText variant="secondary">
+          {capitalizeText(t(`nutrients.${nutrient}`))}
+        </AppText>
+      </Cell>
+      <Row spread>
+        <AppText variant="label">
+          {formatNutrient(nutrient, amount, isLowerBound)}
+        </AppText>
+        <Caption style={styles.share}>
+          {amount === undefined
+            ? ''
+            : formatPercent(getDailyShare(nutrient, amount))}
+        </Caption>
+      </Row>
+    </StackingRow>
   );
 }
 
@@ -80,11 +84,12 @@ export function NutrientTable({ facts }: { facts: RecipeFacts }) {
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     row: {
+      rowGap: 0,
       paddingVertical: spacing.sm,
       borderBottomWidth: 1,
       borderColor: colors.line,
     },
-    name: { flex: 1 },
+
     share: { minWidth: 52, textAlign: 'right' },
   }),
 );

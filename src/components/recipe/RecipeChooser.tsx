@@ -6,13 +6,11 @@ import { QueryView } from '@/components/feedback';
 import { SearchField } from '@/components/forms';
 import { Column } from '@/components/layout';
 import { SheetBody, SheetHeader, TallSheet } from '@/components/sheets';
-import { AppText, Button, Icon } from '@/components/ui';
+import { AppText, Button } from '@/components/ui';
 import { useRecipeSearch } from '@/hooks/useRecipeSearch';
 import { useSearchText } from '@/hooks/useSearchText';
-import { formatTimeAndEnergy } from '@/i18n/formatRecipe';
-import { joinParts } from '@/i18n/formatText';
 import type { SearchParameters } from '@/services/recipesApi';
-import { RecipeRow } from './RecipeRow';
+import { RecipeOption } from './RecipeOption';
 
 interface RecipeOptionsProps<Option> {
   recipes: Option[];
@@ -31,28 +29,13 @@ export function RecipeOptions<Option extends RecipeSummary>({
   }
   return (
     <View role="group" aria-label={t('editor.kinds.recipes.tab')}>
-      {recipes.map(recipe => {
-        const amount = recipe.nutrientsIncomplete
-          ? undefined
-          : recipe.nutrientsPerServing.protein;
-        return (
-          <RecipeRow
-            key={recipe.id}
-            recipe={recipe}
-            detail={joinParts([
-              formatTimeAndEnergy(recipe),
-              amount !== undefined && t('amounts.protein', { amount }),
-            ])}
-            overline={
-              recipe.dietVerified
-                ? t(`diets.${recipe.diet}.name`)
-                : t('recipe.dietUnchecked')
-            }
-            accessory={<Icon name="plus-circle" color="brand" />}
-            onPress={() => onChoose(recipe)}
-          />
-        );
-      })}
+      {recipes.map(recipe => (
+        <RecipeOption
+          key={recipe.id}
+          recipe={recipe}
+          onChoose={() => onChoose(recipe)}
+        />
+      ))}
     </View>
   );
 }

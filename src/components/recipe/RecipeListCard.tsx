@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RecipeSummary } from '@domain/recipes/types';
-import { Column, Row } from '@/components/layout';
+import { Cell, Row } from '@/components/layout';
 import {
   AppText,
   Badge,
@@ -13,7 +13,13 @@ import {
   Touchable,
 } from '@/components/ui';
 import { formatNutrient, formatTimeAndEnergy } from '@/i18n/formatRecipe';
-import { createStylesHook, radius, spacing, useColors } from '@/theme';
+import {
+  createStylesHook,
+  radius,
+  spacing,
+  useColors,
+  useIsLargeText,
+} from '@/theme';
 import { DietBadge } from './DietBadge';
 import { MACROS } from './MacroRings';
 import { SaveButton } from './SaveButton';
@@ -41,12 +47,13 @@ export const RecipeListCard = memo(({ recipe }: { recipe: RecipeSummary }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <View role="article" aria-label={recipe.title}>
       <Touchable
         onPress={() => navigation.navigate('Recipe', { id: recipe.id })}
-        style={styles.card}>
-        <Column fill gap="xs" style={styles.text}>
+        style={[styles.card, isLargeText && styles.stacked]}>
+        <Cell gap="xs" style={styles.text}>
           <AppText variant="strong" numberOfLines={3}>
             {recipe.title}
           </AppText>
@@ -60,11 +67,16 @@ export const RecipeListCard = memo(({ recipe }: { recipe: RecipeSummary }) => {
             {recipe.prepMinutes > 0 && (
               <Icon name="clock" size={14} color="quietText" />
             )}
-            <Caption>{formatTimeAndEnergy(recipe)}</Caption>
+            <Caption style={styles.shrink}>
+              {formatTimeAndEnergy(recipe)}
+            </Caption>
           </Row>
           <MacroLine recipe={recipe} />
-        </Column>
-        <Picture path={recipe.thumbnailUrl} style={styles.picture} />
+        </Cell>
+        <Picture
+          path={recipe.thumbnailUrl}
+          style={isLargeText ? styles.topPicture : styles.picture}
+        />
       </Touchable>
       <SaveButton recipe={recipe} style={styles.save} />
     </View>
@@ -81,11 +93,14 @@ const useStyles = createStylesHook(colors =>
       borderWidth: 1,
       borderColor: colors.line,
     },
+    stacked: { flexDirection: 'column-reverse' },
     text: { padding: spacing.md },
     facts: { marginTop: 'auto', paddingTop: spacing.xs },
+    shrink: { flexShrink: 1 },
     macros: { rowGap: 0 },
     dot: { width: 8, height: 8, borderRadius: radius.round },
     picture: { width: '38%' },
+    topPicture: { height: 134 },
     save: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   }),
 );

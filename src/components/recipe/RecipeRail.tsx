@@ -17,16 +17,18 @@ import {
   type LabelledAction,
 } from '@/components/ui';
 import { formatTimeAndEnergy } from '@/i18n/formatRecipe';
-import { radius, spacing } from '@/theme';
+import { radius, spacing, useIsLargeText } from '@/theme';
 import { SaveButton } from './SaveButton';
 
 const TILE_WIDTH = 158;
+const LARGE_TEXT_TILE_WIDTH = 256;
 const PICTURE_HEIGHT = 148;
 
 const RecipeTile = memo(({ recipe }: { recipe: RecipeSummary }) => {
   const navigation = useNavigation();
+  const width = useIsLargeText() ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH;
   return (
-    <View role="article" aria-label={recipe.title} style={styles.tile}>
+    <View role="article" aria-label={recipe.title} style={{ width }}>
       <Touchable
         onPress={() => navigation.navigate('Recipe', { id: recipe.id })}>
         <Picture path={recipe.thumbnailUrl} style={styles.picture} />
@@ -80,7 +82,7 @@ export function RecipeRail({ title, recipes, link }: RecipeRailProps) {
 const styles = StyleSheet.create({
   content: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   cell: { flexDirection: 'row', gap: spacing.md, paddingRight: spacing.md },
-  tile: { width: TILE_WIDTH },
+
   picture: {
     height: PICTURE_HEIGHT,
     marginBottom: spacing.sm,

@@ -5,6 +5,7 @@ import { Column } from '@/components/layout';
 import {
   AppText,
   Caption,
+  Decoration,
   Picture,
   Touchable,
   type TouchableProps,
@@ -29,7 +30,9 @@ export function RecipeRow({
 }: RecipeRowProps) {
   return (
     <Touchable style={styles.row} {...touchableProps}>
-      <Picture path={recipe.thumbnailUrl} style={styles.picture} />
+      <Decoration>
+        <Picture path={recipe.thumbnailUrl} style={styles.picture} />
+      </Decoration>
       <Column fill>
         {overline ? (
           <Caption variant="captionStrong">{overline}</Caption>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Row } from '@/components/layout';
+import { Cell, StackingRow } from '@/components/layout';
 import { Button, Picture } from '@/components/ui';
 import { usePhotoUpload } from '@/hooks/usePhotoUpload';
 import { radius } from '@/theme';
@@ -15,9 +15,9 @@ export function PhotoField({ value, isCatalogue, onChange }: PhotoFieldProps) {
   const { t } = useTranslation();
   const photoUpload = usePhotoUpload(isCatalogue, onChange);
   return (
-    <Row gap="lg">
+    <StackingRow gap="lg">
       <Picture path={value} style={styles.picture} />
-      <Column fill>
+      <Cell>
         <Button
           variant="outline"
           icon="image"
@@ -32,8 +32,8 @@ export function PhotoField({ value, isCatalogue, onChange }: PhotoFieldProps) {
             onPress={() => onChange(null)}
           />
         ) : null}
-      </Column>
-    </Row>
+      </Cell>
+    </StackingRow>
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { buildSteps } from '@domain/parsing/buildSteps';
 import { splitStepBlock } from '@domain/parsing/pastedText';
+import { listStepTimers } from '@domain/parsing/stepTimer';
 import { MEAL_SLOTS, SEASONS } from '@domain/recipes/tags';
 import {
   FormField,
@@ -10,7 +11,7 @@ import {
   MultipleChoice,
   WordListField,
 } from '@/components/forms';
-import { Row } from '@/components/layout';
+import { Cell, StackingRow } from '@/components/layout';
 import { useFieldBinding, type FormControl } from '@/hooks/useSchemaForm';
 import { joinParts } from '@/i18n/formatText';
 import type { RecipeFormValues } from '@/types/recipeForm';
@@ -30,9 +31,7 @@ function StepsField({ control }: RecipeFieldsProps) {
     splitStepBlock(useWatch({ control, name: 'stepsText' })),
     [],
   );
-  const timerCount = steps.filter(
-    ({ timerSeconds }) => timerSeconds !== null,
-  ).length;
+  const timerCount = steps.flatMap(listStepTimers).length;
   const summary = joinParts([
     steps.length > 0 && t('recipeForm.stepCount', { count: steps.length }),
     timerCount > 0 && t('recipeForm.timerCount', { count: timerCount }),
@@ -62,22 +61,24 @@ export function RecipeFields({
         isCatalogue={isCatalogue}
         {...useFieldBinding(control, 'imageUrl')}
       />
-      <Row gap="md" style={styles.numbers}>
-        <FormField
-          control={control}
-          name="servings"
-          label={t('recipe.servings')}
-          inputMode="numeric"
-          style={styles.number}
-        />
-        <FormField
-          control={control}
-          name="prepMinutes"
-          label={t('recipeForm.minutes')}
-          inputMode="numeric"
-          style={styles.number}
-        />
-      </Row>
+      <StackingRow gap="md" style={styles.numbers}>
+        <Cell>
+          <FormField
+            control={control}
+            name="servings"
+            label={t('recipe.servings')}
+            inputMode="numeric"
+          />
+        </Cell>
+        <Cell>
+          <FormField
+            control={control}
+            name="prepMinutes"
+            label={t('recipeForm.minutes')}
+            inputMode="numeric"
+          />
+        </Cell>
+      </StackingRow>
       <MultilineField
         control={control}
         name="linesText"
@@ -121,6 +122,5 @@ export function RecipeFields({
 }
 
 const styles = StyleSheet.create({
-  numbers: { alignItems: 'flex-start' },
-  number: { flex: 1 },
+  numbers: { alignItems: 'stretch' },
 });

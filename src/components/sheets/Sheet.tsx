@@ -4,18 +4,21 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InputComponentContext } from '@/components/forms';
-import { Row } from '@/components/layout';
+import { Row, ScrollContent } from '@/components/layout';
 import { Heading, IconButton } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useRuntime } from '@/hooks/useRuntime';
 import { toastAtom } from '@/store/atoms/overlays';
 import { createStylesHook, radius, spacing } from '@/theme';
+import { SheetRegistryContext } from './SheetHost';
 
 const FULL_HEIGHT = ['100%'];
 const ANIMATION = { duration: 220 };
@@ -60,6 +63,7 @@ function SheetFrame({
 }: PropsWithChildren<{ isTall: boolean; onClose: () => void }>) {
   const { device, store } = useRuntime();
   const { top } = useSafeAreaInsets();
+  const registerSheet = useContext(SheetRegistryContext);
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
@@ -68,7 +72,8 @@ function SheetFrame({
     store.set(toastAtom, null);
     modalRef.current?.present();
   }, [store]);
-  useBackButton(onClose);
+  useEffect(() => registerSheet?.(), [registerSheet]);
+  useBackButton(onClose, useIsFocused());
 
   return (
     <BottomSheetModal
@@ -136,6 +141,7 @@ export function Sheet({
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={{ paddingBottom: bottom }}>
           <SheetHeader title={title} onClose={onClose} />
           <View style={styles.body}>{children}</View>
@@ -159,6 +165,7 @@ export function TallSheet({
         role="dialog"
         aria-modal
         aria-label={title}
+        onAccessibilityEscape={onClose}
         style={[styles.fill, { paddingBottom: bottom }]}>
         {children}
       </View>
@@ -168,9 +175,12 @@ export function TallSheet({
 
 export function SheetBody({ children }: PropsWithChildren) {
   const styles = useStyles();
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <View style={styles.body}>{children}</View>
+    <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <ScrollContent scrollRef={scrollRef} style={styles.body}>
+        {children}
+      </ScrollContent>
     </BottomSheetScrollView>
   );
 }

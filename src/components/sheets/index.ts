@@ -1,2 +1,3 @@
 export * from './ActionSheet';
 export * from './Sheet';
+export * from './SheetHost';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toggleItem } from '@domain/collections';
 import { countProgress } from '@domain/shopping/countProgress';
+import { Cell, StackingRow } from '@/components/layout';
 import { AppText, Caption, Icon, Touchable } from '@/components/ui';
 import { foldedSectionsAtom, type ListSection } from '@/store/atoms/shopping';
 import { createStylesHook, spacing } from '@/theme';
@@ -17,10 +18,14 @@ export function AisleHeader({ section }: { section: ListSection }) {
       aria-expanded={!isFolded}
       onPress={() => setFoldedIds(toggleItem(foldedIds, section.id))}
       style={styles.header}>
-      <AppText variant="label" style={styles.name}>
-        {t(`aisles.${section.id}`)}
-      </AppText>
-      <Caption>{t('shopping.progress', countProgress(section.items))}</Caption>
+      <StackingRow fill style={styles.content}>
+        <Cell>
+          <AppText variant="label">{t(`aisles.${section.id}`)}</AppText>
+        </Cell>
+        <Caption>
+          {t('shopping.progress', countProgress(section.items))}
+        </Caption>
+      </StackingRow>
       <Icon name={isFolded ? 'chevron-down' : 'chevron-up'} color="quietText" />
     </Touchable>
   );
@@ -37,6 +42,6 @@ const useStyles = createStylesHook(colors =>
       borderColor: colors.surface,
       backgroundColor: colors.quietSurface,
     },
-    name: { flex: 1 },
+    content: { rowGap: 0 },
   }),
 );

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ShoppingItem } from '@domain/shopping/types';
+import { Cell, StackingRow } from '@/components/layout';
 import { AppText, Caption, IconButton } from '@/components/ui';
 import { capitalizeText } from '@/i18n/formatText';
 import { createStylesHook, spacing } from '@/theme';
@@ -29,34 +30,36 @@ export const ItemRow = memo(({ item, onChange, onEdit }: ItemRowProps) => {
         isChecked={checked}
         onChange={isChecked => onChange({ ...item, checked: isChecked })}
         style={[styles.target, !item.manual && styles.lastInRow]}>
-        <View style={styles.text}>
-          <AppText color={color} style={checked && styles.struck}>
-            {name}
+        <StackingRow fill gap="md" style={styles.content}>
+          <Cell>
+            <AppText color={color} style={checked && styles.struck}>
+              {name}
+            </AppText>
+            {extraQuantity !== null && (
+              <Caption variant="captionStrong" color="notice">
+                {t('shopping.moreNeeded', {
+                  total: formatItemAmount({ ...item, extraQuantity: null }),
+                })}
+              </Caption>
+            )}
+            {item.ingredientId === null && !item.manual && (
+              <Caption color="notice">{t('shopping.unchecked')}</Caption>
+            )}
+            {titles !== '' && (
+              <Caption numberOfLines={1}>
+                {recipeTitles.length > MAX_NAMED_RECIPES
+                  ? t('shopping.manyRecipes', {
+                      total: recipeTitles.length,
+                      titles,
+                    })
+                  : titles}
+              </Caption>
+            )}
+          </Cell>
+          <AppText variant="label" color={color}>
+            {`${extraQuantity === null ? '' : '+ '}${formatItemAmount(item)}`}
           </AppText>
-          {extraQuantity !== null && (
-            <Caption variant="captionStrong" color="notice">
-              {t('shopping.moreNeeded', {
-                total: formatItemAmount({ ...item, extraQuantity: null }),
-              })}
-            </Caption>
-          )}
-          {item.ingredientId === null && !item.manual && (
-            <Caption color="notice">{t('shopping.unchecked')}</Caption>
-          )}
-          {titles !== '' && (
-            <Caption numberOfLines={1}>
-              {recipeTitles.length > MAX_NAMED_RECIPES
-                ? t('shopping.manyRecipes', {
-                    total: recipeTitles.length,
-                    titles,
-                  })
-                : titles}
-            </Caption>
-          )}
-        </View>
-        <AppText variant="label" color={color}>
-          {`${extraQuantity === null ? '' : '+ '}${formatItemAmount(item)}`}
-        </AppText>
+        </StackingRow>
       </TickTarget>
       {item.manual && (
         <IconButton
@@ -88,7 +91,7 @@ const useStyles = createStylesHook(colors =>
       paddingVertical: spacing.xs + 2,
     },
     lastInRow: { paddingRight: spacing.lg },
-    text: { flex: 1 },
+    content: { rowGap: 0 },
     struck: { textDecorationLine: 'line-through' },
   }),
 );

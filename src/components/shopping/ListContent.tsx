@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { AwaitingSyncView, StateView } from '@/components/feedback';
-import { ScrollBody } from '@/components/layout';
 import { Button } from '@/components/ui';
 import { listSectionsAtom } from '@/store/atoms/shopping';
 import { selectedWeekPlanAtom } from '@/store/atoms/weeks';
@@ -21,16 +20,14 @@ export function ListContent() {
   }
   const isDone = meals.length > 0;
   return (
-    <ScrollBody>
-      <StateView
-        icon={isDone ? 'check-circle' : 'shopping-bag'}
-        title={isDone ? t('shopping.doneTitle') : t('shopping.emptyTitle')}
-        message={isDone ? t('shopping.doneDetail') : t('shopping.emptyDetail')}>
-        <Button
-          label={t('shopping.openPlanner')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'PlannerTab' })}
-        />
-      </StateView>
-    </ScrollBody>
+    <StateView
+      icon={isDone ? 'check-circle' : 'shopping-bag'}
+      title={isDone ? t('shopping.doneTitle') : t('shopping.emptyTitle')}
+      message={isDone ? t('shopping.doneDetail') : t('shopping.emptyDetail')}>
+      <Button
+        label={t('shopping.openPlanner')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'PlannerTab' })}
+      />
+    </StateView>
   );
 }

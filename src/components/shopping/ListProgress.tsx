@@ -34,7 +34,7 @@ export function ListProgress({ onPressWeek }: { onPressWeek: () => void }) {
   const progress = countProgress(items.filter(({ staple }) => !staple));
   return (
     <View>
-      <Row spread>
+      <Row wrap spread style={styles.controls}>
         <Touchable onPress={onPressWeek} style={styles.week}>
           <AppText
             variant="secondary"
@@ -63,6 +63,7 @@ export function ListProgress({ onPressWeek }: { onPressWeek: () => void }) {
 }
 
 const styles = StyleSheet.create({
+  controls: { rowGap: 0 },
   week: {
     flexShrink: 1,
     flexDirection: 'row',

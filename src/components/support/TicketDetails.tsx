@@ -20,7 +20,7 @@ export function Diagnostics({
     <Card isFilled role="group" aria-label={title} style={styles.card}>
       <AppText variant="captionStrong">{title}</AppText>
       {DIAGNOSTIC_KEYS.filter(key => values[key] !== '').map(key => (
-        <Row key={key} spread>
+        <Row key={key} wrap spread>
           <Caption>{t(`support.diagnostics.${key}`)}</Caption>
           <Caption color="text" style={styles.value}>
             {values[key]}

@@ -1,15 +1,19 @@
 import { Text, type TextProps } from 'react-native';
 import {
+  MAX_FONT_SCALES,
   textStyles,
   useColors,
+  useIsLargeText,
   type ColorName,
   type TextVariant,
 } from '@/theme';
 
-const HEADING_VARIANTS: TextVariant[] = ['hero', 'title', 'heading'];
-// Large type needs less enlarging, and would otherwise break inside words.
-const MAX_HEADING_SCALE = 1.3;
-const MAX_TEXT_SCALE = 1.8;
+const HEADING_VARIANTS: TextVariant[] = [
+  'hero',
+  'title',
+  'heading',
+  'subheading',
+];
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,15 +23,21 @@ interface AppTextProps extends TextProps {
 export function AppText({
   variant = 'body',
   color = 'text',
+  numberOfLines,
   style,
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
+  // Large text fits half as many words on a line. Single-line bars keep their height.
+  const lineFactor = useIsLargeText() && numberOfLines !== 1 ? 2 : 1;
   return (
     <Text
       maxFontSizeMultiplier={
-        HEADING_VARIANTS.includes(variant) ? MAX_HEADING_SCALE : MAX_TEXT_SCALE
+        HEADING_VARIANTS.includes(variant)
+          ? MAX_FONT_SCALES.heading
+          : MAX_FONT_SCALES.text
       }
+      numberOfLines={numberOfLines && numberOfLines * lineFactor}
       style={[textStyles[variant], { color: colors[color] }, style]}
       {...textProps}
     />

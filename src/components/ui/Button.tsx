@@ -11,6 +11,7 @@ import {
   type ColorName,
 } from '@/theme';
 import { AppText } from './AppText';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -53,7 +54,9 @@ export function Button({
       {...touchableProps}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isBusy && icon && hasRoomForIcon && (
-        <Icon name={icon} size={18} color={color} />
+        <Decoration>
+          <Icon name={icon} size={18} color={color} />
+        </Decoration>
       )}
       <AppText variant="strong" color={color} style={styles.label}>
         {label}

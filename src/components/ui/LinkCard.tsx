@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useColors } from '@/theme';
 import { AppText, Caption } from './AppText';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
@@ -25,7 +26,9 @@ export function LinkCard({
     <Touchable
       onPress={onPress}
       style={[styles.card, { backgroundColor: useColors()[background] }]}>
-      <Icon name={icon} size={22} color={foreground} />
+      <Decoration>
+        <Icon name={icon} size={22} color={foreground} />
+      </Decoration>
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>
         <Caption>{detail}</Caption>

@@ -1,8 +1,10 @@
 import { Children, Fragment, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Cell, Row, StackingRow } from '@/components/layout/Flex';
 import { createStylesHook, radius, spacing } from '@/theme';
 import { AppText, Caption, Heading } from './AppText';
 import { Badge } from './Badge';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import type { LabelledAction } from './TextLink';
 import { Touchable } from './Touchable';
@@ -27,12 +29,20 @@ export function MenuRow({
   const styles = useStyles();
   return (
     <Touchable style={styles.row} {...touchableProps}>
-      <Icon name={icon} color={isDestructive ? 'accent' : 'brand'} />
-      <View style={styles.text}>
-        <AppText color={isDestructive ? 'accent' : 'text'}>{label}</AppText>
-        {detail ? <Caption numberOfLines={2}>{detail}</Caption> : null}
-      </View>
-      {badge ? <Badge label={badge} tone="brand" /> : null}
+      <Decoration>
+        <Icon name={icon} color={isDestructive ? 'accent' : 'brand'} />
+      </Decoration>
+      <StackingRow fill gap="xs">
+        <Cell>
+          <AppText color={isDestructive ? 'accent' : 'text'}>{label}</AppText>
+          {detail ? <Caption numberOfLines={2}>{detail}</Caption> : null}
+        </Cell>
+        {badge ? (
+          <Row>
+            <Badge label={badge} tone="brand" />
+          </Row>
+        ) : null}
+      </StackingRow>
       {hasChevron && <Icon name="chevron-right" color="quietText" />}
     </Touchable>
   );
@@ -78,11 +88,7 @@ const useStyles = createStylesHook(colors =>
       gap: spacing.md,
       paddingVertical: spacing.sm,
     },
-    text: { flex: 1 },
-    divider: {
-      height: 1,
-      marginLeft: spacing.xxl,
-      backgroundColor: colors.line,
-    },
+
+    divider: { height: 1, backgroundColor: colors.line },
   }),
 );

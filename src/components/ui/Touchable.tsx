@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -18,6 +19,7 @@ export interface TouchableProps extends Omit<
 
 /** A control with the minimum touch size and visible pressed and disabled states. */
 export function Touchable({
+  role = 'button',
   style,
   onPress,
   ...pressableProps
@@ -26,7 +28,8 @@ export function Touchable({
   return (
     <Pressable
       {...device.pressableProps}
-      role="button"
+      // iOS has no trait for a tab, and VoiceOver would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       onPress={() => onPress?.()}
       style={({ pressed }) => [
         styles.target,

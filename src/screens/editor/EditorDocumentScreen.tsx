@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'jotai';
+import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { articleDocument } from '@/components/editor/articleDocument';
 import { DocumentEditor } from '@/components/editor/DocumentEditor';
@@ -9,40 +10,56 @@ import { recipeDocument } from '@/components/editor/recipeDocument';
 import { themedPlanDocument } from '@/components/editor/themedPlanDocument';
 import { QueryView } from '@/components/feedback';
 import { BackHeader, Screen } from '@/components/layout';
+import type { FormOrigin } from '@/hooks/useDocumentForm';
+import { useInitialDocument } from '@/hooks/useEditorQueries';
 import { useRuntime } from '@/hooks/useRuntime';
+import { isSameDocument, unsavedDocumentsAtom } from '@/store/atoms/editor';
 import type { EditorRoutes, ScreenProps } from '@/types/navigation';
 
 type RouteProps = Pick<ScreenProps<EditorRoutes, 'EditorDocument'>, 'route'>;
 
-function DocumentLoader<Draft, Values extends FieldValues>({
+interface LoaderProps<Draft, Values extends FieldValues> extends RouteProps {
+  definition: DocumentForm<Draft, Values>;
+}
+
+function SavedDocument<Draft, Values extends FieldValues>({
   definition,
   route,
-}: RouteProps & { definition: DocumentForm<Draft, Values> }) {
-  const { api } = useRuntime();
-  const address = route.params;
-  // Read once per visit: after that, the form holds the record.
-  const query = useQuery({
-    queryKey: ['editorDocument', route.key],
-    queryFn: () => api.editor.getDocument<Draft>(address),
-    enabled: !address.isNew,
-    staleTime: 'static',
-  });
-  if (address.isNew) {
-    return <DocumentEditor definition={definition} address={address} />;
-  }
+}: LoaderProps<Draft, Values>) {
+  const query = useInitialDocument<Draft>(route.params);
   return (
     <>
       {!query.data && <BackHeader title="" />}
       <QueryView query={query}>
-        {document => (
+        {base => (
           <DocumentEditor
             definition={definition}
-            address={address}
-            initialDocument={document}
+            origin={{ ...route.params, base }}
           />
         )}
       </QueryView>
     </>
+  );
+}
+
+function DocumentLoader<Draft, Values extends FieldValues>({
+  definition,
+  route,
+}: LoaderProps<Draft, Values>) {
+  const store = useStore();
+  const address = route.params;
+  const [unsaved] = useState(
+    () =>
+      store
+        .get(unsavedDocumentsAtom)
+        .find(other => isSameDocument(other, address)) as
+        FormOrigin<Draft> | undefined,
+  );
+
+  return unsaved || address.isNew ? (
+    <DocumentEditor definition={definition} origin={unsaved ?? address} />
+  ) : (
+    <SavedDocument definition={definition} route={route} />
   );
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@domain/account/types';
 import { ErrorNotice, Notice } from '@/components/feedback';
 import { RadioCard } from '@/components/forms';
-import { Column, Row, Screen } from '@/components/layout';
+import { Cell, Column, Screen, StackingRow } from '@/components/layout';
 import { PaywallBanner } from '@/components/paywall/PaywallBanner';
 import { TierTable } from '@/components/paywall/TierTable';
 import { AppText, Button, Caption, Heading, IconButton } from '@/components/ui';
@@ -18,7 +18,7 @@ import { usePurchases } from '@/hooks/usePurchases';
 import type { PlusAction } from '@/services/acquirePlus';
 import { profileAtom } from '@/store/atoms/account';
 import { paywallPromptAtom } from '@/store/atoms/overlays';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 import type { RootRoutes, ScreenProps } from '@/types/navigation';
 
 export function PaywallScreen({
@@ -28,6 +28,7 @@ export function PaywallScreen({
   const { t } = useTranslation();
   const store = useStore();
   const { showToast } = useFeedback();
+  const isLargeText = useIsLargeText();
   const { reason } = route.params;
   const hasTrial = useAtomValue(profileAtom)?.trialUsed === false;
   const [period, setPeriod] = useState<BillingPeriod>('yearly');
@@ -50,6 +51,38 @@ export function PaywallScreen({
       onPress: () => acquisition.mutate(action),
     };
   }
+
+  const buttons = (
+    <Column inset gap="xs" style={styles.footer}>
+      <ErrorNotice error={acquisition.error} />
+      {hasTrial && (
+        <Button
+          label={t('paywall.startTrial', { days: TRIAL_DAYS })}
+          {...getActionProps('trial')}
+        />
+      )}
+      {canPurchase && (
+        <StackingRow>
+          {offers.data && (
+            <Cell>
+              <Button
+                variant={hasTrial ? 'plain' : 'primary'}
+                label={t(`paywall.subscribeFor.${period}`, {
+                  price: offers.data[period],
+                })}
+                {...getActionProps(period)}
+              />
+            </Cell>
+          )}
+          <Button
+            variant="plain"
+            label={t('paywall.restore')}
+            {...getActionProps('restore')}
+          />
+        </StackingRow>
+      )}
+    </Column>
+  );
 
   return (
     <Screen>
@@ -74,18 +107,21 @@ export function PaywallScreen({
             </Column>
             <TierTable />
             {offers.data && (
-              <Row gap="md" role="radiogroup" aria-label={t('paywall.billing')}>
+              <StackingRow
+                gap="md"
+                role="radiogroup"
+                aria-label={t('paywall.billing')}>
                 {BILLING_PERIODS.map(option => (
-                  <RadioCard
-                    key={option}
-                    isSelected={option === period}
-                    onPress={() => setPeriod(option)}
-                    style={styles.half}>
-                    <Caption>{t(`paywall.periods.${option}`)}</Caption>
-                    <AppText variant="strong">{offers.data[option]}</AppText>
-                  </RadioCard>
+                  <Cell key={option}>
+                    <RadioCard
+                      isSelected={option === period}
+                      onPress={() => setPeriod(option)}>
+                      <Caption>{t(`paywall.periods.${option}`)}</Caption>
+                      <AppText variant="strong">{offers.data[option]}</AppText>
+                    </RadioCard>
+                  </Cell>
                 ))}
-              </Row>
+              </StackingRow>
             )}
             <ErrorNotice
               error={offers.error}
@@ -98,36 +134,10 @@ export function PaywallScreen({
               <Caption>{t('paywall.terms')}</Caption>
             )}
           </Column>
+          {isLargeText && buttons}
         </ScrollView>
       </Column>
-      <Column inset gap="xs" style={styles.footer}>
-        <ErrorNotice error={acquisition.error} />
-        {hasTrial && (
-          <Button
-            label={t('paywall.startTrial', { days: TRIAL_DAYS })}
-            {...getActionProps('trial')}
-          />
-        )}
-        {canPurchase && (
-          <Row>
-            {offers.data && (
-              <Button
-                variant={hasTrial ? 'plain' : 'primary'}
-                label={t(`paywall.subscribeFor.${period}`, {
-                  price: offers.data[period],
-                })}
-                style={styles.half}
-                {...getActionProps(period)}
-              />
-            )}
-            <Button
-              variant="plain"
-              label={t('paywall.restore')}
-              {...getActionProps('restore')}
-            />
-          </Row>
-        )}
-      </Column>
+      {!isLargeText && buttons}
     </Screen>
   );
 }
@@ -135,6 +145,6 @@ export function PaywallScreen({
 const styles = StyleSheet.create({
   close: { position: 'absolute', zIndex: 1, top: spacing.md, left: spacing.md },
   content: { padding: spacing.lg },
-  half: { flex: 1 },
+
   footer: { paddingVertical: spacing.sm },
 });

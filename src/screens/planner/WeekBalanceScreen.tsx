@@ -10,6 +10,7 @@ import {
   NutrientBars,
 } from '@/components/planner/BalanceFigures';
 import { BestSwapCard } from '@/components/planner/BestSwapCard';
+import { GoalList } from '@/components/planner/GoalList';
 import { Caption, Heading, LinkCard } from '@/components/ui';
 import { selectedWeekPlanAtom } from '@/store/atoms/weeks';
 import type { PlannerRoutes, ScreenProps } from '@/types/navigation';
@@ -32,6 +33,7 @@ export function WeekBalanceScreen({
           />
         )}
         <BalanceTiles balance={balance} />
+        <GoalList balance={balance} />
         <Column>
           <Heading>{t('balance.dailyAverage')}</Heading>
           <Caption>{t('balance.shareOfIntake')}</Caption>

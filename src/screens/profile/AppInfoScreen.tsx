@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { BackHeader, Column, Screen, ScrollBody } from '@/components/layout';
-import { AppText, Caption, Heading } from '@/components/ui';
+import { AppText, Button, Caption, Heading } from '@/components/ui';
 import { useRuntime } from '@/hooks/useRuntime';
+import type { ProfileRoutes, ScreenProps } from '@/types/navigation';
 
 const SECTIONS = ['recipes', 'figures', 'storage', 'credits'] as const;
 
-export function AppInfoScreen() {
+export function AppInfoScreen({
+  navigation,
+}: ScreenProps<ProfileRoutes, 'AppInfo'>) {
   const { t } = useTranslation();
-  const version = useRuntime().device.getAppVersion();
+  const { device, privacyPolicyUrl } = useRuntime();
+  const version = device.getAppVersion();
   return (
     <Screen>
       <BackHeader title={t('about.title')} />
@@ -26,6 +30,16 @@ export function AppInfoScreen() {
             </AppText>
           </Column>
         ))}
+        {privacyPolicyUrl ? (
+          <Button
+            variant="outline"
+            icon="shield"
+            label={t('about.privacyPolicy')}
+            onPress={() =>
+              navigation.navigate('WebPage', { url: privacyPolicyUrl })
+            }
+          />
+        ) : null}
       </ScrollBody>
     </Screen>
   );

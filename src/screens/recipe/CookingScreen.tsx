@@ -26,18 +26,20 @@ function CookingSteps({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { timers, isRunning, startTimer, stopTimer } = useCookingTimers();
+  const cookingTimers = useCookingTimers();
   const [stepIndex, setStepIndex] = useState(0);
   const [isListOpen, setIsListOpen] = useState(false);
   const { steps } = recipe;
   const lines = scaleLines(recipe, servings);
 
-  useLeaveGuard(isRunning, {
-    title: t('cooking.leaveTitle'),
-    message: t('cooking.leaveMessage'),
-    confirmLabel: t('cooking.leave'),
-    cancelLabel: t('cooking.stay'),
-    isDestructive: true,
+  useLeaveGuard(cookingTimers.isRunning, {
+    confirmation: {
+      title: t('cooking.leaveTitle'),
+      message: t('cooking.leaveMessage'),
+      confirmLabel: t('cooking.leave'),
+      cancelLabel: t('cooking.stay'),
+      isDestructive: true,
+    },
   });
 
   return (
@@ -54,14 +56,11 @@ function CookingSteps({
           onPress={() => setIsListOpen(true)}
         />
       </BackHeader>
-      <Column inset gap="md">
-        <StepProgress stepCount={steps.length} stepIndex={stepIndex} />
-        <TimerBar
-          timers={timers}
-          steps={steps}
-          onShowStep={setStepIndex}
-          onDismiss={stopTimer}
-        />
+      <Column gap="md">
+        <Column inset>
+          <StepProgress stepCount={steps.length} stepIndex={stepIndex} />
+        </Column>
+        <TimerBar cookingTimers={cookingTimers} onShowStep={setStepIndex} />
       </Column>
       <Pager pageIndex={stepIndex} onPageChange={setStepIndex}>
         {steps.map((step, index) => (
@@ -69,9 +68,8 @@ function CookingSteps({
             key={step.order}
             step={step}
             lines={lines}
-            timer={timers.find(timer => timer.stepIndex === index)}
-            onStartTimer={seconds => startTimer(index, seconds)}
-            onStopTimer={() => stopTimer(index)}
+            stepIndex={index}
+            cookingTimers={cookingTimers}
           />
         ))}
       </Pager>

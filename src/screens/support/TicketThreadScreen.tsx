@@ -60,7 +60,7 @@ export function TicketThreadScreen({
           const isClosed = ticket.status === 'closed';
           return (
             <ScrollBody>
-              <Row spread>
+              <Row wrap spread>
                 <Badge
                   tone={STATUS_TONES[ticket.status]}
                   label={t(`support.statuses.${ticket.status}`)}

@@ -1,9 +1,20 @@
 import { atom } from 'jotai';
+import { listUnique } from '@domain/collections';
 import { AISLES, type Aisle } from '@domain/ingredients/aisles';
 import type { RecipeFormValues } from '@/types/recipeForm';
+import { profileAtom } from './account';
 
-/** Aisles in the order of the user's shop. */
-export const aisleOrderAtom = atom<readonly Aisle[]>(AISLES);
+/** An order of aisles that the server does not have yet. */
+export const unsentAisleOrderAtom = atom<Aisle[] | null>(null);
+
+/** Every aisle, in the order of the user's shop. */
+export const aisleOrderAtom = atom(
+  get => {
+    const order = get(unsentAisleOrderAtom) ?? get(profileAtom)?.aisleOrder;
+    return listUnique([...(order ?? []), ...AISLES]);
+  },
+  (_get, set, order: Aisle[]) => set(unsentAisleOrderAtom, order),
+);
 
 /** The plan option "Cook once, eat twice". */
 export const leftoversAtom = atom(false);

@@ -1,8 +1,8 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { atom } from 'jotai';
 import { selectAtom } from 'jotai/utils';
-import { groupBy, listUnique } from '@domain/collections';
-import { AISLES, type Aisle } from '@domain/ingredients/aisles';
+import { groupBy } from '@domain/collections';
+import { type Aisle } from '@domain/ingredients/aisles';
 import { applyItemRecords, sortItems } from '@domain/shopping/applyRecords';
 import { deriveItems } from '@domain/shopping/deriveItems';
 import type { ShoppingItem } from '@domain/shopping/types';
@@ -41,7 +41,7 @@ const freshSectionsAtom = atom((get): ListSection[] => {
   const itemsBySection = groupBy(sortItems(items, sortNameCache), item =>
     item.staple ? 'cupboard' : item.aisle,
   );
-  return listUnique<SectionId>([...get(aisleOrderAtom), ...AISLES, 'cupboard'])
+  return [...get(aisleOrderAtom), 'cupboard' as const]
     .map(id => ({ id, items: itemsBySection.get(id) ?? [] }))
     .filter(section => section.items.length > 0);
 });

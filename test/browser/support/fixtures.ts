@@ -4,7 +4,6 @@ import { test as baseTest, expect } from '@playwright/test';
 import { startTestServer } from '../../support/testServer';
 import { createStorageState, serveBrowserEntry } from './appServer';
 import { PHONE_OPTIONS } from './chromium';
-import { emulateFontScale } from './fontScale';
 import { createPhone } from './phone';
 
 export const API_PATTERN = '**/api/**';
@@ -93,13 +92,11 @@ export const test = baseTest.extend({
         if (time) {
           await page.clock.install({ time });
         }
-        if (fontScale) {
-          await page.addInitScript(emulateFontScale, fontScale);
-        }
+
         if (handleApiRoute) {
           await page.route(API_PATTERN, handleApiRoute);
         }
-        await page.goto(path);
+        await page.goto(fontScale ? `${path}?fontScale=${fontScale}` : path);
         return createPhone(page);
       },
     );

@@ -11,14 +11,14 @@ export function advanceTime(durationMs) {
 }
 
 /** Starts the app offline, as a Standard member with a stored week and list. */
-export async function renderApp() {
+export async function renderApp(appProps = {}) {
   jest.useFakeTimers({ now: new Date(storedData.storedAt) });
   const disk = createDisk(storedData.values, storedData.secret);
   const device = {
     ...createFakeDevice({ disk, isOnline: false }),
     SheetTextInput: TextInput,
   };
-  render(<App apiUrl="memory://offline" device={device} />);
+  render(<App apiUrl="memory://offline" device={device} {...appProps} />);
   await advanceTime(0);
   await advanceTime(TRANSITION_MS);
   return device.controls;
@@ -30,7 +30,7 @@ export async function pressControl(role, name) {
 }
 
 export async function openStoredRecipe() {
-  await pressControl('tab', 'My recipes');
+  await pressControl('button', 'My recipes');
   fireEvent.press(screen.getByText('Banana porridge'));
   await advanceTime(TRANSITION_MS);
 }
