@@ -335,7 +335,7 @@ crumpet:
 yorkshire-pudding:
   name: Yorkshire pudding
   plural: Yorkshire puddings
-  aliases: [popover]
+  aliases: [popover, Yorkshire pud]
   aisle: bakery
   links: [wheat, egg, milk]
   animal: [product]
@@ -358,6 +358,16 @@ pancake:
   plant: wheat
   weights: { each: 40 }
   unit: each
+
+french-toast:
+  name: French toast
+  aliases: [eggy bread]
+  aisle: bakery
+  links: [white-bread, egg, milk]
+  animal: [product]
+  estimate: { '18069': 0.5, '01123': 0.25, '01211': 0.2, '01001': 0.05 }
+  footprint: wheat-and-rye
+  weights: { each: 65, slice: 65 }
 
 croissant:
   name: croissant
@@ -551,7 +561,7 @@ pizza-base:
 
 breadcrumbs:
   name: dried breadcrumbs
-  aliases: [breadcrumbs, bread crumbs, dry breadcrumbs, dried bread crumbs, plain breadcrumbs]
+  aliases: [breadcrumbs, bread crumbs, dry breadcrumbs, dried bread crumbs, plain breadcrumbs, pangrattato]
   aisle: baking
   links: [bread, soy, yeast]
   usda: '18079'
@@ -616,7 +626,7 @@ croutons:
 
 stuffing-mix:
   name: stuffing mix
-  aliases: [sage and onion stuffing]
+  aliases: [sage and onion stuffing, Paxo, Stove Top stuffing]
   aisle: baking
   links: [bread, onion, celery, soy, chicken, sage]
   animal: [meat]
@@ -689,7 +699,7 @@ vegan-puff-pastry:
 
 shortcrust-pastry:
   name: shortcrust pastry
-  aliases: [pie crust, pie dough, pie shell, pastry case, ready-rolled shortcrust pastry]
+  aliases: [pie crust, pie dough, pie shell, pastry case, ready-rolled shortcrust pastry, shortcrust]
   aisle: chilled
   links: [wheat, butter, pastry]
   animal: [product]
@@ -726,7 +736,7 @@ sweet-shortcrust-pastry:
 
 filo-pastry:
   name: filo pastry
-  aliases: [filo, phyllo, phyllo dough, phyllo pastry]
+  aliases: [filo, phyllo, phyllo dough, phyllo pastry, kataifi]
   aisle: chilled
   links: [wheat, pastry]
   usda: '18338'
@@ -769,7 +779,7 @@ oatcake:
 
 crackers:
   name: crackers
-  aliases: [cream crackers, saltines, saltine crackers, water biscuits]
+  aliases: [cream crackers, saltines, saltine crackers, water biscuits, Triscuits, oyster crackers]
   aisle: other
   links: [wheat, barley, soy, yeast]
   usda: '18228'
@@ -802,6 +812,16 @@ butter-crackers:
   density: 0.3
   weights: { each: 3.2 }
   unit: g
+
+cheese-crackers:
+  name: cheese crackers
+  aliases: [Cheez-Its, Goldfish crackers, Mini Cheddars]
+  aisle: other
+  links: [crackers, cheese]
+  animal: [product]
+  estimate: { '18229': 0.9, '01009': 0.1 }
+  footprint: wheat-and-rye
+  density: 0.3
 
 rice-cake:
   name: rice cake
@@ -901,7 +921,7 @@ potato-crisps:
 
 flavoured-crisps:
   name: cheese and onion crisps
-  aliases: [sour cream and onion crisps, sour cream and onion chips]
+  aliases: [sour cream and onion crisps, sour cream and onion chips, Pringles, Cheetos]
   aisle: other
   links: [potato-crisps, cheese, onion, wheat]
   animal: [product]
@@ -1057,6 +1077,16 @@ amaretti:
   density: 0.35
   weights: { each: 5 }
   unit: g
+
+biscotti:
+  name: biscotti
+  aliases: [cantuccini]
+  aisle: other
+  links: [wheat, egg, almond, butter, sugar]
+  animal: [product]
+  estimate: { '20481': 0.45, '19335': 0.28, '12061': 0.2, '01123': 0.07 }
+  footprint: wheat-and-rye
+  density: 0.35
 
 speculoos-biscuit:
   name: speculoos biscuit

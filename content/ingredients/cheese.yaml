@@ -506,7 +506,7 @@ gouda:
 
 edam:
   name: Edam
-  aliases: [Edam cheese]
+  aliases: [Edam cheese, Babybel]
   aisle: chilled
   links: [cheese]
   animal: [product]
@@ -654,7 +654,7 @@ colby:
 
 processed-cheese:
   name: processed cheese
-  aliases: [American cheese, cheese singles, Velveeta, Dairylea]
+  aliases: [American cheese, cheese singles, Velveeta, Dairylea, Cheez Whiz, Laughing Cow]
   aisle: chilled
   links: [cheese]
   animal: [product]

@@ -140,7 +140,7 @@ whole-milk-powder:
 
 malted-milk-powder:
   name: malted milk powder
-  aliases: [malted milk, Horlicks, malt powder]
+  aliases: [malted milk, Horlicks, malt powder, Ovaltine, Milo]
   aisle: drinks
   links: [milk, barley, wheat, malt, milk-powder]
   animal: [product]
@@ -430,7 +430,7 @@ labneh:
 
 custard:
   name: custard
-  aliases: [ready-made custard, crème anglaise, vanilla custard]
+  aliases: [ready-made custard, crème anglaise, vanilla custard, crème pâtissière, pastry cream]
   aisle: chilled
   links: [milk, egg, vanilla]
   animal: [product]
@@ -455,7 +455,7 @@ dulce-de-leche:
 
 vanilla-ice-cream:
   name: vanilla ice cream
-  aliases: [ice cream]
+  aliases: [ice cream, gelato]
   aisle: frozen
   links: [milk, egg, cream, vanilla]
   animal: [product]
@@ -556,7 +556,7 @@ ghee:
 egg:
   name: egg
   plural: eggs
-  aliases: [whole egg, hen's egg, free-range egg, egg wash, beaten egg]
+  aliases: [whole egg, hen's egg, free-range egg, egg wash, beaten egg, Egg Beaters, century egg]
   aisle: chilled
   animal: [product]
   usda: '01123'
@@ -569,7 +569,7 @@ egg:
 egg-white:
   name: egg white
   plural: egg whites
-  aliases: [liquid egg white]
+  aliases: [liquid egg white, albumen]
   aisle: chilled
   links: [egg]
   animal: [product]

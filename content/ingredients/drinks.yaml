@@ -526,7 +526,7 @@ orange-liqueur:
 
 amaretto:
   name: amaretto
-  aliases: [almond liqueur]
+  aliases: [almond liqueur, Disaronno]
   aisle: drinks
   links: [alcohol, almond]
   estimate: { '14037': 0.65, '19335': 0.3 }
@@ -566,6 +566,15 @@ cream-liqueur:
   footprint: wine
   density: 1.05
   unit: ml
+
+advocaat:
+  name: advocaat
+  aisle: drinks
+  links: [egg-yolk, brandy, sugar]
+  animal: [product]
+  estimate: { '14037': 0.4, '19335': 0.28, '01125': 0.2 }
+  footprint: wine
+  density: 1.05
 
 creme-de-cassis:
   name: crème de cassis

@@ -11,7 +11,7 @@ fish:
 
 white-fish:
   name: white fish
-  aliases: [white fish fillet, firm white fish, John Dory, gurnard, orange roughy, hoki, ling, barramundi, pomfret]
+  aliases: [white fish fillet, firm white fish, John Dory, gurnard, orange roughy, hoki, ling, barramundi, pomfret, Bombay duck]
   aisle: meat-and-fish
   links: [fish]
   animal: [fish]
@@ -271,7 +271,7 @@ salmon:
 
 smoked-salmon:
   name: smoked salmon
-  aliases: [lox, cold-smoked salmon]
+  aliases: [lox, cold-smoked salmon, gravlax, gravadlax]
   aisle: meat-and-fish
   links: [fish, salmon]
   animal: [fish]
@@ -546,10 +546,19 @@ fish-finger:
   weights: { each: 28 }
   unit: g
 
+scampi:
+  name: breaded scampi
+  aliases: [scampi]
+  aisle: frozen
+  links: [langoustine, breadcrumbs]
+  animal: [fish]
+  estimate: { '15147': 0.55, '18079': 0.3, '04582': 0.08 }
+  footprint: prawns
+
 crab-stick:
   name: crab stick
   plural: crab sticks
-  aliases: [surimi, imitation crab, seafood stick, imitation crabmeat]
+  aliases: [surimi, imitation crab, seafood stick, imitation crabmeat, kamaboko]
   aisle: meat-and-fish
   links: [fish, crab, egg, wheat, soy]
   animal: [fish, product]

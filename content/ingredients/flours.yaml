@@ -299,7 +299,7 @@ chickpea-flour:
 
 soya-flour:
   name: soya flour
-  aliases: [soy flour]
+  aliases: [soy flour, kinako]
   aisle: baking
   links: [soy]
   usda: '16115'

@@ -500,6 +500,25 @@ cooked-rice:
   weights: { package: 250 }
   unit: g
 
+special-fried-rice:
+  name: special fried rice
+  aisle: grains
+  links: [fried-rice, pork, chicken, prawn]
+  animal: [meat, fish, product]
+  estimate: { '20445': 0.7, '01123': 0.1, '07029': 0.08, '15151': 0.07, '04582': 0.03, '16123': 0.02 }
+  footprint: rice
+  density: 0.67
+
+fried-rice:
+  name: egg fried rice
+  aliases: [fried rice]
+  aisle: grains
+  links: [rice, egg, soy-sauce, sesame-oil, spring-onion, peas]
+  animal: [product]
+  estimate: { '20445': 0.8, '01123': 0.15, '04582': 0.03, '16123': 0.02 }
+  footprint: rice
+  density: 0.67
+
 cooked-brown-rice:
   name: cooked brown rice
   aisle: grains
@@ -825,7 +844,7 @@ crisped-rice-cereal:
 wholewheat-cereal-biscuit:
   name: wholewheat cereal biscuit
   plural: wholewheat cereal biscuits
-  aliases: [Weetabix]
+  aliases: [Weetabix, Shreddies, Grape-Nuts]
   aisle: grains
   links: [wheat, barley, malt]
   usda: '42237'

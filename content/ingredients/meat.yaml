@@ -583,7 +583,7 @@ beef-liver:
 
 offal:
   name: offal
-  aliases: [liver, calves' liver, lamb's liver, sweetbreads, ox tongue, beef tongue, ox heart, ox kidney, chitterlings]
+  aliases: [liver, calves' liver, lamb's liver, sweetbreads, ox tongue, beef tongue, ox heart, ox kidney, chitterlings, Rocky Mountain oysters]
   aisle: meat-and-fish
   links: [beef, lamb, pork]
   animal: [meat]

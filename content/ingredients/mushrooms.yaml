@@ -176,7 +176,7 @@ porcini:
 
 mixed-mushrooms:
   name: mixed mushrooms
-  aliases: [wild mushroom, exotic mushroom, mixed wild mushroom]
+  aliases: [wild mushroom, exotic mushroom, mixed wild mushroom, lobster mushroom]
   aisle: produce
   links: [mushroom]
   estimate: { '11266': 0.4, '11987': 0.4, '11260': 0.2 }

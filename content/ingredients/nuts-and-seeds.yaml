@@ -38,6 +38,15 @@ trail-mix:
   weights: { handful: 30 }
   unit: g
 
+bombay-mix:
+  name: Bombay mix
+  aliases: [chevda]
+  aisle: nuts
+  links: [chickpea-flour, peanut, lentil, wheat, curry-powder]
+  estimate: { '16157': 0.55, '16087': 0.2, '04582': 0.22, '02047': 0.02 }
+  footprint: other-pulses
+  density: 0.56
+
 almond:
   name: almonds
   aliases: [whole almonds, raw almonds, natural almonds, roasted almonds]

@@ -364,6 +364,16 @@ cheese-ravioli:
   weights: { package: 250 }
   unit: g
 
+macaroni-cheese:
+  name: macaroni cheese
+  aliases: [mac and cheese, macaroni and cheese, mac n cheese]
+  aisle: chilled
+  links: [macaroni, cheese-sauce]
+  animal: [product]
+  estimate: { '20421': 0.55, '01164': 0.45 }
+  footprint: wheat-and-rye
+  density: 0.46
+
 gnocchi:
   name: gnocchi
   aliases: [potato gnocchi]
@@ -612,7 +622,7 @@ korean-rice-cakes:
 rice-paper:
   name: rice paper wrapper
   plural: rice paper wrappers
-  aliases: [rice paper, rice paper sheets, summer roll wrappers, banh trang]
+  aliases: [rice paper, rice paper sheets, summer roll wrappers, banh trang, rice paper wrap]
   aisle: grains
   links: [rice, cassava, tapioca]
   estimate: { '20061': 0.5, '20068': 0.45, '02047': 0.01 }

@@ -67,6 +67,16 @@ tofu-puffs:
   weights: { each: 13, piece: 13 }
   unit: g
 
+inari-age:
+  name: inari age
+  aliases: [inari, inari pocket]
+  aisle: chilled
+  links: [tofu-puffs, soy-sauce, dashi, mirin, sugar]
+  animal: [fish]
+  estimate: { '16129': 0.7, '19335': 0.15, '16123': 0.08 }
+  footprint: tofu
+  density: 0.3
+
 tofu-skin:
   name: tofu skin
   aliases: [yuba, bean curd skin, bean curd sheets]
@@ -151,7 +161,7 @@ soya-chunks:
 
 soya-mince:
   name: soya mince
-  aliases: [vegan mince, plant-based mince, soy mince, meatless crumbles, soy crumbles, plant-based ground beef, vegan ground beef, vegan beef, Beyond beef, Impossible beef]
+  aliases: [vegan mince, plant-based mince, soy mince, meatless crumbles, soy crumbles, plant-based ground beef, vegan ground beef, vegan beef, Beyond beef, Impossible beef, Beyond ground beef, Impossible ground beef, Beyond Meat, Impossible meat, Impossible pork]
   aisle: frozen
   links: [soy, barley, wheat, onion]
   estimate: { '16117': 0.33, '04582': 0.045, '02047': 0.007 }
@@ -163,7 +173,7 @@ soya-mince:
 
 mycoprotein-mince:
   name: mycoprotein mince
-  aliases: [Quorn mince, Quorn, Quorn pieces, vegetarian mince, veggie mince]
+  aliases: [Quorn mince, Quorn, Quorn pieces, vegetarian mince, veggie mince, meat-free mince]
   aisle: frozen
   links: [egg, barley, wheat, soy, mushroom]
   animal: [product]
@@ -188,7 +198,7 @@ seitan:
 vegan-sausage:
   name: vegan sausage
   plural: vegan sausages
-  aliases: [plant-based sausage, meatless sausage]
+  aliases: [plant-based sausage, meatless sausage, Beyond sausage, Beyond Meat sausage, Impossible sausage, THIS Isn't Pork sausage]
   aisle: chilled
   links: [soy, wheat, barley, onion, sulphites]
   usda: '16107'
@@ -241,7 +251,7 @@ veggie-burger:
 
 vegan-bacon:
   name: vegan bacon
-  aliases: [meatless bacon, plant-based bacon, tempeh bacon]
+  aliases: [meatless bacon, plant-based bacon, tempeh bacon, THIS Isn't Bacon]
   aisle: chilled
   links: [soy, wheat]
   usda: '16104'
@@ -253,7 +263,7 @@ vegan-bacon:
 
 vegan-chicken-pieces:
   name: vegan chicken pieces
-  aliases: [vegan chicken, plant-based chicken, meatless chicken]
+  aliases: [vegan chicken, plant-based chicken, meatless chicken, Impossible chicken, THIS Isn't Chicken]
   aisle: chilled
   links: [soy, wheat]
   usda: '43128'

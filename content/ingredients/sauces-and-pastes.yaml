@@ -81,6 +81,16 @@ teriyaki-sauce:
   density: 1.2
   unit: tbsp
 
+unagi-sauce:
+  name: unagi sauce
+  aliases: [eel sauce]
+  aisle: sauces
+  links: [soy-sauce, mirin, eel, sugar]
+  animal: [fish]
+  estimate: { '06112': 1 }
+  footprint: tofu
+  density: 1.2
+
 ponzu:
   name: ponzu
   aliases: [ponzu sauce]
@@ -94,7 +104,7 @@ ponzu:
 
 noodle-soup-base:
   name: tsuyu
-  aliases: [mentsuyu, noodle soup base]
+  aliases: [mentsuyu, noodle soup base, shiro dashi]
   aisle: sauces
   links: [soy-sauce, dashi, mirin]
   animal: [fish]
@@ -124,6 +134,26 @@ oyster-sauce:
   footprint: fish
   density: 1.2
   unit: tbsp
+
+pad-thai-sauce:
+  name: pad Thai sauce
+  aliases: [pad Thai paste]
+  aisle: sauces
+  links: [fish-sauce, tamarind, soy-sauce, peanut, garlic, shallot, sugar]
+  animal: [fish]
+  estimate: { '19335': 0.35, '06179': 0.2, '09322': 0.15 }
+  footprint: beet-sugar
+  density: 1.2
+
+stir-fry-sauce:
+  name: stir-fry sauce
+  aliases: [yakisoba sauce, char siu sauce, chow mein sauce]
+  aisle: sauces
+  links: [oyster-sauce, soy-sauce, sesame-oil, garlic, ginger]
+  animal: [fish]
+  estimate: { '06176': 0.5, '06175': 0.5 }
+  footprint: fish
+  density: 1.2
 
 vegan-oyster-sauce:
   name: mushroom stir-fry sauce
@@ -256,7 +286,7 @@ xo-sauce:
 
 shrimp-paste:
   name: shrimp paste
-  aliases: [belacan, terasi, kapi, prawn paste, saeujeot, bagoong]
+  aliases: [belacan, terasi, kapi, prawn paste, saeujeot, bagoong, mam tom]
   aisle: sauces
   links: [prawn]
   animal: [fish]
@@ -320,7 +350,7 @@ wholegrain-mustard:
 
 english-mustard:
   name: English mustard
-  aliases: [hot mustard]
+  aliases: [hot mustard, Colman's]
   aisle: sauces
   links: [mustard, wheat, ground-turmeric]
   estimate: { '02046': 0.66, '02024': 0.2, '19335': 0.08, '02047': 0.06 }
@@ -352,6 +382,7 @@ brown-sauce:
 
 steak-sauce:
   name: steak sauce
+  aliases: [A1 sauce]
   aisle: sauces
   links: [tomato, garlic, onion, celery, grape]
   usda: '27048'
@@ -385,7 +416,7 @@ worcestershire-sauce:
 
 vegan-worcestershire-sauce:
   name: vegan Worcestershire sauce
-  aliases: [vegetarian Worcestershire sauce, Henderson's Relish]
+  aliases: [vegetarian Worcestershire sauce, Henderson's Relish, anchovy-free Worcestershire sauce]
   aisle: sauces
   links: [barley, soy, wheat, tamarind, onion, garlic, malt-vinegar]
   estimate: { '06971': 1 }
@@ -405,7 +436,7 @@ tonkatsu-sauce:
 
 hot-sauce:
   name: hot sauce
-  aliases: [hot pepper sauce, chilli sauce, chili sauce, pepper sauce, hot chilli sauce]
+  aliases: [hot pepper sauce, chilli sauce, chili sauce, pepper sauce, hot chilli sauce, Frank's RedHot]
   aisle: sauces
   links: [chilli, garlic, vinegar]
   usda: '06168'
@@ -468,7 +499,7 @@ sambal-oelek:
 
 chilli-crisp:
   name: chilli crisp
-  aliases: [chili crisp, crispy chilli oil, chili crunch]
+  aliases: [chili crisp, crispy chilli oil, chili crunch, chiu chow chilli oil]
   aisle: sauces
   links: [chilli, onion, garlic, soy, peanut, sesame-seeds, sichuan-pepper]
   estimate: { '04044': 0.62, '11962': 0.2, '11284': 0.1, '02047': 0.035 }
@@ -750,7 +781,7 @@ mango-chutney:
 
 chutney:
   name: chutney
-  aliases: [fruit chutney, Branston pickle, ploughman's pickle]
+  aliases: [fruit chutney, Branston pickle, ploughman's pickle, Branston]
   aisle: sauces
   links: [onion, apple, barley, mustard, sulphites, malt-vinegar]
   estimate: { '09003': 0.35, '11282': 0.2, '19335': 0.3, '02047': 0.02 }
@@ -843,7 +874,7 @@ liquid-smoke:
 
 liquid-seasoning:
   name: liquid seasoning
-  aliases: [Maggi seasoning, Maggi jugo, Maggi sauce]
+  aliases: [Maggi seasoning, Maggi jugo, Maggi sauce, Maggi]
   aisle: sauces
   links: [wheat, soy]
   estimate: { '16125': 1 }
@@ -897,6 +928,16 @@ enchilada-sauce:
   weights: { can: 283 }
   unit: g
 
+mole-sauce:
+  name: mole sauce
+  aliases: [mole, mole poblano, mole negro, mole paste]
+  aisle: sauces
+  links: [ancho-chilli, sesame-seeds, peanut, almond, chocolate, wheat, soy, onion, garlic, lard]
+  animal: [meat]
+  estimate: { '27063': 0.75, '16087': 0.1, '12201': 0.05, '19904': 0.05, '04582': 0.05 }
+  footprint: tomatoes
+  density: 1.05
+
 tomato-pasta-sauce:
   name: tomato pasta sauce
   aliases: [marinara, marinara sauce, pasta sauce, spaghetti sauce]
@@ -923,7 +964,7 @@ meat-ragu:
 
 pesto:
   name: pesto
-  aliases: [basil pesto, green pesto, pesto sauce, pesto Genovese]
+  aliases: [basil pesto, green pesto, pesto sauce, pesto Genovese, pesto alla Genovese]
   aisle: sauces
   links: [basil, pine-nuts, cashew, parmesan, grana-padano, garlic, olive-oil]
   animal: [meat, product]
@@ -990,6 +1031,15 @@ chimichurri:
   density: 0.95
   unit: tbsp
 
+zhoug:
+  name: zhoug
+  aliases: [zhug, schug]
+  aisle: sauces
+  links: [coriander, green-chilli, garlic, ground-cumin, ground-cardamom, olive-oil]
+  estimate: { '11297': 0.35, '04053': 0.42, '02048': 0.16, '11215': 0.05, '02047': 0.015 }
+  footprint: olive-oil
+  density: 0.95
+
 ajvar:
   name: ajvar
   aisle: sauces
@@ -1034,6 +1084,7 @@ roux:
 
 cheese-sauce:
   name: cheese sauce
+  aliases: [Mornay sauce, nacho cheese, nacho cheese sauce, queso dip]
   aisle: sauces
   links: [cheese, wheat, mustard]
   animal: [product]
@@ -1053,6 +1104,15 @@ hollandaise:
   footprint: cheese
   density: 1
   unit: tbsp
+
+beurre-blanc:
+  name: beurre blanc
+  aisle: sauces
+  links: [butter, white-wine, shallot]
+  animal: [product]
+  estimate: { '01001': 0.65, '14106': 0.25, '11677': 0.1 }
+  footprint: cheese
+  density: 1
 
 hummus:
   name: hummus
@@ -1111,6 +1171,14 @@ baba-ganoush:
   density: 1.02
   weights: { tub: 170 }
   unit: g
+
+muhammara:
+  name: muhammara
+  aisle: chilled
+  links: [roasted-red-peppers, walnut, bread, pomegranate-molasses, garlic, chilli, olive-oil]
+  estimate: { '11943': 0.6, '12155': 0.22, '18079': 0.1, '04053': 0.08 }
+  footprint: other-vegetables
+  density: 1.02
 
 mayonnaise:
   name: mayonnaise
@@ -1234,6 +1302,26 @@ ranch-dressing:
   density: 1
   unit: tbsp
 
+sesame-dressing:
+  name: sesame dressing
+  aliases: [goma dressing]
+  aisle: sauces
+  links: [sesame-seeds, soy-sauce, mayonnaise]
+  animal: [product]
+  estimate: { '04025': 0.4, '12166': 0.2, '16123': 0.12, '19335': 0.1 }
+  footprint: rapeseed-oil
+  density: 1
+
+green-goddess-dressing:
+  name: green goddess dressing
+  aliases: [green goddess]
+  aisle: sauces
+  links: [mayonnaise, soured-cream, anchovy, tarragon, chives, parsley]
+  animal: [fish, product]
+  estimate: { '04639': 1 }
+  footprint: rapeseed-oil
+  density: 1
+
 caesar-dressing:
   name: Caesar dressing
   aliases: [Caesar salad dressing]
@@ -1259,6 +1347,7 @@ blue-cheese-dressing:
 
 thousand-island-dressing:
   name: Thousand Island dressing
+  aliases: [Russian dressing, burger sauce, fry sauce]
   aisle: sauces
   links: [mayonnaise, ketchup, cucumber, gherkin]
   animal: [product]
@@ -1267,6 +1356,16 @@ thousand-island-dressing:
   footprint: rapeseed-oil
   density: 1
   unit: tbsp
+
+marie-rose-sauce:
+  name: Marie Rose sauce
+  aliases: [Marie Rose, prawn cocktail sauce]
+  aisle: sauces
+  links: [mayonnaise, ketchup, worcestershire-sauce]
+  animal: [fish, product]
+  estimate: { '04017': 1 }
+  footprint: rapeseed-oil
+  density: 1
 
 honey-mustard-dressing:
   name: honey mustard dressing

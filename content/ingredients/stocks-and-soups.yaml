@@ -13,7 +13,7 @@ vegetable-stock:
 
 vegan-chicken-stock:
   name: vegan chicken-style stock
-  aliases: [vegan chicken stock]
+  aliases: [vegan chicken stock, no-chicken stock]
   aisle: tins
   links: [vegetable-stock, soy]
   estimate: { '06700': 1 }
@@ -313,7 +313,7 @@ gravy-granules:
 
 gravy:
   name: gravy
-  aliases: [beef gravy, brown gravy]
+  aliases: [beef gravy, brown gravy, demi-glace]
   aisle: tins
   links: [celery, onion, beef, wheat, soy]
   animal: [meat]

@@ -118,7 +118,7 @@ jaggery:
 
 honey:
   name: honey
-  aliases: [runny honey, clear honey, raw honey, set honey, manuka, manuka honey]
+  aliases: [runny honey, clear honey, raw honey, set honey, manuka, manuka honey, honeycomb]
   aisle: baking
   animal: [product]
   usda: '19296'
@@ -498,7 +498,7 @@ chocolate-chips:
 
 milk-chocolate:
   name: milk chocolate
-  aliases: [milk chocolate chips, milk chocolate buttons, Hershey's Kisses]
+  aliases: [milk chocolate chips, milk chocolate buttons, Hershey's Kisses, Cadbury Flake]
   aisle: baking
   links: [chocolate, milk, soy, sugar]
   animal: [product]
@@ -511,7 +511,7 @@ milk-chocolate:
 
 filled-chocolate-bar:
   name: filled chocolate bar
-  aliases: [Mars bar, Maltesers, Twix, KitKat]
+  aliases: [Mars bar, Maltesers, Twix, KitKat, Crunchie, Creme Egg, Rolos, Milky Way]
   aisle: baking
   links: [milk-chocolate, barley, wheat, egg, malt]
   animal: [product]
@@ -519,6 +519,26 @@ filled-chocolate-bar:
   footprint: dark-chocolate
   density: 0.71
   unit: g
+
+nut-chocolates:
+  name: nut chocolates
+  aliases: [Ferrero Rocher, Kinder Bueno, Toblerone, Daim, Heath bar]
+  aisle: baking
+  links: [milk-chocolate, hazelnut, almond, wheat, egg]
+  animal: [product]
+  estimate: { '19120': 0.75, '12120': 0.25 }
+  footprint: dark-chocolate
+  density: 0.71
+
+peanut-chocolate-bar:
+  name: peanut chocolate sweets
+  aliases: [Snickers, Reese's, Reese's Pieces, peanut butter cup, Butterfinger, peanut M&M's]
+  aisle: baking
+  links: [milk-chocolate, peanut, egg]
+  animal: [product]
+  estimate: { '19120': 0.6, '16087': 0.25, '19335': 0.15 }
+  footprint: dark-chocolate
+  density: 0.71
 
 white-chocolate:
   name: white chocolate
@@ -617,6 +637,16 @@ chocolate-sauce:
   density: 1.28
   unit: tbsp
 
+ganache:
+  name: chocolate ganache
+  aliases: [ganache]
+  aisle: baking
+  links: [dark-chocolate, double-cream]
+  animal: [product]
+  estimate: { '19904': 0.5, '01053': 0.41, '01003': 0.09 }
+  footprint: dark-chocolate
+  density: 1.28
+
 caramel-sauce:
   name: caramel sauce
   aliases: [toffee sauce, butterscotch sauce, salted caramel sauce]
@@ -682,7 +712,7 @@ marshmallows:
 
 gummy-sweets:
   name: gummy sweets
-  aliases: [gummy bears, gummies, Haribo, jelly babies, wine gums]
+  aliases: [gummy bears, gummies, Haribo, jelly babies, wine gums, jelly beans, candy corn]
   aisle: baking
   links: [sugar, gelatine]
   animal: [meat]
@@ -747,6 +777,35 @@ nougat:
   footprint: cane-sugar
   density: 0.9
   unit: g
+
+baklava:
+  name: baklava
+  aisle: baking
+  links: [filo-pastry, butter, honey, pistachio, walnut, sugar]
+  animal: [product]
+  estimate: { '18338': 0.3, '12155': 0.25, '19296': 0.25, '01001': 0.15 }
+  footprint: wheat-and-rye
+  density: 0.9
+
+liquorice:
+  name: liquorice
+  aliases: [licorice]
+  aisle: baking
+  links: [black-treacle, wheat, aniseed, gelatine]
+  animal: [meat]
+  estimate: { '19304': 0.4, '20481': 0.3, '19335': 0.25 }
+  footprint: cane-sugar
+  density: 0.9
+
+turkish-delight:
+  name: Turkish delight
+  aliases: [lokum]
+  aisle: baking
+  links: [sugar, cornflour, rose-water, gelatine, pistachio]
+  animal: [meat]
+  estimate: { '19335': 0.75, '20027': 0.12 }
+  footprint: beet-sugar
+  density: 0.9
 
 crystallised-ginger:
   name: crystallised ginger

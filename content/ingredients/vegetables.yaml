@@ -20,7 +20,7 @@ alliums:
 red-onion:
   name: red onion
   plural: red onions
-  aliases: [purple onion]
+  aliases: [purple onion, red onion rings]
   aisle: produce
   links: [onion]
   usda: '11282'
@@ -1743,7 +1743,7 @@ stir-fry-vegetables:
 
 soffritto:
   name: soffritto
-  aliases: [sofritto, mirepoix]
+  aliases: [sofritto, mirepoix, soffritto mix]
   aisle: produce
   links: [onion, carrot, celery]
   estimate: { '11282': 0.4, '11124': 0.3, '11143': 0.3 }

@@ -271,6 +271,16 @@ hash-browns:
   density: 0.6
   weights: { each: 60, package: 850 }
 
+onion-rings:
+  name: battered onion rings
+  aliases: [onion rings]
+  aisle: frozen
+  links: [onion, wheat, milk]
+  animal: [product]
+  estimate: { '11282': 0.5, '20481': 0.3, '04582': 0.14 }
+  footprint: onions-and-leeks
+  density: 0.6
+
 potato-puffs:
   name: potato puffs
   aliases: [tater tots]
@@ -335,6 +345,24 @@ potato-salad:
   fdcId: 169269
   footprint: potatoes
   plant: potato
+  density: 1.05
+
+greek-salad:
+  name: Greek salad
+  aisle: chilled
+  links: [feta, tomato, cucumber, olive, red-onion, green-pepper, olive-oil, oregano]
+  animal: [product]
+  estimate: { '11529': 0.4, '11205': 0.3, '01019': 0.15, '09193': 0.05, '11282': 0.05, '04053': 0.05 }
+  footprint: tomatoes
+  density: 1.05
+
+tabbouleh:
+  name: tabbouleh
+  aliases: [tabouli]
+  aisle: chilled
+  links: [bulgur, parsley, mint, tomato, onion, lemon, olive-oil]
+  estimate: { '20013': 0.4, '11529': 0.3, '11297': 0.2, '04053': 0.07 }
+  footprint: wheat-and-rye
   density: 1.05
 
 vanilla-pudding-mix:
@@ -468,7 +496,7 @@ cream-cheese-frosting:
 
 sugar-coated-chocolates:
   name: sugar-coated chocolates
-  aliases: [M&M's, Smarties]
+  aliases: [M&M's, Smarties, Mini Eggs]
   aisle: baking
   links: [milk-chocolate]
   animal: [product]
@@ -884,6 +912,17 @@ chicken-sausage:
   density: 0.6
   weights: { each: 80, package: 340 }
 
+chicken-nuggets:
+  name: chicken nuggets
+  aliases: [popcorn chicken, chicken goujons]
+  aisle: meat-and-fish
+  links: [chicken, breadcrumbs, egg, milk]
+  animal: [meat, product]
+  estimate: { '05062': 0.6, '18079': 0.25, '04582': 0.12 }
+  footprint: poultry
+  density: 0.6
+  weights: { each: 18 }
+
 beef-sausage:
   name: beef sausage
   aisle: meat-and-fish
@@ -929,7 +968,7 @@ pulled-pork:
 
 pork-scratchings:
   name: pork scratchings
-  aliases: [pork rinds]
+  aliases: [pork rinds, chicharrones, crackling, pork crackling]
   aisle: other
   links: [pork]
   animal: [meat]

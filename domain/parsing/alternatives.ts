@@ -2,7 +2,7 @@ import { findDietClaims } from './dietClaims';
 import type { FoodWords } from './foodWords';
 import type { PhraseIndex } from './phraseIndex';
 import { readUnit } from './readUnit';
-import { splitSegments } from './segments';
+import { splitSegments, type Segment } from './segments';
 import { createTokenSet, isModifier } from './vocabulary';
 
 /** Words that ask for the food which a substitute imitates: "or regular". */
@@ -26,33 +26,58 @@ const EXAMPLE_START = /^(?:such|like)$/;
 
 /** Matches a note clause that offers or adds a food, up to where that food starts. */
 const FOOD_CLAUSE_START =
-  /^(?:or |(?:cooked|boiled|fried|roasted) (?:in|with) |(?=(?:regular|normal|ordinary) (?:is|are|will|work)\b))/;
+  /^(?:or |(?:cooked|boiled|fried|roasted|sauteed|brushed|dressed|marinated|stuffed|topped|tossed) (?:in|with) |(?=(?:regular|normal|ordinary) (?:is|are|will|work)\b))/;
 
-/** Lists the tokens of each food that a note offers or adds. */
-function listNoteFoods(index: PhraseIndex, noteClauses: string[][]) {
+/** Matches a note clause that allows another kind of the food, and captures that kind. */
+const SUBSTITUTE_CLAUSE =
+  /^(?:(?:you )?(?:can|could) (?:also )?(?:use|sub)|sub|substitute|swap (?:for|with)) (.+)$|^(.{1,30}?) (?:(?:will |would )?also work|(?:(?:will |would )?work|is fine)(?: \w+)? (?:too|as well))/;
+
+/** Matches the condition in "or Greek if you like". */
+const CONDITION = / (?:if|for|instead|when)\b.*/;
+
+/** Drops the clauses from "such as" on, which list varieties. */
+export function omitExamples(noteClauses: string[][]): string[][] {
   const exampleIndex = noteClauses.findIndex(([firstToken = '']) =>
     EXAMPLE_START.test(firstToken),
   );
-  return noteClauses
-    .slice(0, exampleIndex === -1 ? undefined : exampleIndex)
+  return noteClauses.slice(0, exampleIndex === -1 ? undefined : exampleIndex);
+}
+
+/** Lists the tokens of each food that a note offers or adds. */
+export function listNoteFoods(
+  index: PhraseIndex,
+  noteClauses: string[][],
+): Segment[] {
+  return omitExamples(noteClauses)
     .map(tokens => tokens.join(' '))
     .filter(clause => FOOD_CLAUSE_START.test(clause))
-    .map(clause => clause.replace(FOOD_CLAUSE_START, '').split(' '))
+    .map(clause =>
+      clause.replace(FOOD_CLAUSE_START, '').replace(CONDITION, '').split(' '),
+    )
     .flatMap(tokens => splitSegments(index, tokens))
     .filter(({ connector }) => connector === '' || connector === 'or');
 }
 
-/** Lists the alternatives and additions that contain no name from the table. */
-function listUnnamedFoods(
+/** Lists the tokens of each alternative and addition. */
+function listOtherFoods(
   index: PhraseIndex,
   { segments, noteClauses }: FoodWords,
 ): string[][] {
   const nameFoods = segments.filter(
     ({ connector }) => connector === 'or' || connector === 'with',
   );
-  return [...nameFoods, ...listNoteFoods(index, noteClauses)]
-    .map(({ tokens }) => tokens)
-    .filter(tokens => index.findPhrases(tokens).length === 0);
+  return [...nameFoods, ...listNoteFoods(index, noteClauses)].map(
+    ({ tokens }) => tokens,
+  );
+}
+
+/** Returns the tokens of "AP" for "rice flour (AP works too)". */
+function listSubstitutes(noteClauses: string[][]): string[][] {
+  return noteClauses.flatMap(tokens => {
+    const match = SUBSTITUTE_CLAUSE.exec(tokens.join(' '));
+    const substitute = match?.[1] ?? match?.[2];
+    return substitute ? [substitute.replace(CONDITION, '').split(' ')] : [];
+  });
 }
 
 function isConventional(tokens: string[]): boolean {
@@ -77,7 +102,8 @@ function findImpliedId(
   tokens: string[],
   nameTokens: string[],
 ): string | undefined {
-  const prefix = isConventional(tokens) ? [] : tokens;
+  const namesNoFood = index.findPhrases(tokens).length === 0;
+  const prefix = namesNoFood && isConventional(tokens) ? [] : tokens;
   return [2, 1]
     .filter(length => prefix.length > 0 || length < nameTokens.length)
     .map(length => index.findExact([...prefix, ...nameTokens.slice(-length)]))
@@ -87,9 +113,10 @@ function findImpliedId(
 /** Returns the ids of the foods that alternatives refer to without naming them. */
 export function listImpliedIds(index: PhraseIndex, words: FoodWords): string[] {
   const nameTokens = words.segments[0]?.tokens ?? [];
-  return listUnnamedFoods(index, words).flatMap(
-    tokens => findImpliedId(index, tokens, nameTokens) ?? [],
-  );
+  return [
+    ...listOtherFoods(index, words),
+    ...listSubstitutes(words.noteClauses),
+  ].flatMap(tokens => findImpliedId(index, tokens, nameTokens) ?? []);
 }
 
 /**
@@ -99,7 +126,8 @@ export function listImpliedIds(index: PhraseIndex, words: FoodWords): string[] {
 export function hasUnknownFood(index: PhraseIndex, words: FoodWords): boolean {
   const nameTokens = words.segments[0]?.tokens ?? [];
   const isSubstitute = findDietClaims(index, nameTokens).length > 0;
-  return listUnnamedFoods(index, words)
+  return listOtherFoods(index, words)
+    .filter(tokens => index.findPhrases(tokens).length === 0)
     .filter(tokens => !findImpliedId(index, tokens, nameTokens))
     .filter(tokens => findDietClaims(index, tokens).length === 0)
     .some(

@@ -5,6 +5,8 @@ import { createTokenSet } from './vocabulary';
 /** Words such as "vegan" or "egg-free", which rule foods out. */
 export interface DietClaim {
   tokens: string[];
+  /** The words that start the name of a food which meets the claim. */
+  namePrefix: string[];
   /** The index of the token after the claim. */
   end: number;
   excludesFood(ingredient: IngredientSummary): boolean;
@@ -25,6 +27,8 @@ const EXCLUSIONS_BY_CLAIM = new Map(
     'meat free': FLESH,
     fishless: FLESH,
     'fish free': FLESH,
+    'rennet free': FLESH,
+    'gelatine free': FLESH,
     mock: FLESH,
     faux: FLESH,
     'dairy free': 'milk',
@@ -35,6 +39,7 @@ const EXCLUSIONS_BY_CLAIM = new Map(
     'egg free': 'egg',
     gf: 'gluten',
     'gluten free': 'gluten',
+    'grain free': 'gluten',
     'wheat free': 'wheat',
     'nut free': 'tree-nuts',
     'peanut free': 'peanut',
@@ -85,6 +90,7 @@ export function findDietClaims(
     }
     const excludesFood = (ingredient: IngredientSummary) =>
       isExcluded(index, ingredient, exclusion);
-    return { tokens: claimTokens, end, excludesFood };
+    const namePrefix = exclusion === ANIMAL ? ['vegan'] : claimTokens;
+    return { tokens: claimTokens, namePrefix, end, excludesFood };
   });
 }

@@ -1,10 +1,11 @@
 import type { IngredientSummary } from '../ingredients/types';
 import { findDietClaims, isNegated } from './dietClaims';
+import { isDishPrefix } from './dishWords';
 import { findVariant, type Phrase, type PhraseIndex } from './phraseIndex';
 import { createTokenSet, FORM_WORDS, isModifier } from './vocabulary';
 
 /** More tokens than this are a sentence, not the name of a food. */
-const MAX_TOKEN_COUNT = 16;
+export const MAX_TOKEN_COUNT = 16;
 
 /** Nouns that the preceding word can turn into another food: "shea butter". */
 const GENERIC_NOUNS = createTokenSet(`
@@ -16,14 +17,6 @@ const GENERIC_NOUNS = createTokenSet(`
 const FLAVOURS = createTokenSet(`
   vanilla garlic herb lemon lime orange chilli honey maple cinnamon basil
   rosemary sesame salt sugar
-`);
-
-/** Words that make a food a dish with unstated ingredients: "breaded mushrooms". */
-const DISH_WORDS = createTokenSet(`
-  battered breaded crumbed tempura katsu coated crusted covered dipped frosted
-  glazed wrapped stuffed filled loaded creamed devilled deviled scalloped
-  gratin confit dirty malted nutty alfredo amatriciana caesar carbonara makhani
-  puttanesca seppia tonkotsu
 `);
 
 /** Descriptors that name another food when they come last: "lamb fat". */
@@ -39,14 +32,6 @@ function isNeutralSuffix(suffix: string[], food: IngredientSummary): boolean {
         isModifier(token) ||
         (food.aisle === 'spices' && SPICE_FORMS.has(token)),
     )
-  );
-}
-
-/** True when `prefix` followed by `food` is a dish made from that food. */
-function isDishPrefix(prefix: string[], food: IngredientSummary): boolean {
-  return prefix.some(
-    token =>
-      DISH_WORDS.has(token) || (token === 'creamy' && food.aisle === 'produce'),
   );
 }
 
@@ -135,7 +120,9 @@ function applyDietClaims(
   const claims = findDietClaims(index, tokens);
   const candidates = [
     food,
-    ...claims.flatMap(claim => findVariant(index, claim.tokens, food) ?? []),
+    ...claims.flatMap(
+      claim => findVariant(index, claim.namePrefix, food) ?? [],
+    ),
   ];
   return (
     candidates.find(

@@ -1,9 +1,11 @@
 import { expandLinks } from '../ingredients/links';
+import type { IngredientSummary } from '../ingredients/types';
 import { listImpliedIds } from './alternatives';
 import { findDietClaims, isNegated } from './dietClaims';
 import type { FoodWords } from './foodWords';
+import { listInferredFoods } from './inferredFoods';
 import { findFoodPhrases } from './matchSegment';
-import type { Phrase, PhraseIndex } from './phraseIndex';
+import { findVariant, type Phrase, type PhraseIndex } from './phraseIndex';
 import { splitSegments, type Segment } from './segments';
 import { createTokenSet, isModifier } from './vocabulary';
 
@@ -14,6 +16,18 @@ const PLANT_BASES = createTokenSet(`
 const IMITATED_FOODS = createTokenSet('milk butter egg');
 /** How many tokens before a food a claim such as "vegan" may start. */
 const CLAIM_WINDOW = 6;
+
+/** Returns the ids that an imitation of `food` is usually made of. */
+function listImitationIds(index: PhraseIndex, food: IngredientSummary) {
+  if (food.aisle === 'meat-and-fish') {
+    return ['soy', 'wheat'].filter(id => index.table.has(id));
+  }
+  // Vegan ricotta has no entry, but vegan cheese has.
+  return [food.id, ...food.linkedIds]
+    .flatMap(id => index.table.get(id) ?? [])
+    .filter(({ aisle }) => aisle === food.aisle)
+    .flatMap(category => findVariant(index, ['vegan'], category)?.id ?? []);
+}
 
 /** Returns the food of `phrase`, or what remains of it under a diet claim. */
 function listPhraseIds(
@@ -33,11 +47,23 @@ function listPhraseIds(
   if (claims.length === 0) {
     return [ingredient.id];
   }
-  // Vegetarian Gruyère is still made of milk.
-  return expandLinks(ingredient.linkedIds, index.table).filter(id => {
-    const linkedFood = index.table.get(id);
-    return linkedFood && !claims.some(claim => claim.excludesFood(linkedFood));
-  });
+  const isAllowed = (id: string) => {
+    const food = index.table.get(id);
+    return food && !claims.some(claim => claim.excludesFood(food));
+  };
+  const remainingIds = expandLinks(ingredient.linkedIds, index.table).filter(
+    isAllowed,
+  );
+  // Vegetarian Gruyère is still made of milk; vegan Gruyère is an imitation.
+  const isImitation =
+    ingredient.animalProduct &&
+    !remainingIds.some(id => index.table.get(id)?.animalProduct);
+  return isImitation
+    ? [
+        ...remainingIds,
+        ...listImitationIds(index, ingredient).filter(isAllowed),
+      ]
+    : remainingIds;
 }
 
 /** True for the second word of "flax egg" and "macadamia milk". */
@@ -105,5 +131,13 @@ export function listMentionedIds(
     .flatMap(({ tokens }) =>
       listSegmentIds(index, completeKind(index, tokens, noun), false),
     );
-  return [...nameIds, ...noteIds, ...listImpliedIds(index, words)];
+  const inferredIds = listInferredFoods(index, words)
+    .filter(({ tokens, phrase }) => !isNegated(tokens, phrase))
+    .flatMap(({ tokens, phrase }) => listPhraseIds(index, tokens, phrase));
+  return [
+    ...nameIds,
+    ...noteIds,
+    ...listImpliedIds(index, words),
+    ...inferredIds,
+  ];
 }

@@ -21,7 +21,7 @@ const NO_AMOUNT: LineAmount = {
 };
 
 const LABEL =
-  /^(?:optional|garnish|topping|to (?:serve|garnish|finish)|for )[a-z ]{0,30}:|^\(optional\)|^(?:0 )?(?:to (?:your )?taste|as (?:needed|required|you like))\b/i;
+  /^(?:optional|garnish|topping|to (?:serve|garnish|finish)|for )[a-z ]{0,30}:|^(?:garnish|toppings?) [-–—] |^\(optional\)|^(?:0 )?(?:to (?:your )?taste|as (?:needed|required|you like))\b/i;
 const APPROXIMATION =
   /^(?:(?:about|approx(?:imately)?\.?|around|roughly|up to|at least|most of|just (?:under|over)|another|plus|scant|generous|heaped|heaping|rounded|level|good|an?) |[~≈] ?){1,3}/i;
 const PART_OF_FOOD =
@@ -32,6 +32,16 @@ const SIZE_WORDS =
   /^(?:(?:very|extra)[ -])?(?:small|sm|medium|med|md|large|lg|big|jumbo)(?:(?: to | or |[-/])(?:medium|large))?(?:[ -]sized?)?[.,]? (?!grain|or )/i;
 const VAGUE_AMOUNT =
   /^(?:an? )?(?:(?:small|big|good|generous) )?(?:few|couple|some|little(?! gem)|bit|drizzle|squeeze|sprinkl(?:e|ing)(?= of)|dollop|glug|touch|plenty)(?: of)? /i;
+
+const FULL_WIDTH_ASCII = /[\uff01-\uff5e]+/g;
+const SPOON_JOINED_TO_FOOD = /(\d ?tb?sp)(?!oon)(?=[a-z]{3})/i;
+
+function normalizeLine(text: string): string {
+  return stripBullet(cleanText(text))
+    .replace(FULL_WIDTH_ASCII, characters => characters.normalize('NFKC'))
+    .replace(SPOON_JOINED_TO_FOOD, '$1 ')
+    .replace(/\(e?s\)/gi, '');
+}
 
 /** An article is no quantity, but it marks where the food starts. */
 function readArticle(text: string): ReadResult<LineAmount> | null {
@@ -79,7 +89,7 @@ function extractAmount(text: string): ReadResult<LineAmount> {
 
 /** Splits an ingredient line into its amount, its food and the cook's remarks. */
 export function parseIngredientLine(text: string): ParsedLine {
-  const line = stripBullet(cleanText(text)).replace(/\(e?s\)/gi, '');
+  const line = normalizeLine(text);
   const label = readPattern(line, LABEL);
   const hasLabel = label !== null && label.rest !== '';
   const { value: amount, rest } = extractAmount(hasLabel ? label.rest : line);

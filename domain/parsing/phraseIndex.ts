@@ -1,4 +1,4 @@
-import { indexById } from '../collections';
+import { groupBy, indexById, listUnique } from '../collections';
 import { expandLinks } from '../ingredients/links';
 import type { IngredientSummary, IngredientTable } from '../ingredients/types';
 import { AMBIGUOUS_FAMILY_IDS, listDefaultMembers } from './defaultMembers';
@@ -17,6 +17,13 @@ export interface PhraseIndex {
   findExact(tokens: readonly string[]): IngredientSummary | undefined;
   /** Returns, in order, every phrase that is not part of a longer one. */
   findPhrases(tokens: readonly string[]): Phrase[];
+  /** Returns the phrase that includes the token at `tokenIndex`. */
+  findPhraseAt(
+    tokens: readonly string[],
+    tokenIndex: number,
+  ): Phrase | undefined;
+  /** Lists the words of all names that start with the letter `initial`. */
+  listWordsByInitial(initial: string): readonly string[];
   /** True when `ingredient` is, contains or is a kind of the food `id`. */
   reachesId(ingredient: IngredientSummary, id: string): boolean;
 }
@@ -29,9 +36,9 @@ export function listNames(ingredient: IngredientSummary): string[] {
 }
 
 /** Keys have no spaces, so "bread crumbs" finds "breadcrumbs". */
-function createKeyBuilder(): (name: string) => string {
-  // Names share most of their words, and tokenising dominates the build time.
-  const keysByWord = new Map<string, string>();
+function createKeyBuilder(
+  keysByWord: Map<string, string>,
+): (name: string) => string {
   return name => {
     let key = '';
     for (const word of name.split(' ')) {
@@ -49,7 +56,9 @@ export function createPhraseIndex(
   // A later entry replaces an earlier one that has the same id or name.
   const entries = [...ingredients, ...listDefaultMembers(ingredients)];
   const table = indexById(entries);
-  const getKey = createKeyBuilder();
+  // Names share most of their words, and tokenising dominates the build time.
+  const keysByWord = new Map<string, string>();
+  const getKey = createKeyBuilder(keysByWord);
   const ingredientsByKey = new Map<string, IngredientSummary>();
   const namedEntries = entries.filter(
     ({ id }) => !AMBIGUOUS_FAMILY_IDS.has(id),
@@ -60,6 +69,9 @@ export function createPhraseIndex(
     }
   }
   ingredientsByKey.delete('');
+  const wordsByInitial = groupBy(listUnique([...keysByWord.values()]), word =>
+    word.charAt(0),
+  );
 
   function findPhrases(tokens: readonly string[]): Phrase[] {
     const phrases: Phrase[] = [];
@@ -84,6 +96,11 @@ export function createPhraseIndex(
   return {
     table,
     findPhrases,
+    findPhraseAt: (tokens, tokenIndex) =>
+      findPhrases(tokens).find(
+        ({ start, end }) => start <= tokenIndex && tokenIndex < end,
+      ),
+    listWordsByInitial: initial => wordsByInitial.get(initial) ?? [],
     findExact: tokens => ingredientsByKey.get(tokens.join('')),
     reachesId: (ingredient, id) =>
       expandLinks([ingredient.id], table).includes(id),

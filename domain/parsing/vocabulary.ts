@@ -29,13 +29,19 @@ const CANONICAL_TOKENS = new Map(
     soya: 'soy',
     veg: 'vegetable',
     whiskey: 'whisky',
+    yoghourt: 'yoghurt',
     yogurt: 'yoghurt',
     // These brands make only vegan foods: "Violife cheddar" is vegan cheddar.
     alpro: 'vegan',
     daiya: 'vegan',
     gardein: 'vegan',
     oatly: 'vegan',
+    tofurky: 'vegan',
     violife: 'vegan',
+    vivera: 'vegan',
+    // These make only vegetarian foods.
+    mccartney: 'vegetarian',
+    morningstar: 'vegetarian',
   }),
 );
 
@@ -44,7 +50,13 @@ export function tokenizeFood(text: string): string[] {
   // Most words of the table need no folding, which is slow on Hermes.
   const tokens = /^[a-z]+$/.test(text)
     ? [singularizeWord(text)]
-    : tokenizeText(text.replace(/[&+]/g, ' and ').replace(/\//g, ' or '));
+    : tokenizeText(
+        text
+          .replace(/\bw\/o\b/gi, ' without ')
+          .replace(/\bw\//gi, ' with ')
+          .replace(/[&+]/g, ' and ')
+          .replace(/\//g, ' or '),
+      );
   return tokens.map(token => CANONICAL_TOKENS.get(token) ?? token);
 }
 
@@ -83,9 +95,9 @@ export const FORM_WORDS = createTokenSet(`
   frond top tip heart kernel thread strand needle aril bunch flesh meat
   piece chunk cube slice strip wedge half quarter round ring ribbon segment
   shaving shred sliver crumble curl matchstick coin flake granule crystal
-  fillet filet steak portion cutlet rasher link sheet block ball loaf square
+  fillet filet steak portion cutlet patty rasher link sheet block ball loaf square
   bar bag packet package can tin jar bottle cup spray blend style variety
-  crumb trimming only optional total each
+  crumb trimming only optional total each dop pdo aop
 `);
 
 export const COLOURS = createTokenSet(
