@@ -1,14 +1,21 @@
 import { gt } from 'drizzle-orm';
-import type { PlannableRecipe } from '@domain/plans/plannable';
+import type { IngredientTable } from '@domain/ingredients/types';
 import type { Database } from '../db/connection';
 import { catalogueState, recipes } from '../db/schema';
 import { iterateRecipeBatches } from '../recipes/queries';
-import { toIndexedRecipe, type IndexedRecipe } from './indexedRecipe';
 import {
   loadIngredientCatalogue,
   type IngredientCatalogue,
 } from './ingredientCatalogue';
+import {
+  appendRecipe,
+  copyRecipes,
+  createRecipeColumns,
+  type RecipeColumns,
+} from './recipeColumns';
+import { createRecipeLookup, type RecipeLookup } from './recipeLookup';
 import { createRecipeSearch, type SearchRecipes } from './recipeSearch';
+import { buildSortOrders } from './sortOrders';
 
 interface Revisions {
   revision: number;
@@ -18,14 +25,38 @@ interface Revisions {
 /** An immutable in-memory index of the ingredients and published recipes. */
 export interface Catalogue extends Revisions {
   ingredients: IngredientCatalogue;
-  recipesById: ReadonlyMap<string, IndexedRecipe>;
-  plannableRecipes: PlannableRecipe[];
+  columns: RecipeColumns;
+  recipesById: RecipeLookup;
   searchRecipes: SearchRecipes;
 }
 
 export type GetCatalogue = () => Promise<Catalogue>;
 
-/** Reads only the rows that changed after `previous`. */
+/** Reads only the rows that changed after `previous`, and copies the others. */
+async function loadRecipeColumns(
+  db: Database,
+  table: IngredientTable,
+  previous: Catalogue | undefined,
+): Promise<RecipeColumns> {
+  const columns = createRecipeColumns();
+  const outdatedIds = new Set<string>();
+  const isChanged = gt(recipes.revision, previous?.revision ?? -1);
+  for await (const batch of iterateRecipeBatches(db, isChanged)) {
+    for (const recipe of batch) {
+      if (previous?.recipesById.has(recipe.id)) {
+        outdatedIds.add(recipe.id);
+      }
+      if (recipe.status === 'published') {
+        appendRecipe(columns, recipe, table);
+      }
+    }
+  }
+  if (previous) {
+    copyRecipes(previous.columns, columns, outdatedIds);
+  }
+  return columns;
+}
+
 async function loadCatalogue(
   db: Database,
   revisions: Revisions,
@@ -35,27 +66,14 @@ async function loadCatalogue(
     previous?.ingredientRevision === revisions.ingredientRevision
       ? previous.ingredients
       : await loadIngredientCatalogue(db);
-  const recipesById = new Map(previous?.recipesById);
-  const isChanged = gt(recipes.revision, previous?.revision ?? -1);
-  for await (const batch of iterateRecipeBatches(db, isChanged)) {
-    for (const recipe of batch) {
-      if (recipe.status === 'published') {
-        recipesById.set(recipe.id, toIndexedRecipe(recipe, ingredients.table));
-      } else {
-        recipesById.delete(recipe.id);
-      }
-    }
-  }
-  // Sorted by id, so that every server copy orders ties the same way.
-  const indexedRecipes = [...recipesById.values()].sort((left, right) =>
-    left.id < right.id ? -1 : 1,
-  );
+  const columns = await loadRecipeColumns(db, ingredients.table, previous);
+  const sortOrders = buildSortOrders(columns);
   return {
     ...revisions,
     ingredients,
-    recipesById,
-    plannableRecipes: indexedRecipes.map(({ plannable }) => plannable),
-    searchRecipes: createRecipeSearch(indexedRecipes, ingredients.table),
+    columns,
+    recipesById: createRecipeLookup(columns, sortOrders.id),
+    searchRecipes: createRecipeSearch(columns, sortOrders, ingredients.table),
   };
 }
 

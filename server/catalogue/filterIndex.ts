@@ -1,93 +1,90 @@
-import {
-  matchesNutrientRange,
-  type BoundedNutrient,
-} from '@domain/nutrition/nutrientRange';
-import { DIETS, matchesDiet } from '@domain/recipes/diet';
+import { BOUNDED_NUTRIENTS } from '@domain/nutrition/nutrientRange';
 import type { SearchFilters } from '@domain/recipes/filters';
 import type { SearchQuery } from '@domain/recipes/schemas';
-import type { IndexedRecipe } from './indexedRecipe';
+import type { DictionaryColumn } from './columns/dictionaryColumn';
 import { buildPostings } from './postings';
+import type { RecipeColumns } from './recipeColumns';
 
-/** Returns those of the recipe `indexes` that pass, in the same order. */
-export type FilterIndexes = (
-  indexes: readonly number[],
+/** Sets the score of each recipe that fails `query` or `filters` to 0. */
+export type ApplyFilters = (
+  scores: Uint16Array,
   query: Pick<SearchQuery, 'tag' | 'season'>,
   filters: SearchFilters,
-) => number[];
+) => void;
 
-/** Holds 0 at each index that is in all of `required` and none of `forbidden`. */
-function countViolations(
-  length: number,
-  required: Uint32Array[],
-  forbidden: Uint32Array[],
-): Uint8Array {
-  const counts = new Uint8Array(length).fill(required.length);
-  for (const indexes of required) {
-    for (const index of indexes) {
-      counts[index] = (counts[index] ?? 0) - 1;
-    }
+function rejectIndexes(scores: Uint16Array, indexes: Uint32Array): void {
+  for (let offset = 0; offset < indexes.length; offset++) {
+    scores[indexes[offset] ?? 0] = 0;
   }
-  for (const indexes of forbidden) {
-    for (const index of indexes) {
-      counts[index] = 1;
-    }
-  }
-  return counts;
 }
 
-/**
- * Gives the results of `matchesFilters` from postings and columns, because a
- * scan of the recipe objects spends most of its time on CPU cache misses.
- */
-export function createFilterIndex(
-  recipes: readonly IndexedRecipe[],
-): FilterIndexes {
-  const rows = recipes.map(({ plannable }) => plannable);
-  const byDiet = buildPostings(rows, row =>
-    DIETS.filter(diet => matchesDiet(row, diet)),
-  );
-  const byContainedId = buildPostings(rows, row => row.containedIds);
-  const byTag = buildPostings(rows, row => row.tags);
-  const bySeason = buildPostings(recipes, recipe => recipe.peakSeasons);
-  const listAmounts = (key: BoundedNutrient) =>
-    rows.map(row => row.nutrientsPerServing[key]);
-  const minutes = rows.map(row => row.prepMinutes);
-  const kcal = listAmounts('kcal');
-  const protein = listAmounts('protein');
-  const carbs = listAmounts('carbs');
-  const fat = listAmounts('fat');
-
-  function isWithinLimits(index: number, filters: SearchFilters): boolean {
-    const nutrients = {
-      kcal: kcal[index],
-      protein: protein[index],
-      carbs: carbs[index],
-      fat: fat[index],
-    };
-    return (
-      (minutes[index] ?? 0) <= (filters.maxMinutes ?? Infinity) &&
-      matchesNutrientRange(nutrients, filters)
-    );
-  }
-
-  return (indexes, { tag, season }, filters) => {
-    const required = [
-      byDiet.getIndexes(filters.diet),
-      ...(tag === undefined ? [] : [byTag.getIndexes(tag)]),
-      ...(season === undefined ? [] : [bySeason.getIndexes(season)]),
-    ];
-    const forbidden = filters.excluded.map(byContainedId.getIndexes);
-    const violationCounts = countViolations(
-      recipes.length,
-      required,
-      forbidden,
-    );
-    const matches: number[] = [];
-    for (const index of indexes) {
-      if (violationCounts[index] === 0 && isWithinLimits(index, filters)) {
-        matches.push(index);
-      }
+/** `keptIndexes` must be ascending. */
+function rejectOtherIndexes(
+  scores: Uint16Array,
+  keptIndexes: Uint32Array,
+): void {
+  let gapStart = 0;
+  for (let offset = 0; offset < keptIndexes.length; offset++) {
+    const keptIndex = keptIndexes[offset] ?? 0;
+    for (let index = gapStart; index < keptIndex; index++) {
+      scores[index] = 0;
     }
-    return matches;
+    gapStart = keptIndex + 1;
+  }
+  scores.fill(0, gapStart);
+}
+
+/** `min` and `max` are inclusive. An unknown amount fails any bound. */
+function rejectOutOfBounds(
+  scores: Uint16Array,
+  amounts: DictionaryColumn<number | undefined>,
+  min: number,
+  max: number,
+): void {
+  if (min === -Infinity && max === Infinity) {
+    return;
+  }
+  // A factor per distinct amount spares the scan an unpredictable branch.
+  const factors = amounts.dictionary.map(amount =>
+    amount !== undefined && amount >= min && amount <= max ? 1 : 0,
+  );
+  const codes = amounts.codes.getArray();
+  for (let index = 0; index < scores.length; index++) {
+    scores[index] = (scores[index] ?? 0) * (factors[codes[index] ?? 0] ?? 0);
+  }
+}
+
+/** Gives the results of `matchesFilters` with one pass for each filter that is set. */
+export function createFilterIndex(columns: RecipeColumns): ApplyFilters {
+  const byUnsuitableDiet = buildPostings(columns.unsuitableDiets);
+  const byContainedId = buildPostings(columns.containedIds);
+  const byTag = buildPostings(columns.tags);
+  const bySeason = buildPostings(columns.peakSeasons);
+
+  return (scores, { tag, season }, filters) => {
+    rejectIndexes(scores, byUnsuitableDiet.getIndexes(filters.diet));
+    for (const id of filters.excluded) {
+      rejectIndexes(scores, byContainedId.getIndexes(id));
+    }
+    if (tag !== undefined) {
+      rejectOtherIndexes(scores, byTag.getIndexes(tag));
+    }
+    if (season !== undefined) {
+      rejectOtherIndexes(scores, bySeason.getIndexes(season));
+    }
+    rejectOutOfBounds(
+      scores,
+      columns.prepMinutes,
+      -Infinity,
+      filters.maxMinutes ?? Infinity,
+    );
+    for (const key of BOUNDED_NUTRIENTS) {
+      rejectOutOfBounds(
+        scores,
+        columns.nutrientsPerServing.amounts[key],
+        filters[`${key}Min`] ?? -Infinity,
+        filters[`${key}Max`] ?? Infinity,
+      );
+    }
   };
 }

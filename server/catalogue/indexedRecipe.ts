@@ -1,46 +1,48 @@
-import { crc32 } from 'node:zlib';
-import { WATER_ID, type IngredientTable } from '@domain/ingredients/types';
-import {
-  toPlannableRecipe,
-  type PlannableRecipe,
-} from '@domain/plans/plannable';
-import { summarizeRecipe } from '@domain/recipes/summary';
-import { listPeakSeasons, type Season } from '@domain/recipes/tags';
-import type { Recipe, RecipeSummary } from '@domain/recipes/types';
-import { foldText } from '@domain/text/foldText';
+import type { PlannableRecipe } from '@domain/plans/plannable';
+import type { RecipeSummary } from '@domain/recipes/types';
+import { getPictureUrls } from '../pictures/pictureUrls';
+import { PlannableRow } from './plannableRow';
+import type { RecipeColumns } from './recipeColumns';
 
-/** What search and planning need of a published catalogue recipe. */
-export interface IndexedRecipe {
-  id: string;
-  plannable: PlannableRecipe;
-  summary: RecipeSummary;
-  /** Ingredients that the lines name directly. */
-  lineIngredientIds: string[];
-  peakSeasons: Season[];
-  foldedTitle: string;
-  publishedAt: string;
-  /** A stable pseudo-random sort key that mixes cuisines and meals. */
-  shuffleKey: number;
-}
+/** The published recipe at `index` of `columns`. */
+export class IndexedRecipe {
+  constructor(
+    private readonly columns: RecipeColumns,
+    private readonly index: number,
+  ) {}
 
-export function toIndexedRecipe(
-  recipe: Recipe,
-  table: IngredientTable,
-): IndexedRecipe {
-  // Reusing the table's strings stores each id once across all recipes.
-  const internId = (id: string | null) => table.get(id ?? '')?.id ?? [];
-  const containedIds = recipe.containedIds.flatMap(internId);
-  return {
-    id: recipe.id,
-    plannable: toPlannableRecipe({ ...recipe, containedIds }, table),
-    summary: summarizeRecipe(recipe),
-    // Water's aliases, such as "pasta water", would match unrelated dishes.
-    lineIngredientIds: recipe.ingredients
-      .filter(line => line.ingredientId !== WATER_ID)
-      .flatMap(line => internId(line.ingredientId)),
-    peakSeasons: listPeakSeasons(recipe.tags),
-    foldedTitle: foldText(recipe.title),
-    publishedAt: recipe.publishedAt ?? '',
-    shuffleKey: crc32(recipe.id),
-  };
+  get id(): string {
+    return this.columns.id.getValue(this.index);
+  }
+
+  get plannable(): PlannableRecipe {
+    return new PlannableRow(this.columns, this.index);
+  }
+
+  get summary(): RecipeSummary {
+    const { columns, index } = this;
+    const { kcal, protein, carbs, fat } = columns.nutrientsPerServing.amounts;
+    const { imageUrl, thumbnailUrl } = getPictureUrls(
+      columns.pictureId.getValue(index) || null,
+    );
+    return {
+      id: this.id,
+      source: columns.source.getValue(index),
+      title: columns.title.getValue(index),
+      imageUrl,
+      thumbnailUrl,
+      diet: columns.diet.getValue(index),
+      dietVerified: columns.dietVerified.getValue(index),
+      prepMinutes: columns.prepMinutes.getValue(index),
+      servings: columns.servings.getValue(index),
+      tags: columns.tags.getValue(index),
+      nutrientsPerServing: {
+        kcal: kcal.getValue(index),
+        protein: protein.getValue(index),
+        carbs: carbs.getValue(index),
+        fat: fat.getValue(index),
+      },
+      nutrientsIncomplete: columns.nutrientsIncomplete.getValue(index),
+    };
+  }
 }

@@ -1,32 +1,35 @@
+import type { ListColumn } from './columns/listColumn';
+
 /** An inverted index. */
 export interface Postings {
-  keys: string[];
-  /** Returns the indexes of the items that have `key`, each once. */
+  keys: readonly string[];
+  /** Returns the indexes of the lists that hold `key`, ascending, once per occurrence. */
   getIndexes(key: string): Uint32Array;
 }
 
 const NO_INDEXES = new Uint32Array();
 
-export function buildPostings<Item>(
-  items: readonly Item[],
-  listKeys: (item: Item) => readonly string[],
-): Postings {
-  const indexesByKey = new Map<string, number[]>();
-  for (const [index, item] of items.entries()) {
-    for (const key of listKeys(item)) {
-      const indexes = indexesByKey.get(key);
-      if (!indexes) {
-        indexesByKey.set(key, [index]);
-      } else if (indexes.at(-1) !== index) {
-        indexes.push(index);
+export function buildPostings({ items, offsets }: ListColumn): Postings {
+  const counts = items.dictionary.map(() => 0);
+  for (const code of items.codes.getArray()) {
+    counts[code] = (counts[code] ?? 0) + 1;
+  }
+  const postingsByCode = counts.map(count => ({
+    indexes: new Uint32Array(count),
+    length: 0,
+  }));
+  for (let index = 0; index < offsets.length; index++) {
+    const end = offsets.getEnd(index);
+    for (let offset = offsets.getStart(index); offset < end; offset++) {
+      const posting = postingsByCode[items.codes.getValue(offset)];
+      if (posting) {
+        posting.indexes[posting.length++] = index;
       }
     }
   }
-  const compactIndexes = new Map(
-    [...indexesByKey].map(([key, indexes]) => [key, new Uint32Array(indexes)]),
-  );
   return {
-    keys: [...compactIndexes.keys()],
-    getIndexes: key => compactIndexes.get(key) ?? NO_INDEXES,
+    keys: items.dictionary,
+    getIndexes: key =>
+      postingsByCode[items.findCode(key) ?? -1]?.indexes ?? NO_INDEXES,
   };
 }

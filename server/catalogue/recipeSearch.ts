@@ -1,69 +1,88 @@
 import type { Page } from '@domain/api/types';
-import { groupBy } from '@domain/collections';
 import type { IngredientTable } from '@domain/ingredients/types';
 import type { SearchFilters } from '@domain/recipes/filters';
-import type { SearchQuery, SortOrder } from '@domain/recipes/schemas';
-import { slicePage, type PageRequest } from '../http/pagination';
+import type { SearchQuery } from '@domain/recipes/schemas';
+import { createPage, type PageRequest } from '../http/pagination';
 import { createFilterIndex } from './filterIndex';
-import type { IndexedRecipe } from './indexedRecipe';
+import { IndexedRecipe } from './indexedRecipe';
+import type { RecipeColumns } from './recipeColumns';
+import type { SortOrders } from './sortOrders';
 import { createTextIndex } from './textIndex';
 
+interface RecipeQuery
+  extends Pick<SearchQuery, 'q' | 'tag' | 'season'>, PageRequest {
+  /** By default, the best text matches come first and ties are in featured order. */
+  sort?: keyof SortOrders;
+}
+
 export type SearchRecipes = (
-  query: Pick<SearchQuery, 'q' | 'tag' | 'season' | 'sort'> & PageRequest,
+  query: RecipeQuery,
   filters: SearchFilters,
 ) => Page<IndexedRecipe>;
 
-type CompareRecipes = (left: IndexedRecipe, right: IndexedRecipe) => number;
-
-function compareStrings(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
+/** Returns the indexes of `order` whose score is not 0, as a view of `buffer`. */
+function collectMatches(
+  order: Uint32Array,
+  scores: Uint16Array,
+  buffer: Uint32Array,
+): Uint32Array {
+  let matchCount = 0;
+  for (let offset = 0; offset < order.length; offset++) {
+    const index = order[offset] ?? 0;
+    // The next index overwrites a non-match, which avoids an unpredictable branch.
+    buffer[matchCount] = index;
+    matchCount += Number(scores[index] !== 0);
+  }
+  return buffer.subarray(0, matchCount);
 }
 
-/** A stable bucket sort: thousands of matches share a few scores. */
-function sortByScore(indexes: number[], scores: Uint16Array): number[] {
-  const buckets = [...groupBy(indexes, index => scores[index] ?? 0)]
-    .sort(([leftScore], [rightScore]) => rightScore - leftScore)
-    .map(([, bucket]) => bucket);
-  return ([] as number[]).concat(...buckets);
+/** Returns the `count` highest-scoring of `matches`. Ties keep their order. */
+function selectBestMatches(
+  matches: Uint32Array,
+  scores: Uint16Array,
+  count: number,
+): number[] {
+  // A bucket sort: thousands of matches share a few scores.
+  const bucketsByScore: number[][] = [];
+  for (let offset = 0; offset < matches.length; offset++) {
+    const index = matches[offset] ?? 0;
+    const bucket = (bucketsByScore[scores[index] ?? 0] ??= []);
+    if (bucket.length < count) {
+      bucket.push(index);
+    }
+  }
+  return bucketsByScore.reverse().flat().slice(0, count);
 }
 
 export function createRecipeSearch(
-  recipes: readonly IndexedRecipe[],
+  columns: RecipeColumns,
+  sortOrders: SortOrders,
   table: IngredientTable,
 ): SearchRecipes {
-  const scoreRecipes = createTextIndex(recipes, table);
-  const filterIndexes = createFilterIndex(recipes);
-  const sortIndexes = (compare: CompareRecipes) =>
-    recipes
-      .map((recipe, index) => ({ recipe, index }))
-      .sort((left, right) => compare(left.recipe, right.recipe))
-      .map(({ index }) => index);
-  const indexesByOrder: Record<SortOrder, number[]> = {
-    featured: sortIndexes((left, right) => left.shuffleKey - right.shuffleKey),
-    newest: sortIndexes((left, right) =>
-      compareStrings(right.publishedAt, left.publishedAt),
-    ),
-    title: sortIndexes((left, right) =>
-      compareStrings(left.foldedTitle, right.foldedTitle),
-    ),
-  };
-
-  function listTextMatches(q: string, sort: SortOrder | undefined): number[] {
-    const indexes = indexesByOrder[sort ?? 'featured'];
-    if (q === '') {
-      return indexes;
-    }
-    const scores = scoreRecipes(q);
-    const matches = indexes.filter(index => scores[index] !== 0);
-    return sort ? matches : sortByScore(matches, scores);
-  }
+  const writeTextScores = createTextIndex(columns, table);
+  const applyFilters = createFilterIndex(columns);
+  // A search is synchronous, so all searches can share these buffers.
+  const scores = new Uint16Array(columns.id.length);
+  const matchBuffer = new Uint32Array(columns.id.length);
 
   return (query, filters) => {
-    const textMatches = listTextMatches(query.q, query.sort);
-    const page = slicePage(filterIndexes(textMatches, query, filters), query);
-    return {
-      ...page,
-      items: page.items.flatMap(index => recipes[index] ?? []),
-    };
+    const { q, sort, cursor, limit } = query;
+    if (q === '') {
+      scores.fill(1);
+    } else {
+      writeTextScores(scores, q);
+    }
+    applyFilters(scores, query, filters);
+
+    const order = sortOrders[sort ?? 'featured'];
+    const matches = collectMatches(order, scores, matchBuffer);
+    const end = cursor + limit;
+    const ranked =
+      q === '' || sort ? matches : selectBestMatches(matches, scores, end);
+    const items = Array.from(
+      ranked.slice(cursor, end),
+      index => new IndexedRecipe(columns, index),
+    );
+    return createPage(items, matches.length, query);
   };
 }

@@ -3,8 +3,8 @@ import type { IngredientTable } from '@domain/ingredients/types';
 import { foldText } from '@domain/text/foldText';
 import { singularizeWord } from '@domain/text/tokenize';
 import { findCorrections } from '@domain/text/typos';
-import type { IndexedRecipe } from './indexedRecipe';
 import { buildPostings, type Postings } from './postings';
+import type { RecipeColumns } from './recipeColumns';
 
 // One title match outranks any realistic number of other matches.
 const TITLE_WEIGHT = 100;
@@ -20,8 +20,8 @@ interface Occurrence {
   recipeIndexes: Uint32Array;
 }
 
-/** Returns each recipe's score. 0 means that a word of `query` has no match. */
-export type ScoreRecipes = (query: string) => Uint16Array;
+/** Writes each recipe's score. 0 means that a word of `query` has no match. */
+export type WriteTextScores = (scores: Uint16Array, query: string) => void;
 
 /** Plurals are indexed too, so that a half-typed "berrie" matches. */
 function listIndexWords(text: string): string[] {
@@ -44,7 +44,7 @@ function listOccurrences(
 }
 
 function groupOccurrencesByWord(
-  recipes: readonly IndexedRecipe[],
+  columns: RecipeColumns,
   table: IngredientTable,
 ) {
   function joinIngredientNames(id: string): string {
@@ -52,17 +52,9 @@ function groupOccurrencesByWord(
     return [name, ...aliases].join(' ');
   }
 
-  const byTitleWord = buildPostings(recipes, ({ foldedTitle }) =>
-    foldedTitle.split(' '),
-  );
-  const byLabel = buildPostings(recipes, ({ summary }) => [
-    ...summary.tags,
-    summary.diet,
-  ]);
-  const byIngredientId = buildPostings(
-    recipes,
-    ({ lineIngredientIds }) => lineIngredientIds,
-  );
+  const byTitleWord = buildPostings(columns.titleWords);
+  const byLabel = buildPostings(columns.labels);
+  const byIngredientId = buildPostings(columns.lineIngredientIds);
   return groupBy(
     [
       ...listOccurrences(byTitleWord, TITLE_WEIGHT),
@@ -84,10 +76,9 @@ function listQueryWords(query: string): string[] {
 }
 
 function raiseScores(scores: Uint16Array, indexes: Uint32Array, score: number) {
-  for (const index of indexes) {
-    if ((scores[index] ?? 0) < score) {
-      scores[index] = score;
-    }
+  for (let offset = 0; offset < indexes.length; offset++) {
+    const index = indexes[offset] ?? 0;
+    scores[index] = Math.max(scores[index] ?? 0, score);
   }
 }
 
@@ -98,18 +89,18 @@ function accumulateScores(totals: Uint16Array, scores: Uint16Array) {
     const score = scores[index] ?? 0;
     totals[index] = total > 0 && score > 0 ? total + score : 0;
   }
-  return totals;
 }
 
 export function createTextIndex(
-  recipes: readonly IndexedRecipe[],
+  columns: RecipeColumns,
   table: IngredientTable,
-): ScoreRecipes {
-  const occurrencesByWord = groupOccurrencesByWord(recipes, table);
+): WriteTextScores {
+  const occurrencesByWord = groupOccurrencesByWord(columns, table);
   const vocabulary = [...occurrencesByWord.keys()];
   const wordsByInitial = groupBy(vocabulary, word => word[0]);
+  const wordScores = new Uint16Array(columns.id.length);
 
-  function scoreWord(typed: string): Uint16Array {
+  function writeWordScores(scores: Uint16Array, typed: string): void {
     const singular = singularizeWord(typed);
     // Punctuation folds to '', which is a prefix of every word.
     const candidates =
@@ -119,7 +110,7 @@ export function createTextIndex(
     );
     const words =
       matches.length > 0 ? matches : findCorrections(singular, vocabulary);
-    const scores = new Uint16Array(recipes.length);
+    scores.fill(0);
     for (const word of words) {
       const factor = word === singular ? WHOLE_WORD_FACTOR : 1;
       for (const { recipeIndexes, weight } of occurrencesByWord.get(word) ??
@@ -127,8 +118,14 @@ export function createTextIndex(
         raiseScores(scores, recipeIndexes, weight * factor);
       }
     }
-    return scores;
   }
 
-  return query => listQueryWords(query).map(scoreWord).reduce(accumulateScores);
+  return (scores, query) => {
+    const [firstWord = '', ...otherWords] = listQueryWords(query);
+    writeWordScores(scores, firstWord);
+    for (const word of otherWords) {
+      writeWordScores(wordScores, word);
+      accumulateScores(scores, wordScores);
+    }
+  };
 }

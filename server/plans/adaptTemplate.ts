@@ -5,6 +5,7 @@ import type { Meal, PlanEntry, TemplateEntry } from '@domain/plans/types';
 import { matchesFilters, type SearchFilters } from '@domain/recipes/filters';
 import type { Catalogue } from '../catalogue/catalogueCache';
 import { toTemplateEntry } from './plannableMeals';
+import { listPool } from './recipePools';
 
 // Constant, so that a preview shows the replacements that loading makes.
 const REPLACEMENT_SEED = 1;
@@ -47,7 +48,7 @@ export function adaptTemplate(
     meal => !findAtSlot(lockedMeals, meal),
   );
   const replacements = generateWeek({
-    recipes: catalogue.plannableRecipes,
+    recipes: listPool(catalogue, filters),
     filters,
     weekStart,
     fixedMeals: [...lockedMeals, ...keptMeals],

@@ -21,7 +21,7 @@ import { createInputError, HttpError } from '../http/errors';
 import { adaptTemplate, toPlanEntry } from './adaptTemplate';
 import { loadPlannableMeals } from './plannableMeals';
 import { readSlots, writeSlots } from './queries';
-import { samplePool } from './samplePool';
+import { samplePool } from './recipePools';
 import { getStandardPlan } from './standardPlan';
 import { requireThemedPlan } from './themedQueries';
 

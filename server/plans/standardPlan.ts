@@ -15,6 +15,7 @@ import type { Database } from '../db/connection';
 import { standardPlans } from '../db/schema';
 import { createInputError } from '../http/errors';
 import { toTemplateEntry } from './plannableMeals';
+import { listPool } from './recipePools';
 
 /** A phone's local date differs from the server's by up to a day. */
 function assertCurrentOrNextWeek(weekStart: string): void {
@@ -52,9 +53,10 @@ export async function getStandardPlan(
     return storedEntries;
   }
 
+  const filters = { ...NO_FILTERS, diet };
   const entries = generateWeek({
-    recipes: catalogue.plannableRecipes,
-    filters: { ...NO_FILTERS, diet },
+    recipes: listPool(catalogue, filters),
+    filters,
     weekStart,
     fixedMeals: [],
     recentRecipeIds: previousWeeks.map(week =>

@@ -13,6 +13,7 @@ import { createRouter } from '../http/router';
 import { findRecipes } from '../recipes/queries';
 import type { Services } from '../services';
 import { loadPlannableMeals } from './plannableMeals';
+import { listPool } from './recipePools';
 
 const SUGGESTION_COUNT = 12;
 
@@ -22,15 +23,16 @@ export function createSwapRoutes({ db, getCatalogue, rateLimiter }: Services) {
     request: Pick<SwapRequest, 'entries' | 'filters'>,
   ) {
     const catalogue = await getCatalogue();
+    const filters = resolvePlanFilters(catalogue, profile, request.filters);
     return {
-      candidates: catalogue.plannableRecipes,
+      candidates: listPool(catalogue, filters),
       meals: await loadPlannableMeals(
         db,
         catalogue,
         profile.uid,
         request.entries,
       ),
-      filters: resolvePlanFilters(catalogue, profile, request.filters),
+      filters,
     };
   }
 

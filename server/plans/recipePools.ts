@@ -6,6 +6,18 @@ import type { Catalogue } from '../catalogue/catalogueCache';
 // The generator reads its whole pool, but keeps at most 300 options per meal.
 const MAX_POOL_SIZE = 1500;
 
+/** Lists the recipes that pass `filters` in id order, so that a seed gives one week. */
+export function listPool(
+  { searchRecipes }: Catalogue,
+  filters: SearchFilters,
+): PlannableRecipe[] {
+  const { items } = searchRecipes(
+    { q: '', sort: 'id', cursor: 0, limit: Infinity },
+    filters,
+  );
+  return items.map(({ plannable }) => plannable);
+}
+
 /** Lists the recipes that pass `filters`, or a random sample if there are too many. */
 export function samplePool(
   { searchRecipes }: Catalogue,
