@@ -1,21 +1,10 @@
-import { gt } from 'drizzle-orm';
-import type { IngredientTable } from '@domain/ingredients/types';
 import type { Database } from '../db/connection';
-import { catalogueState, recipes } from '../db/schema';
-import { iterateRecipeBatches } from '../recipes/queries';
+import { catalogueState } from '../db/schema';
 import {
   loadIngredientCatalogue,
   type IngredientCatalogue,
 } from './ingredientCatalogue';
-import {
-  appendRecipe,
-  copyRecipes,
-  createRecipeColumns,
-  type RecipeColumns,
-} from './recipeColumns';
-import { createRecipeLookup, type RecipeLookup } from './recipeLookup';
-import { createRecipeSearch, type SearchRecipes } from './recipeSearch';
-import { buildSortOrders } from './sortOrders';
+import { loadRecipeIndex, type RecipeIndex } from './recipeIndex';
 
 interface Revisions {
   revision: number;
@@ -23,40 +12,13 @@ interface Revisions {
 }
 
 /** An immutable in-memory index of the ingredients and published recipes. */
-export interface Catalogue extends Revisions {
+export interface Catalogue extends Revisions, RecipeIndex {
   ingredients: IngredientCatalogue;
-  columns: RecipeColumns;
-  recipesById: RecipeLookup;
-  searchRecipes: SearchRecipes;
 }
 
 export type GetCatalogue = () => Promise<Catalogue>;
 
-/** Reads only the rows that changed after `previous`, and copies the others. */
-async function loadRecipeColumns(
-  db: Database,
-  table: IngredientTable,
-  previous: Catalogue | undefined,
-): Promise<RecipeColumns> {
-  const columns = createRecipeColumns();
-  const outdatedIds = new Set<string>();
-  const isChanged = gt(recipes.revision, previous?.revision ?? -1);
-  for await (const batch of iterateRecipeBatches(db, isChanged)) {
-    for (const recipe of batch) {
-      if (previous?.recipesById.has(recipe.id)) {
-        outdatedIds.add(recipe.id);
-      }
-      if (recipe.status === 'published') {
-        appendRecipe(columns, recipe, table);
-      }
-    }
-  }
-  if (previous) {
-    copyRecipes(previous.columns, columns, outdatedIds);
-  }
-  return columns;
-}
-
+/** Reads only the rows that changed after `previous`. */
 async function loadCatalogue(
   db: Database,
   revisions: Revisions,
@@ -66,15 +28,8 @@ async function loadCatalogue(
     previous?.ingredientRevision === revisions.ingredientRevision
       ? previous.ingredients
       : await loadIngredientCatalogue(db);
-  const columns = await loadRecipeColumns(db, ingredients.table, previous);
-  const sortOrders = buildSortOrders(columns);
-  return {
-    ...revisions,
-    ingredients,
-    columns,
-    recipesById: createRecipeLookup(columns, sortOrders.id),
-    searchRecipes: createRecipeSearch(columns, sortOrders, ingredients.table),
-  };
+  const recipeIndex = await loadRecipeIndex(db, ingredients.table, previous);
+  return { ...revisions, ...recipeIndex, ingredients };
 }
 
 /**

@@ -8,7 +8,7 @@ import type { RecipeColumns } from './recipeColumns';
 export class IndexedRecipe {
   constructor(
     private readonly columns: RecipeColumns,
-    private readonly index: number,
+    readonly index: number,
   ) {}
 
   get id(): string {

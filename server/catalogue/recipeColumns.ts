@@ -69,33 +69,15 @@ function toRow(recipe: Recipe, table: IngredientTable): Row {
   };
 }
 
-function appendRow(
-  columns: Record<ColumnName, Column<unknown>>,
-  getValue: (name: ColumnName) => unknown,
-): void {
-  for (const name of Object.keys(columns) as ColumnName[]) {
-    columns[name].appendValue(getValue(name));
-  }
-}
-
+/** Returns the index of the new row. */
 export function appendRecipe(
   columns: RecipeColumns,
   recipe: Recipe,
   table: IngredientTable,
-): void {
+): number {
   const row = toRow(recipe, table);
-  appendRow(columns, name => row[name]);
-}
-
-/** Appends to `target` the recipes of `source` that are not in `skippedIds`. */
-export function copyRecipes(
-  source: RecipeColumns,
-  target: RecipeColumns,
-  skippedIds: ReadonlySet<string>,
-): void {
-  for (let index = 0; index < source.id.length; index++) {
-    if (!skippedIds.has(source.id.getValue(index))) {
-      appendRow(target, name => source[name].getValue(index));
-    }
+  for (const [name, column] of Object.entries<Column<unknown>>(columns)) {
+    column.appendValue(row[name as ColumnName]);
   }
+  return columns.id.length - 1;
 }

@@ -2,37 +2,35 @@ import { crc32 } from 'node:zlib';
 import type { SortOrder } from '@domain/recipes/schemas';
 import type { RecipeColumns } from './recipeColumns';
 
-/** Every recipe index, in each order. */
+/** The row index of every published recipe, in each order. */
 export type SortOrders = Record<SortOrder | 'id', Uint32Array>;
 
 const ASCENDING = 1;
 const DESCENDING = -1;
 
-/** Returns a stably sorted copy of `indexes`. */
-function sortIndexes(
-  indexes: Uint32Array,
-  getKey: (index: number) => string | number,
-  direction = ASCENDING,
-): Uint32Array {
-  const keys = Array.from(indexes.keys(), getKey);
-  return indexes.slice().sort((leftIndex, rightIndex) => {
-    const left = keys[leftIndex] ?? '';
-    const right = keys[rightIndex] ?? '';
-    if (left === right) {
-      return 0;
-    }
-    return left > right ? direction : -direction;
-  });
-}
+export function buildSortOrders(
+  { id, publishedAt, titleWords }: RecipeColumns,
+  liveIndexes: Uint32Array,
+): SortOrders {
+  /** Returns a stably sorted copy of `indexes`. */
+  function sortIndexes(
+    indexes: Uint32Array,
+    getKey: (index: number) => string | number,
+    direction = ASCENDING,
+  ): Uint32Array {
+    const keys = Array.from({ length: id.length }, (_, index) => getKey(index));
+    return indexes.slice().sort((leftIndex, rightIndex) => {
+      const left = keys[leftIndex] ?? '';
+      const right = keys[rightIndex] ?? '';
+      if (left === right) {
+        return 0;
+      }
+      return left > right ? direction : -direction;
+    });
+  }
 
-export function buildSortOrders({
-  id,
-  publishedAt,
-  titleWords,
-}: RecipeColumns): SortOrders {
-  const allIndexes = new Uint32Array(id.length).map((_, index) => index);
   // Ties stay in id order, so that every server copy orders them the same way.
-  const idOrder = sortIndexes(allIndexes, index => id.getValue(index));
+  const idOrder = sortIndexes(liveIndexes, index => id.getValue(index));
   return {
     id: idOrder,
     // A stable pseudo-random order that mixes cuisines and meals.
