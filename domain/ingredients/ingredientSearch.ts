@@ -1,4 +1,4 @@
-import { indexById, listUnique } from '../collections';
+import { groupBy, indexById, listUnique } from '../collections';
 import { tokenizeText } from '../text/tokenize';
 import { findCorrections } from '../text/typos';
 import { ALLERGEN_IDS } from './allergens';
@@ -14,18 +14,29 @@ export interface IngredientSearch<Entry> {
 
 const NO_MATCH = Infinity;
 
+/** With a space before each word, a substring match starts at the start of a word. */
+function padWord(word: string): string {
+  return ` ${word}`;
+}
+
+function toPhrase(text: string): string {
+  return tokenizeText(text).map(padWord).join('');
+}
+
+function includesAll(text: string, paddedWords: string[]): boolean {
+  return paddedWords.every(word => text.includes(word));
+}
+
 /** A lower rank is a better match. */
-function rankPhrase(phrase: string, queryWords: string[]): number {
-  const query = queryWords.join(' ');
+function rankPhrase(phrase: string, paddedWords: string[]): number {
+  const query = paddedWords.join('');
   if (phrase === query) {
     return 0;
   }
-  if (phrase.startsWith(query) || phrase.endsWith(` ${query}`)) {
+  if (phrase.startsWith(query) || phrase.endsWith(query)) {
     return 1;
   }
-  return queryWords.every(word => ` ${phrase}`.includes(` ${word}`))
-    ? 2
-    : NO_MATCH;
+  return includesAll(phrase, paddedWords) ? 2 : NO_MATCH;
 }
 
 function sortWidestFirst<Entry extends IngredientSummary>(
@@ -51,14 +62,18 @@ function sortWidestFirst<Entry extends IngredientSummary>(
 export function createIngredientSearch<Entry extends IngredientSummary>(
   ingredients: readonly Entry[],
 ): IngredientSearch<Entry> {
-  const entries = sortWidestFirst(ingredients).map(ingredient => ({
-    ingredient,
-    phrases: [ingredient.name, ...ingredient.aliases].map(text =>
-      tokenizeText(text).join(' '),
+  const entries = sortWidestFirst(ingredients).map(ingredient => {
+    const phrases = [ingredient.name, ...ingredient.aliases].map(toPhrase);
+    return { ingredient, phrases, fullText: phrases.join('') };
+  });
+  const entriesByPhrase = groupBy(
+    entries.flatMap(({ ingredient, phrases }) =>
+      phrases.map(phrase => ({ ingredient, phrase })),
     ),
-  }));
+    ({ phrase }) => phrase,
+  );
   const vocabulary = listUnique(
-    entries.flatMap(({ phrases }) => phrases.join(' ').split(' ')),
+    entries.flatMap(({ fullText }) => fullText.trim().split(' ')),
   );
 
   function correctWord(typed: string): string {
@@ -69,11 +84,12 @@ export function createIngredientSearch<Entry extends IngredientSummary>(
 
   return {
     search(query, limit) {
-      const queryWords = tokenizeText(query).map(correctWord);
+      const paddedWords = tokenizeText(query).map(correctWord).map(padWord);
       return entries
+        .filter(({ fullText }) => includesAll(fullText, paddedWords))
         .map(({ ingredient, phrases }) => ({
           ingredient,
-          rank: Math.min(...phrases.map(text => rankPhrase(text, queryWords))),
+          rank: Math.min(...phrases.map(text => rankPhrase(text, paddedWords))),
         }))
         .filter(({ rank }) => rank !== NO_MATCH)
         .sort((left, right) => left.rank - right.rank)
@@ -81,9 +97,7 @@ export function createIngredientSearch<Entry extends IngredientSummary>(
         .map(({ ingredient }) => ingredient);
     },
     findByName(text) {
-      const phrase = tokenizeText(text).join(' ');
-      return entries.find(({ phrases }) => phrases.includes(phrase))
-        ?.ingredient;
+      return entriesByPhrase.get(toPhrase(text))?.[0].ingredient;
     },
   };
 }
