@@ -1,10 +1,10 @@
-import { compress } from 'hono/compress';
 import { listAllergens } from '@domain/ingredients/allergens';
 import { expandLinks } from '@domain/ingredients/links';
 import { searchQuerySchema } from '@domain/recipes/schemas';
 import { parseQuery } from '../http/input';
 import { createRouter } from '../http/router';
 import type { Services } from '../services';
+import { sendIndex } from './sendIndex';
 
 const querySchema = searchQuerySchema.pick(['q', 'limit']);
 
@@ -25,10 +25,10 @@ export function createIngredientRoutes({
       }));
       return context.json({ items });
     })
-    .get('/index', compress(), async context => {
+    .get('/index', async context => {
       const { index } = (await getCatalogue()).ingredients;
       return context.req.query('version') === index.version
         ? context.body(null, 204)
-        : context.json(index);
+        : sendIndex(context, index);
     });
 }
