@@ -1,4 +1,4 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Article, ArticleView } from '@domain/articles/types';
 import { matchesFilters } from '@domain/recipes/filters';
 import { searchQuerySchema } from '@domain/recipes/schemas';
@@ -13,9 +13,28 @@ import type { Services } from '../services';
 const querySchema = searchQuerySchema.pick(['tag', 'diet', 'excluded']);
 
 export function createArticleRoutes({ db, getCatalogue }: Services) {
+  // A null `id` selects every published article.
+  const articlesQuery = db
+    .select()
+    .from(articles)
+    .where(
+      and(
+        eq(articles.status, 'published'),
+        eq(
+          articles.id,
+          sql`coalesce(${sql.placeholder('id')}, ${articles.id})`,
+        ),
+      ),
+    )
+    .orderBy(desc(articles.publishedAt))
+    .prepare('published_articles');
+
   async function listArticles(context: RequestContext, id?: string) {
     const { tag, ...requested } = parseQuery(context, querySchema);
-    const catalogue = await getCatalogue();
+    const [catalogue, rows] = await Promise.all([
+      getCatalogue(),
+      articlesQuery.execute({ id: id ?? null }),
+    ]);
     const filters = resolveFilters(catalogue, findProfile(context), requested);
 
     function toArticleView(article: Article): ArticleView {
@@ -27,16 +46,6 @@ export function createArticleRoutes({ db, getCatalogue }: Services) {
       return { ...article, linkedRecipeIds, linkedRecipes };
     }
 
-    const rows = await db
-      .select()
-      .from(articles)
-      .where(
-        and(
-          eq(articles.status, 'published'),
-          id ? eq(articles.id, id) : undefined,
-        ),
-      )
-      .orderBy(desc(articles.publishedAt));
     return rows
       .filter(article => !tag || article.tags.includes(tag))
       .map(toArticleView);

@@ -1,6 +1,6 @@
 import { generateWeek } from '@domain/plans/generator/generateWeek';
 import type { PlannableRecipe } from '@domain/plans/plannable';
-import { findAtSlot, getSlotIndex } from '@domain/plans/slots';
+import { findAtSlot, getSlotIndex, WEEK_SLOTS } from '@domain/plans/slots';
 import type { Meal, PlanEntry, TemplateEntry } from '@domain/plans/types';
 import { matchesFilters, type SearchFilters } from '@domain/recipes/filters';
 import type { Catalogue } from '../catalogue/catalogueCache';
@@ -47,15 +47,19 @@ export function adaptTemplate(
   const keptMeals = listAllowedMeals(catalogue, template, filters).filter(
     meal => !findAtSlot(lockedMeals, meal),
   );
-  const replacements = generateWeek({
-    recipes: listPool(catalogue, filters),
-    filters,
-    weekStart,
-    fixedMeals: [...lockedMeals, ...keptMeals],
-    recentRecipeIds: [],
-    leftovers: false,
-    seed: REPLACEMENT_SEED,
-  });
+  const fixedMeals = [...lockedMeals, ...keptMeals];
+  const isFull = WEEK_SLOTS.every(address => findAtSlot(fixedMeals, address));
+  const replacements = isFull
+    ? []
+    : generateWeek({
+        recipes: listPool(catalogue, filters),
+        filters,
+        weekStart,
+        fixedMeals,
+        recentRecipeIds: [],
+        leftovers: false,
+        seed: REPLACEMENT_SEED,
+      });
   return [
     ...keptMeals.map(meal => toPlanEntry(meal, servings)),
     ...replacements.map(meal => ({

@@ -19,18 +19,16 @@ export async function loadPlannableMeals(
   uid: string,
   entries: readonly TemplateEntry[],
 ): Promise<Meal<PlannableRecipe>[]> {
-  const unindexedIds = entries
-    .map(({ recipeId }) => recipeId)
-    .filter(id => !recipesById.has(id));
-  const unindexedRecipes = await findRecipes(db, unindexedIds, uid);
-  const unindexedById = indexById(
-    unindexedRecipes.map(recipe =>
-      toPlannableRecipe(recipe, ingredients.table),
-    ),
+  const ids = entries.map(({ recipeId }) => recipeId);
+  const plannableById = indexById(
+    ids.flatMap(id => recipesById.get(id)?.plannable ?? []),
   );
+  const unindexedIds = ids.filter(id => !plannableById.has(id));
+  for (const recipe of await findRecipes(db, unindexedIds, uid)) {
+    plannableById.set(recipe.id, toPlannableRecipe(recipe, ingredients.table));
+  }
   return entries.flatMap(({ day, slot, recipeId }) => {
-    const recipe =
-      recipesById.get(recipeId)?.plannable ?? unindexedById.get(recipeId);
+    const recipe = plannableById.get(recipeId);
     return recipe ? { day, slot, recipe } : [];
   });
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Profile } from '@domain/account/types';
 import { BOUNDED_NUTRIENTS } from '@domain/nutrition/nutrientRange';
 import { removeFilter, type SearchFilters } from '@domain/recipes/filters';
@@ -38,7 +39,8 @@ export function buildSearchPage(
   function countWithout(filter: RelaxableFilter) {
     const profileExclusions = profile?.excludedIngredientIds ?? [];
     const relaxed = removeFilter(filters, filter, profileExclusions);
-    return { filter, total: searchRecipes(relaxed).total };
+    const isUnchanged = isDeepStrictEqual(relaxed, filters);
+    return { filter, total: isUnchanged ? 0 : searchRecipes(relaxed).total };
   }
 
   const relaxations = page.total > 0 ? [] : RELAXABLE_FILTERS.map(countWithout);
