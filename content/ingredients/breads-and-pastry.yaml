@@ -724,7 +724,7 @@ vegan-shortcrust-pastry:
 
 sweet-shortcrust-pastry:
   name: sweet shortcrust pastry
-  aliases: [sweet pastry, pâte sucrée]
+  aliases: [sweet pastry, pâte sucrée, sweet shortcrust]
   aisle: chilled
   links: [shortcrust-pastry, egg]
   animal: [product]

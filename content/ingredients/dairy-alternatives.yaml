@@ -334,7 +334,7 @@ vegan-butter:
 
 margarine:
   name: margarine
-  aliases: [baking spread, buttery spread, marg, olive oil spread, sunflower spread, I Can't Believe It's Not Butter, Flora, Stork]
+  aliases: [baking spread, buttery spread, marg, olive oil spread, sunflower spread, I Can't Believe It's Not Butter, Stork]
   aisle: chilled
   links: [milk, soy]
   animal: [product]

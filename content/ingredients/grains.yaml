@@ -502,8 +502,9 @@ cooked-rice:
 
 special-fried-rice:
   name: special fried rice
+  aliases: [Thai fried rice]
   aisle: grains
-  links: [fried-rice, pork, chicken, prawn]
+  links: [fried-rice, pork, chicken, prawn, fish-sauce]
   animal: [meat, fish, product]
   estimate: { '20445': 0.7, '01123': 0.1, '07029': 0.08, '15151': 0.07, '04582': 0.03, '16123': 0.02 }
   footprint: rice

@@ -436,7 +436,7 @@ tonkatsu-sauce:
 
 hot-sauce:
   name: hot sauce
-  aliases: [hot pepper sauce, chilli sauce, chili sauce, pepper sauce, hot chilli sauce, Frank's RedHot]
+  aliases: [hot pepper sauce, chilli sauce, chili sauce, pepper sauce, hot chilli sauce, Frank's RedHot, Frank's RedHot sauce]
   aisle: sauces
   links: [chilli, garlic, vinegar]
   usda: '06168'
@@ -781,7 +781,7 @@ mango-chutney:
 
 chutney:
   name: chutney
-  aliases: [fruit chutney, Branston pickle, ploughman's pickle, Branston]
+  aliases: [fruit chutney, Branston pickle, ploughman's pickle]
   aisle: sauces
   links: [onion, apple, barley, mustard, sulphites, malt-vinegar]
   estimate: { '09003': 0.35, '11282': 0.2, '19335': 0.3, '02047': 0.02 }
@@ -874,7 +874,7 @@ liquid-smoke:
 
 liquid-seasoning:
   name: liquid seasoning
-  aliases: [Maggi seasoning, Maggi jugo, Maggi sauce, Maggi]
+  aliases: [Maggi seasoning, Maggi jugo, Maggi sauce]
   aisle: sauces
   links: [wheat, soy]
   estimate: { '16125': 1 }
@@ -1347,7 +1347,7 @@ blue-cheese-dressing:
 
 thousand-island-dressing:
   name: Thousand Island dressing
-  aliases: [Russian dressing, burger sauce, fry sauce]
+  aliases: [burger sauce, fry sauce]
   aisle: sauces
   links: [mayonnaise, ketchup, cucumber, gherkin]
   animal: [product]
@@ -1359,7 +1359,7 @@ thousand-island-dressing:
 
 marie-rose-sauce:
   name: Marie Rose sauce
-  aliases: [Marie Rose, prawn cocktail sauce]
+  aliases: [Marie Rose, prawn cocktail sauce, Russian dressing]
   aisle: sauces
   links: [mayonnaise, ketchup, worcestershire-sauce]
   animal: [fish, product]

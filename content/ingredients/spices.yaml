@@ -512,7 +512,7 @@ mustard-seeds:
 
 mustard-powder:
   name: mustard powder
-  aliases: [dry mustard, ground mustard, english mustard powder, dry English mustard]
+  aliases: [dry mustard, ground mustard, english mustard powder, dry English mustard, Colman's mustard powder, Colman's dry mustard]
   aisle: spices
   links: [mustard]
   usda: '02024'

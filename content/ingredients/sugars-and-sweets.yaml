@@ -532,7 +532,7 @@ nut-chocolates:
 
 peanut-chocolate-bar:
   name: peanut chocolate sweets
-  aliases: [Snickers, Reese's, Reese's Pieces, peanut butter cup, Butterfinger, peanut M&M's]
+  aliases: [Snickers, Reese's Pieces, peanut butter cup, Butterfinger, peanut M&M's]
   aisle: baking
   links: [milk-chocolate, peanut, egg]
   animal: [product]

@@ -249,7 +249,7 @@ pitta-chips:
 
 nacho-cheese-tortilla-chips:
   name: nacho cheese tortilla chips
-  aliases: [Doritos]
+  aliases: [Doritos, nacho cheese Doritos]
   aisle: other
   links: [corn, cheese, onion, garlic, tortilla-chips]
   animal: [product]

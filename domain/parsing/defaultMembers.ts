@@ -27,7 +27,6 @@ const FAMILY_NAMES_BY_MEMBER_ID = new Map(
     'prepared-horseradish': ['horseradish'],
     'rolled-oats': ['oats'],
     sausage: ['sausage'],
-    'shortcrust-pastry': ['pastry'],
     'tapioca-pearls': ['tapioca'],
     'whipping-cream': ['cream'],
     'white-bread': ['bread'],
@@ -37,10 +36,11 @@ const FAMILY_NAMES_BY_MEMBER_ID = new Map(
 
 /**
  * In a line these families' names can mean a dish or a sweet ("leftover curry",
- * "Lindt truffles"), so the matcher does not know them.
+ * "Danish pastry", "Lindt truffles"), so the matcher does not know them.
  */
 export const AMBIGUOUS_FAMILY_IDS: ReadonlySet<string> = new Set([
   'curry',
+  'pastry',
   'truffle',
 ]);
 

@@ -64,7 +64,7 @@ const IDS_BY_CLASS_NOUN = indexIdsByToken({
   ],
   'brownie eclair profiterole': ['sponge-cake', 'chocolate'],
   'batter waffle crepe blini doughnut donut fritter': ['pancake'],
-  'pie tart quiche pasty': ['shortcrust-pastry', 'egg'],
+  'pie tart quiche pasty pastry': ['shortcrust-pastry', 'egg'],
   'bun roll farl wrap dough crust cereal dumpling gyoza samosa': ['wheat'],
   'omelette omelet frittata souffle mousse': ['egg', 'milk'],
   'popper nugget croquette goujon': ['breadcrumbs', 'egg', 'milk'],

@@ -164,10 +164,17 @@ test.each([
   ['100 g dried fruit', 'mixed-dried-fruit'],
   ['1 tbsp horseradish', 'prepared-horseradish'],
   ['6 sausages', 'sausage'],
-  ['320 g pastry', 'shortcrust-pastry'],
   ['50 g tapioca', 'tapioca-pearls'],
 ])('the family name in the line "%s" means %s', (text, expectedId) => {
   expect(resolveIngredientLine(text, matcher).ingredientId).toBe(expectedId);
+});
+
+test.each([
+  '300 g hot water crust pastry',
+  '200 g leftover curry',
+  '6 Lindt truffles',
+])('the family name in the line "%s" is too vague to match', text => {
+  expect(resolveIngredientLine(text, matcher).ingredientId).toBeNull();
 });
 
 test('a line that is corrected to a family gets its default member', () => {
