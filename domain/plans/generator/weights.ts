@@ -13,13 +13,13 @@ export const GOAL_WEIGHTS = {
   /** Per breakfast recipe that takes longer than `QUICK_MINUTES`. */
   slowBreakfast: 5,
   /** Per meal whose recipe was in last week, and in the week before. */
-  recentUse: [2.5, 1.25],
+  recentUse: [2.5, 1.75],
   /** Per recipe beyond `MAX_RECIPES_PER_KEYWORD` that shares a keyword. */
-  similarRecipe: 1.25,
+  similarRecipe: 1.75,
   /** Per meal of a stricter diet, so that a flexitarian week is not all vegan. */
-  stricterDiet: 1,
+  stricterDiet: 1.7,
   /** Per different perishable ingredient. */
-  perishable: 1,
+  perishable: 1.7,
   /** Per meal out of season. A meal in its peak season earns half of it back. */
   outOfSeason: 0.6,
   /** The upper bound of a random cost per recipe, which varies the optimum by seed. */
