@@ -27,13 +27,15 @@ export function formatRecipeTime({
   return prepMinutes > 0 ? formatMinutes(prepMinutes) : null;
 }
 
-export function formatTimeAndEnergy(recipe: RecipeSummary): string {
+export function formatRecipeEnergy(recipe: RecipeSummary): string | null {
   const { kcal } = recipe.nutrientsPerServing;
-  return joinParts([
-    formatRecipeTime(recipe),
-    kcal !== undefined &&
-      formatNutrient('kcal', kcal, recipe.nutrientsIncomplete),
-  ]);
+  return kcal === undefined
+    ? null
+    : formatNutrient('kcal', kcal, recipe.nutrientsIncomplete);
+}
+
+export function formatTimeAndEnergy(recipe: RecipeSummary): string {
+  return joinParts([formatRecipeTime(recipe), formatRecipeEnergy(recipe)]);
 }
 
 export function formatServings(count: number): string {

@@ -12,7 +12,7 @@ export const textStyles = {
   title: { fontFamily: fonts.display, fontSize: 26, lineHeight: 32 },
   heading: { fontFamily: fonts.display, fontSize: 20, lineHeight: 26 },
   subheading: { fontFamily: fonts.display, fontSize: 18, lineHeight: 23 },
-  figure: { fontFamily: fonts.display, fontSize: 24, lineHeight: 32 },
+  figure: { fontFamily: fonts.display, fontSize: 22, lineHeight: 30 },
   countdown: { fontFamily: fonts.semiBold, fontSize: 38, lineHeight: 48 },
   step: { fontFamily: fonts.regular, fontSize: 26, lineHeight: 36 },
   energy: { fontFamily: fonts.semiBold, fontSize: 22, lineHeight: 28 },
@@ -29,8 +29,5 @@ export const textStyles = {
   // A line height would move an input's text off its centre on iOS.
   input: { fontFamily: fonts.regular, fontSize: 16 },
 } as const;
-
-/** The largest multiples of the system's text size. Headings would break inside words. */
-export const MAX_FONT_SCALES = { text: 2, heading: 1.3 } as const;
 
 export type TextVariant = keyof typeof textStyles;

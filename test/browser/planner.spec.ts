@@ -337,7 +337,7 @@ test('a recipe can be read before it is swapped in', async ({
   await phone.tap('Swap');
   await phone.fill('Search all recipes', 'aloo gobi');
 
-  await phone.tap(/^Vegan Aloo gobi/);
+  await phone.tap(/^Vegan .* Aloo gobi/);
   await phone.tapTab('Steps');
   await phone.tap('Back');
   await phone.tap(/^Choose Aloo gobi/);

@@ -180,5 +180,5 @@ test('a step with two waits runs both timers', async ({
   await phone.tap('Start timer');
   await phone.tap('Start timer');
 
-  await expect(phone.findButton(/ · \d\d:\d\d$/)).toHaveText([/Simmer/, /Fry/]);
+  await expect(phone.findButton(/ · \d\d:\d\d$/)).toHaveText([/Fry/, /Simmer/]);
 });

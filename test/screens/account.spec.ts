@@ -19,6 +19,7 @@ auditScreen('profile-offline', {
 auditScreen('profile-error', {
   ...MEMBER,
   handleApiRoute: route => route.fulfill({ status: 503 }),
+  expectedText: 'Lovage is having trouble',
 });
 auditScreen('sign-out', { ...MEMBER, steps: ['Sign out'] });
 auditScreen('delete-account', { ...MEMBER, steps: ['Delete account'] });

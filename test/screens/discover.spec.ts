@@ -15,6 +15,7 @@ auditScreen('onboarding-exclusions', {
 auditScreen('onboarding-exclusions-offline', {
   isFreshInstall: true,
   handleApiRoute: route => route.abort(),
+  expectedText: 'Connect once to download the list of ingredients.',
   steps: ['Continue', fillField('Add an ingredient', 'pea')],
 });
 auditScreen('onboarding-household', {
@@ -25,6 +26,7 @@ auditScreen('onboarding-household', {
 auditScreen('discover', { account: 'member', steps: [NETWORK_FAULT] });
 auditScreen('discover-empty', {
   handleApiRoute: createEmptyListHandler('/recipes'),
+  expectedText: 'No recipes match',
 });
 auditScreen('search', { steps: [NETWORK_FAULT, searchFor('with')] });
 auditScreen('search-empty', { steps: [searchFor('chicken')] });
@@ -39,7 +41,11 @@ auditScreen('filters-invalid', {
 });
 auditScreen('results', {
   account: 'allergic',
-  steps: [NETWORK_FAULT, 'See all: Under 30 min'],
+  steps: [
+    phone => phone.findByRole('region', 'New').waitFor(),
+    NETWORK_FAULT,
+    'See all: Under 30 min',
+  ],
 });
 auditScreen('results-empty', {
   steps: [
@@ -54,6 +60,7 @@ auditScreen('articles', { steps: [NETWORK_FAULT, 'Articles'] });
 auditScreen('articles-empty', {
   path: '/articles',
   handleApiRoute: createEmptyListHandler('/articles'),
+  expectedText: 'No articles yet',
 });
 auditScreen('article', { path: '/articles/iron', steps: [NETWORK_FAULT] });
 auditScreen('article-missing', { path: '/articles/missing' });

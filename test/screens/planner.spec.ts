@@ -67,6 +67,7 @@ auditScreen('themed-plans', {
 auditScreen('themed-plans-empty', {
   ...PLANNER,
   handleApiRoute: createEmptyListHandler('/themed-plans'),
+  expectedText: 'No themed plans right now',
   steps: THEMED_PLANS,
 });
 auditScreen('themed-plan', {

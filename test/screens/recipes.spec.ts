@@ -18,6 +18,7 @@ auditScreen('recipe-crashed', {
   ...CATALOGUE_RECIPE,
   handleApiRoute: createEmptyListHandler(CATALOGUE_RECIPE.path),
   expectedError: /^TypeError/,
+  expectedText: 'This screen ran into a problem',
 });
 auditScreen('recipe-ingredients', {
   ...CATALOGUE_RECIPE,
@@ -48,6 +49,7 @@ auditScreen('own-recipe-delete', {
 });
 auditScreen('web-page-loading', {
   ...MY_RECIPES,
+  spinnerCount: 1,
   steps: [
     OWN_RECIPE,
     phone => phone.page.route('**/api/health', () => {}),

@@ -62,6 +62,7 @@ auditScreen('inbox', { ...INBOX, steps: [NETWORK_FAULT] });
 auditScreen('inbox-empty', {
   ...INBOX,
   handleApiRoute: createEmptyListHandler('/tickets'),
+  expectedText: 'No tickets here',
 });
 auditScreen('ticket', {
   ...INBOX,

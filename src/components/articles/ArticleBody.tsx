@@ -10,7 +10,7 @@ import { AppText, Heading } from '@/components/ui';
 import {
   createStylesHook,
   fonts,
-  MAX_FONT_SCALES,
+  getMaxFontScale,
   spacing,
   textStyles,
 } from '@/theme';
@@ -22,11 +22,11 @@ const RULES: RenderRules = {
   textgroup: (node, children, parents) => (
     <Text
       key={node.key}
-      maxFontSizeMultiplier={
+      maxFontSizeMultiplier={getMaxFontScale(
         parents.some(({ type }) => type.startsWith('heading'))
-          ? MAX_FONT_SCALES.heading
-          : MAX_FONT_SCALES.text
-      }>
+          ? 'heading'
+          : 'body',
+      )}>
       {children}
     </Text>
   ),

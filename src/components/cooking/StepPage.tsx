@@ -28,9 +28,7 @@ export function StepPage({
 
   return (
     <ScrollBody tabIndex={0} contentContainerStyle={styles.page}>
-      <AppText variant="step" maxFontSizeMultiplier={1.4}>
-        {step.text}
-      </AppText>
+      <AppText variant="step">{step.text}</AppText>
       {presets.map((preset, timerIndex) => (
         <TimerCard
           key={timerIndex}

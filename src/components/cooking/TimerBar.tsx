@@ -22,7 +22,9 @@ export function TimerBar({
 }: TimerBarProps) {
   const { t } = useTranslation();
   const finishedTimers = timers.filter(timer => timer.remainingSeconds === 0);
-  const runningTimers = timers.filter(timer => timer.remainingSeconds > 0);
+  const runningTimers = timers
+    .filter(timer => timer.remainingSeconds > 0)
+    .sort((left, right) => left.remainingSeconds - right.remainingSeconds);
 
   return (
     <>

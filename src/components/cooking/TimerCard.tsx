@@ -34,7 +34,7 @@ export function TimerCard({
           <AppText
             role="timer"
             variant="countdown"
-            maxFontSizeMultiplier={1.2}
+
             style={styles.digits}>
             {formatCountdown(timer?.remainingSeconds ?? preset.seconds)}
           </AppText>

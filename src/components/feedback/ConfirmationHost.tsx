@@ -22,14 +22,15 @@ export function ConfirmationHost() {
       aria-label={request.title}
       onRequestClose={() => resolve(false)}>
       <View style={styles.backdrop}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={styles.dialog}
-          contentContainerStyle={styles.content}>
-          <Heading>{request.title}</Heading>
-          <AppText color="quietText" style={styles.message}>
-            {request.message}
-          </AppText>
+        <View style={styles.dialog}>
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            style={styles.text}
+            contentContainerStyle={styles.paragraphs}>
+            <Heading>{request.title}</Heading>
+            <AppText color="quietText">{request.message}</AppText>
+          </ScrollView>
           <Column gap="xs">
             <Button
               variant={request.isDestructive ? 'danger' : 'primary'}
@@ -42,7 +43,7 @@ export function ConfirmationHost() {
               onPress={() => resolve(false)}
             />
           </Column>
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   );
@@ -54,24 +55,22 @@ const useStyles = createStylesHook(colors =>
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      padding: spacing.xl,
+      padding: spacing.lg,
       backgroundColor: colors.scrim,
     },
     dialog: {
       width: '100%',
       maxWidth: 340,
       maxHeight: '90%',
-      flexGrow: 0,
+      gap: spacing.lg,
+      padding: spacing.xl,
+      paddingBottom: spacing.md,
       borderRadius: radius.sheet,
       borderWidth: 1,
       borderColor: colors.line,
       backgroundColor: colors.surface,
     },
-    content: {
-      gap: spacing.md,
-      padding: spacing.xl,
-      paddingBottom: spacing.md,
-    },
-    message: { marginBottom: spacing.sm },
+    text: { flexGrow: 0 },
+    paragraphs: { gap: spacing.md },
   }),
 );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import { describeError } from '@/i18n/describeError';
-import { RequestError } from '@/services/requestError';
+import { hasErrorCode, RequestError } from '@/services/requestError';
 import { createStylesHook, radius, spacing, useColors } from '@/theme';
 
 interface StateViewProps {
@@ -62,21 +63,28 @@ export function LoadingView() {
   );
 }
 
-export function ErrorView({
-  error,
-  onRetry,
-}: {
+interface ErrorViewProps {
   error: unknown;
+  offlineMessage?: string;
   onRetry: () => void;
-}) {
+}
+
+export function ErrorView({ error, offlineMessage, onRetry }: ErrorViewProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOffline = error instanceof RequestError && error.kind === 'offline';
+  const action = hasErrorCode(error, 'not_found')
+    ? { label: t('common.goBack'), onPress: navigation.goBack }
+    : { label: t('common.retry'), onPress: onRetry };
+
   return (
     <StateView
       icon={isOffline ? 'cloud-off' : 'alert-circle'}
       title={describeError(error)}
-      message={isOffline ? t('common.storedDataWorks') : undefined}>
-      <Button variant="outline" label={t('common.retry')} onPress={onRetry} />
+      message={
+        isOffline ? (offlineMessage ?? t('common.storedDataWorks')) : undefined
+      }>
+      <Button variant="outline" {...action} />
     </StateView>
   );
 }
@@ -100,7 +108,7 @@ const useStyles = createStylesHook(colors =>
       borderRadius: radius.round,
       backgroundColor: colors.brandTint,
     },
-    centred: { maxWidth: 320, textAlign: 'center' },
+    centred: { width: '100%', maxWidth: 320, textAlign: 'center' },
     actions: {
       width: '100%',
       maxWidth: 320,

@@ -36,6 +36,7 @@ export function SyncNotice() {
 
 /** Stands in for account data that the device has not downloaded yet. */
 export function AwaitingSyncView() {
+  const { t } = useTranslation();
   const { synchronize } = useRuntime();
   const isOffline = useAtomValue(isOfflineAtom);
   const failure = useAtomValue(syncFailureAtom);
@@ -46,6 +47,7 @@ export function AwaitingSyncView() {
   return (
     <ErrorView
       error={new RequestError(isOffline ? 'offline' : 'server')}
+      offlineMessage={t('sync.notDownloaded')}
       onRetry={retry.mutate}
     />
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IngredientSummary } from '@domain/ingredients/types';
 import { matchesQuery } from '@domain/text/matchesQuery';
 import { SearchField } from '@/components/forms';
-import { Card, ScrollToViewContext } from '@/components/layout';
+import { Card, Column, ScrollToViewContext } from '@/components/layout';
 import { AppText, Caption, Icon, Touchable } from '@/components/ui';
 import { capitalizeText } from '@/i18n/formatText';
 import {
@@ -47,10 +47,12 @@ function Suggestions({ query, onSelect }: SuggestionsProps) {
             onPress={() => onSelect(ingredient)}
             style={styles.suggestion}>
             <Icon name="plus" size={18} color="brand" />
-            <AppText style={styles.name}>
-              {capitalizeText(ingredient.name)}
-              {alias ? <Caption>{`  ${alias}`}</Caption> : null}
-            </AppText>
+            <Column fill>
+              <AppText>{capitalizeText(ingredient.name)}</AppText>
+              {alias ? (
+                <Caption>{t('filters.alsoCalled', { alias })}</Caption>
+              ) : null}
+            </Column>
           </Touchable>
         );
       })}
@@ -124,6 +126,10 @@ export function IngredientAutocomplete({
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   list: { gap: 0, paddingVertical: 0 },
-  suggestion: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  suggestion: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

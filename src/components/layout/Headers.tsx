@@ -8,12 +8,7 @@ import {
   TextLink,
   type LabelledAction,
 } from '@/components/ui';
-import {
-  MAX_FONT_SCALES,
-  spacing,
-  TOUCH_TARGET,
-  type ColorName,
-} from '@/theme';
+import { spacing, TOUCH_TARGET, type ColorName } from '@/theme';
 import { Row } from './Flex';
 
 interface TitledProps {
@@ -54,7 +49,7 @@ export function BackHeader({
       <Heading
         variant="large"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+        maxFontSizeMultiplier={1.3}
         aria-hidden={title === ''}
         style={styles.title}>
         {title}

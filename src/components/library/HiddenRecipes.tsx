@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row } from '@/components/layout';
+import { Cell, Row, StackingRow } from '@/components/layout';
 import { Sheet } from '@/components/sheets';
 import { AppText, Caption, LinkCard, TextLink } from '@/components/ui';
 import { useIngredientName } from '@/hooks/useIngredientName';
@@ -38,30 +38,34 @@ export function HiddenRecipes() {
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
           {hiddenEntries.map(({ recipe, excludedId }) => (
-            <Row key={recipe.id}>
-              <Column fill>
-                <AppText variant="label">{recipe.title}</AppText>
+            <StackingRow key={recipe.id}>
+              <Cell>
+                <AppText variant="label" numberOfLines={2}>
+                  {recipe.title}
+                </AppText>
                 <Caption color="notice">
                   {t('recipe.contains', { name: getName(excludedId) })}
                 </Caption>
-              </Column>
-              {recipe.ownerUid !== null && (
+              </Cell>
+              <Row gap="lg">
+                {recipe.ownerUid !== null && (
+                  <TextLink
+                    label={t('common.edit')}
+                    onPress={() => editRecipe(recipe.id)}
+                  />
+                )}
                 <TextLink
-                  label={t('common.edit')}
-                  onPress={() => editRecipe(recipe.id)}
+                  color="accent"
+                  label={t('common.remove')}
+                  aria-label={t('common.removeNamed', { name: recipe.title })}
+                  onPress={() =>
+                    recipe.ownerUid === null
+                      ? removeSave(recipe)
+                      : deleteRecipe(recipe)
+                  }
                 />
-              )}
-              <TextLink
-                color="accent"
-                label={t('common.remove')}
-                aria-label={t('common.removeNamed', { name: recipe.title })}
-                onPress={() =>
-                  recipe.ownerUid === null
-                    ? removeSave(recipe)
-                    : deleteRecipe(recipe)
-                }
-              />
-            </Row>
+              </Row>
+            </StackingRow>
           ))}
         </Sheet>
       )}

@@ -25,6 +25,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
+        const label = t(`tabs.${name}`);
         const isSelected = index === state.index;
         const color = isSelected ? 'brand' : 'quietText';
         const selectTab = () => {
@@ -45,6 +46,9 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
             key={route.key}
             role="tab"
             aria-selected={isSelected}
+            // The labels have no room to grow, so iOS enlarges one on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={selectTab}
             style={styles.tab}>
             <Icon name={TAB_ICONS[name]} size={22} color={color} />
@@ -52,9 +56,9 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
               variant="tab"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
+              allowFontScaling={false}
               style={isSelected && styles.selectedLabel}>
-              {t(`tabs.${name}`)}
+              {label}
             </AppText>
           </Touchable>
         );

@@ -28,7 +28,10 @@ const BAR_NUTRIENTS: BalanceNutrient[] = [
 function FigureTile({ value, label }: { value: string; label: string }) {
   return (
     <Card isFilled style={styles.tile}>
-      <AppText variant="figure" numberOfLines={1} maxFontSizeMultiplier={1}>
+      <AppText
+        variant="figure"
+        numberOfLines={1}
+        maxFontSizeMultiplier={useIsLargeText() ? 1.6 : 1}>
         {value}
       </AppText>
       <Caption style={styles.centred}>{label}</Caption>

@@ -12,11 +12,11 @@ import {
   todayIndexAtom,
   type Week,
 } from '@/store/atoms/weeks';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 import { DayPills } from './DayPills';
 import { WeekView, type WeekViewHandle } from './WeekView';
 
-/** `summary` stays below the day pills; `children` scroll above Monday. */
+/** `summary` stays below the day pills unless the text is large; `children` scroll above Monday. */
 export function EditableWeek({
   week,
   summary,
@@ -27,6 +27,7 @@ export function EditableWeek({
   const dayIndex = useAtomValue(todayIndexAtom);
   const todayIndex =
     useAtomValue(currentWeekAtom) === week.weekStart ? dayIndex : undefined;
+  const isLargeText = useIsLargeText();
   const weekViewRef = useRef<WeekViewHandle>(null);
   const setTopDay = useSetAtom(topDayAtom);
   const setOpenSlot = useSetAtom(openSlotAtom);
@@ -46,9 +47,11 @@ export function EditableWeek({
       />
       {week.isStored ? (
         <>
-          <Column inset gap="sm" style={styles.summary}>
-            {summary}
-          </Column>
+          {!isLargeText && (
+            <Column inset gap="sm" style={styles.summary}>
+              {summary}
+            </Column>
+          )}
           <WeekView
             key={week.weekStart}
             ref={weekViewRef}
@@ -59,6 +62,7 @@ export function EditableWeek({
             onPressSlot={openSlot}
             onMove={moveMeal}
             onTopDayChange={setTopDay}>
+            {isLargeText && summary}
             {children}
           </WeekView>
         </>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getDailyGoals } from '@domain/nutrition/nutrientRange';
 import type { WeekBalance } from '@domain/plans/balance';
 import { Card, Row } from '@/components/layout';
-import { AppText, Heading } from '@/components/ui';
+import { AppText, Caption, Heading } from '@/components/ui';
 import { formatNumber } from '@/i18n/formatNumber';
 import { formatNutrient } from '@/i18n/formatRecipe';
 import { appliedFiltersAtom } from '@/store/atoms/filters';
@@ -33,7 +33,10 @@ export function GoalList({ balance }: { balance: WeekBalance }) {
 
   return (
     <Card role="group" aria-label={t('balance.goalsTitle')}>
-      <Heading variant="strong">{t('balance.goalsTitle')}</Heading>
+      <Row wrap spread>
+        <Heading variant="strong">{t('balance.goalsTitle')}</Heading>
+        <Caption>{t('balance.average')}</Caption>
+      </Row>
       {rows.map(({ key, goal, dailyAverage, incomplete }) => (
         <Row key={key} wrap spread accessible>
           <AppText variant="secondary" color="quietText">

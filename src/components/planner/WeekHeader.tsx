@@ -2,7 +2,13 @@ import { useAtom, useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
-import { Caption, Heading, IconButton } from '@/components/ui';
+import {
+  Caption,
+  Heading,
+  Icon,
+  IconButton,
+  InlineTouchable,
+} from '@/components/ui';
 import { formatWeekName, formatWeekRange } from '@/i18n/formatDate';
 import { selectedWeekAtom, weekOffsetAtom } from '@/store/atoms/weeks';
 import { spacing } from '@/theme';
@@ -14,20 +20,24 @@ export function WeekHeader({ onOpenMenu }: { onOpenMenu: () => void }) {
   return (
     <Row style={styles.header}>
       <Column fill>
-        <Heading variant="title" numberOfLines={1}>
-          {formatWeekName(weekOffset)}
-        </Heading>
-        <Caption>{range}</Caption>
+        <Heading variant="title">{formatWeekName(weekOffset)}</Heading>
+        <Row wrap>
+          <Caption>{range}</Caption>
+          {Math.abs(weekOffset) > 1 && (
+            <InlineTouchable
+              aria-label={t('planner.backToThisWeek')}
+              onPress={() => setWeekOffset(0)}>
+              <Row gap="xs">
+                <Icon name="corner-down-left" size={13} color="brand" />
+                <Caption variant="captionStrong" color="brand">
+                  {t('planner.thisWeek')}
+                </Caption>
+              </Row>
+            </InlineTouchable>
+          )}
+        </Row>
       </Column>
-      {Math.abs(weekOffset) > 1 && (
-        <IconButton
-          icon="corner-down-left"
-          size={20}
-          color="brand"
-          label={t('planner.backToThisWeek')}
-          onPress={() => setWeekOffset(0)}
-        />
-      )}
+
       <IconButton
         icon="chevron-left"
         label={t('planner.previousWeek')}

@@ -41,7 +41,7 @@ export function MacroRings({ nutrients }: { nutrients: Nutrients }) {
         <AppText variant="energy" maxFontSizeMultiplier={1.1}>
           {formatKnownNumber(nutrients.kcal)}
         </AppText>
-        <Caption>{t('recipe.kcal')}</Caption>
+        <Caption maxFontSizeMultiplier={1.3}>{t('recipe.kcal')}</Caption>
       </View>
       {MACROS.map(macro => (
         <Column key={macro} gap="xs" style={styles.macro}>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { listRichNutrients } from '@domain/nutrition/nutrients';
 import type { Recipe } from '@domain/recipes/types';
 import { Row } from '@/components/layout';
-import { Badge, Touchable } from '@/components/ui';
+import { Badge, InlineTouchable } from '@/components/ui';
 import { formatNumber } from '@/i18n/formatNumber';
 import { formatRecipeTime } from '@/i18n/formatRecipe';
 import { spacing } from '@/theme';
@@ -31,12 +31,11 @@ export function RecipeBadges({ recipe }: { recipe: Recipe }) {
           />
         ))}
       {recipe.footprintKg > 0 && !recipe.nutrientsIncomplete && (
-        <Touchable
+        <InlineTouchable
           aria-label={t('recipe.footprintLabel', { kg })}
-          onPress={() => setIsExplaining(true)}
-          style={styles.footprint}>
+          onPress={() => setIsExplaining(true)}>
           <Badge label={t('recipe.footprint', { kg })} />
-        </Touchable>
+        </InlineTouchable>
       )}
       {isExplaining && (
         <FootprintSheet onClose={() => setIsExplaining(false)} />
@@ -47,6 +46,4 @@ export function RecipeBadges({ recipe }: { recipe: Recipe }) {
 
 const styles = StyleSheet.create({
   badges: { gap: spacing.xs + 2 },
-  // The touch target overlaps the row's gaps, so the row stays as low as a badge.
-  footprint: { justifyContent: 'center', marginVertical: -11 },
 });

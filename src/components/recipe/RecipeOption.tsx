@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { RecipeSummary } from '@domain/recipes/types';
 import { Column, Row } from '@/components/layout';
 import { IconButton } from '@/components/ui';
-import { formatTimeAndEnergy } from '@/i18n/formatRecipe';
+import { formatRecipeEnergy, formatRecipeTime } from '@/i18n/formatRecipe';
 import { joinParts } from '@/i18n/formatText';
 import { createStylesHook } from '@/theme';
 import { RecipeRow } from './RecipeRow';
@@ -27,14 +27,15 @@ export function RecipeOption({ recipe, onChoose }: RecipeOptionProps) {
         <RecipeRow
           recipe={recipe}
           detail={joinParts([
-            formatTimeAndEnergy(recipe),
+            formatRecipeEnergy(recipe),
             amount !== undefined && t('amounts.protein', { amount }),
           ])}
-          overline={
+          overline={joinParts([
             recipe.dietVerified
               ? t(`diets.${recipe.diet}.name`)
-              : t('recipe.dietUnchecked')
-          }
+              : t('recipe.dietUnchecked'),
+            formatRecipeTime(recipe),
+          ])}
           onPress={() => navigation.navigate('Recipe', { id })}
         />
       </Column>

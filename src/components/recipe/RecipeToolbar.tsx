@@ -35,7 +35,11 @@ export function RecipeToolbar({
         label={t('common.back')}
         onPress={navigation.goBack}
       />
-      <AppText variant="strong" numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="strong"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}>
         {isSolid ? recipe.title : ''}
       </AppText>
       <IconButton

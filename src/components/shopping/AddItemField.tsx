@@ -1,5 +1,6 @@
 import { useAtom, useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getDisplayName } from '@domain/ingredients/displayName';
 import { LIMITS } from '@domain/limits';
 import { parseListItem, parseListItems } from '@domain/parsing/parseListItem';
@@ -13,6 +14,7 @@ import {
   ingredientSearchAtom,
 } from '@/store/atoms/ingredients';
 import { itemInputAtom } from '@/store/atoms/settings';
+import { spacing } from '@/theme';
 
 const SUGGESTION_COUNT = 5;
 const MIN_SUGGESTION_LENGTH = 3;
@@ -66,7 +68,11 @@ export function AddItemField() {
           onSubmitEditing={submitText}
           accessory={
             typedLength > 0 && (
-              <TextLink label={t('common.add')} onPress={submitText} />
+              <TextLink
+                label={t('common.add')}
+                onPress={submitText}
+                style={styles.submit}
+              />
             )
           }
         />
@@ -76,3 +82,7 @@ export function AddItemField() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  submit: { paddingRight: spacing.md },
+});

@@ -5,7 +5,7 @@ import type { ShoppingItem } from '@domain/shopping/types';
 import { Cell, StackingRow } from '@/components/layout';
 import { AppText, Caption, IconButton } from '@/components/ui';
 import { capitalizeText } from '@/i18n/formatText';
-import { createStylesHook, spacing } from '@/theme';
+import { createStylesHook, spacing, useIsLargeText } from '@/theme';
 import { formatItemAmount } from './formatListText';
 import { TickTarget } from './TickTarget';
 
@@ -23,6 +23,7 @@ export const ItemRow = memo(({ item, onChange, onEdit }: ItemRowProps) => {
   const { checked, extraQuantity, recipeTitles } = item;
   const name = capitalizeText(item.name);
   const color = checked ? 'quietText' : 'text';
+  const isLargeText = useIsLargeText();
   const titles = recipeTitles.join(', ');
   return (
     <View style={styles.row}>
@@ -56,7 +57,10 @@ export const ItemRow = memo(({ item, onChange, onEdit }: ItemRowProps) => {
               </Caption>
             )}
           </Cell>
-          <AppText variant="label" color={color}>
+          <AppText
+            variant="label"
+            color={color}
+            style={!isLargeText && styles.amount}>
             {`${extraQuantity === null ? '' : '+ '}${formatItemAmount(item)}`}
           </AppText>
         </StackingRow>
@@ -92,6 +96,7 @@ const useStyles = createStylesHook(colors =>
     },
     lastInRow: { paddingRight: spacing.lg },
     content: { rowGap: 0 },
+    amount: { maxWidth: '40%', textAlign: 'right' },
     struck: { textDecorationLine: 'line-through' },
   }),
 );

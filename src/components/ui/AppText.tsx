@@ -1,19 +1,12 @@
 import { Text, type TextProps } from 'react-native';
 import {
-  MAX_FONT_SCALES,
+  getMaxFontScale,
   textStyles,
   useColors,
   useIsLargeText,
   type ColorName,
   type TextVariant,
 } from '@/theme';
-
-const HEADING_VARIANTS: TextVariant[] = [
-  'hero',
-  'title',
-  'heading',
-  'subheading',
-];
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -32,11 +25,7 @@ export function AppText({
   const lineFactor = useIsLargeText() && numberOfLines !== 1 ? 2 : 1;
   return (
     <Text
-      maxFontSizeMultiplier={
-        HEADING_VARIANTS.includes(variant)
-          ? MAX_FONT_SCALES.heading
-          : MAX_FONT_SCALES.text
-      }
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       numberOfLines={numberOfLines && numberOfLines * lineFactor}
       style={[textStyles[variant], { color: colors[color] }, style]}
       {...textProps}

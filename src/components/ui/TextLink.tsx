@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { ColorName } from '@/theme';
+import { spacing, type ColorName } from '@/theme';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -26,5 +26,5 @@ export function TextLink({
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center' },
+  link: { justifyContent: 'center', paddingVertical: spacing.sm },
 });

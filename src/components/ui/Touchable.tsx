@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useRuntime } from '@/hooks/useRuntime';
-import { TOUCH_TARGET } from '@/theme';
+import { textStyles, TOUCH_TARGET } from '@/theme';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -42,8 +42,16 @@ export function Touchable({
   );
 }
 
+/** Its touch target overlaps the neighbouring lines, so it takes the height of a caption. */
+export function InlineTouchable(props: Omit<TouchableProps, 'style'>) {
+  return <Touchable style={styles.inline} {...props} />;
+}
+
+const INLINE_OVERLAP = (TOUCH_TARGET - textStyles.caption.lineHeight) / 2;
+
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  inline: { paddingVertical: INLINE_OVERLAP, marginVertical: -INLINE_OVERLAP },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

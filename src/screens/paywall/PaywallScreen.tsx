@@ -18,7 +18,7 @@ import { usePurchases } from '@/hooks/usePurchases';
 import type { PlusAction } from '@/services/acquirePlus';
 import { profileAtom } from '@/store/atoms/account';
 import { paywallPromptAtom } from '@/store/atoms/overlays';
-import { spacing, useIsLargeText } from '@/theme';
+import { createStylesHook, spacing, useIsLargeText } from '@/theme';
 import type { RootRoutes, ScreenProps } from '@/types/navigation';
 
 export function PaywallScreen({
@@ -26,6 +26,7 @@ export function PaywallScreen({
   route,
 }: ScreenProps<RootRoutes, 'Paywall'>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const store = useStore();
   const { showToast } = useFeedback();
   const isLargeText = useIsLargeText();
@@ -142,9 +143,22 @@ export function PaywallScreen({
   );
 }
 
-const styles = StyleSheet.create({
-  close: { position: 'absolute', zIndex: 1, top: spacing.md, left: spacing.md },
-  content: { padding: spacing.lg },
-
-  footer: { paddingVertical: spacing.sm },
-});
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    close: {
+      position: 'absolute',
+      zIndex: 1,
+      top: spacing.md,
+      left: spacing.md,
+      borderWidth: 1,
+      borderColor: colors.line,
+    },
+    content: { padding: spacing.lg },
+    footer: {
+      paddingTop: spacing.md,
+      paddingBottom: spacing.sm,
+      borderTopWidth: 1,
+      borderColor: colors.line,
+    },
+  }),
+);

@@ -31,7 +31,7 @@ export function AisleOrderScreen() {
             return (
               <Row key={aisle} gap="xs">
                 <Column fill>
-                  <AppText>{name}</AppText>
+                  <AppText maxFontSizeMultiplier={1.6}>{name}</AppText>
                 </Column>
                 <IconButton
                   icon="arrow-up"

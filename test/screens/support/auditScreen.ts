@@ -44,15 +44,21 @@ async function runStep(phone, step, fault) {
 }
 
 function defineAudit(name, scenario, fault?) {
-  const { account = 'guest', steps = [], ...phoneOptions } = scenario;
+  const {
+    account = 'guest',
+    steps = [],
+    expectedText,
+    spinnerCount = 0,
+    ...phoneOptions
+  } = scenario;
   const failsAtStart = steps[0] === NETWORK_FAULT && steps.length === 1;
 
   test(name, async ({ server, openPhone, display }, { project }) => {
     const phone = await openPhone({
       ...display,
-      ...phoneOptions,
-      user: await ACCOUNT_BUILDERS[account](server),
       handleApiRoute: failsAtStart ? fault?.handleApiRoute : undefined,
+      user: await ACCOUNT_BUILDERS[account](server),
+      ...phoneOptions,
     });
     const { page } = phone;
     await phone.findByRole('button').first().waitFor();
@@ -62,7 +68,12 @@ function defineAudit(name, scenario, fault?) {
 
     await (fault
       ? expect(fault.findIndicator(phone).last()).toBeVisible()
-      : expect(phone.findByRole('progressbar', 'Loading')).toHaveCount(0));
+      : expect(phone.findByRole('progressbar', 'Loading')).toHaveCount(
+          spinnerCount,
+        ));
+    if (expectedText) {
+      await expect(phone.findText(expectedText)).toBeVisible();
+    }
     await waitForTransition(page);
     await page.screenshot({ path: `.dev/screens/${project.name}/${name}.png` });
     expect(await listScreenFaults(page)).toEqual([]);
