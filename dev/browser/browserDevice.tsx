@@ -1,4 +1,3 @@
-import { toJpeg } from 'html-to-image';
 import { TextInput } from 'react-native';
 import type { Device, MotionSample, WebPageProps } from '@/device/types';
 import packageJson from '../../package.json';
@@ -93,8 +92,15 @@ export function createBrowserDevice(phoneElement: HTMLElement): Device {
     shareText: ({ title, message }) => saveTextFile(`${title}.txt`, message),
     shareJsonFile: (baseName, json) => saveTextFile(`${baseName}.json`, json),
     pickPhoto: pickImageFile,
-    captureScreen: () =>
-      toJpeg(phoneElement, { quality: 0.8, pixelRatio: 1, filter: isOnScreen }),
+    async captureScreen() {
+      // A seventh of the bundle, which the start does not need.
+      const { toJpeg } = await import('html-to-image');
+      return toJpeg(phoneElement, {
+        quality: 0.8,
+        pixelRatio: 1,
+        filter: isOnScreen,
+      });
+    },
     WebPage,
     SheetTextInput: TextInput,
     pressableProps: { delayPressIn: 0 },

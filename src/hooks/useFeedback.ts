@@ -1,6 +1,6 @@
 import { useStore } from 'jotai';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '@/i18n';
 import {
   confirmationAtom,
   toastAtom,
@@ -10,7 +10,6 @@ import {
 import { openPrompt } from '@/store/openPrompt';
 
 export function useFeedback() {
-  const { t } = useTranslation();
   const store = useStore();
   return useMemo(
     () => ({
@@ -19,11 +18,11 @@ export function useFeedback() {
       offerUndo: (message: string, undo: () => void) =>
         store.set(toastAtom, {
           message,
-          action: { label: t('common.undo'), onPress: undo },
+          action: { label: i18n.t('common.undo'), onPress: undo },
         }),
       requestConfirmation: (confirmation: Confirmation) =>
         openPrompt(store, confirmationAtom, confirmation),
     }),
-    [store, t],
+    [store],
   );
 }

@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import type { RecipeSummary } from '@domain/recipes/types';
 import { applyPreset, RAIL_PRESETS } from '@/components/discover/presets';
+import { VISIBLE_TILE_COUNT } from '@/components/recipe/RecipeRail';
 import { appliedFiltersAtom } from '@/store/atoms/filters';
 import { todayAtom } from '@/store/atoms/weeks';
 import { useRuntime } from './useRuntime';
 
 const RAIL_LENGTH = 12;
-const VISIBLE_TILE_COUNT = 3;
 
-type RailName = (typeof RAIL_PRESETS)[number];
+export type RailName = (typeof RAIL_PRESETS)[number];
 
 /** Moves the recipes that `otherRails` open with to the end of `rail`. */
 function demoteRepeats(rail: RecipeSummary[], otherRails: RecipeSummary[][]) {

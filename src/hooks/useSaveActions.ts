@@ -1,8 +1,8 @@
 import { useStore } from 'jotai';
-import { useTranslation } from 'react-i18next';
 import { countRecipesOverLimit } from '@domain/account/recipeLimit';
 import { listUnique } from '@domain/collections';
 import type { Recipe, RecipeSummary } from '@domain/recipes/types';
+import { i18n } from '@/i18n';
 import { libraryIdsAtom } from '@/store/atoms/library';
 import { enqueueEdits } from '@/sync/changeQueue';
 import { storeRecipes } from '@/sync/storedRecipes';
@@ -10,7 +10,6 @@ import { useAccessGates } from './useAccessGates';
 import { useFeedback } from './useFeedback';
 
 export function useSaveActions() {
-  const { t } = useTranslation();
   const store = useStore();
   const { requireAccount, openPaywall, hasPlus } = useAccessGates();
   const { offerUndo } = useFeedback();
@@ -35,7 +34,7 @@ export function useSaveActions() {
 
   function removeSave(recipe: RecipeSummary) {
     enqueueEdits(store, 'saves', [{ recipeId: recipe.id, saved: false }]);
-    offerUndo(t('library.removed'), () => saveRecipe(recipe));
+    offerUndo(i18n.t('library.removed'), () => saveRecipe(recipe));
   }
 
   return { saveRecipe, removeSave };

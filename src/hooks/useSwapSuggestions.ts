@@ -42,25 +42,27 @@ function useWeekState() {
   };
 }
 
-/** Undefined while loading. Offline, the suggestions come from stored recipes. */
-export function useSwapSuggestions({
-  day,
-  slot,
-}: SlotAddress): Recipe[] | undefined {
+/** Requests the suggestions for a slot. A caller that ignores the result prefetches them. */
+export function useSuggestionQuery({ day, slot }: SlotAddress) {
   const { api } = useRuntime();
-  const { context, request, canAskServer } = useWeekState();
-  const { data, isLoading } = useQuery({
+  const { request, canAskServer } = useWeekState();
+  return useQuery({
     queryKey: ['swapSuggestions', request, day, slot],
     queryFn: canAskServer
       ? () => limitWait(api.plans.suggestSwaps({ ...request, day, slot }))
       : skipToken,
   });
+}
+
+/** Undefined while loading. Offline, the suggestions come from stored recipes. */
+export function useSwapSuggestions(address: SlotAddress): Recipe[] | undefined {
+  const context = useAtomValue(swapContextAtom);
+  const { data, isLoading } = useSuggestionQuery(address);
   if (isLoading) {
     return undefined;
   }
   return (
-    data?.items ??
-    rankSwapCandidates({ ...context, address: { day, slot }, limit: Infinity })
+    data?.items ?? rankSwapCandidates({ ...context, address, limit: Infinity })
   );
 }
 

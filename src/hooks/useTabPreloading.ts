@@ -7,7 +7,9 @@ const PRELOADED_TABS: (keyof TabRoutes)[] = [
   'PlannerTab',
   'LibraryTab',
 ];
-const PRELOAD_INTERVAL_MS = 700;
+// Leaves the first screen time to load and draw its content.
+const FIRST_DELAY_MS = 1400;
+const PRELOAD_INTERVAL_MS = 600;
 
 /** Renders the tabs that show stored data in the background, so that they open at once. */
 export function useTabPreloading(
@@ -17,7 +19,7 @@ export function useTabPreloading(
     const timers = PRELOADED_TABS.map((name, index) =>
       setTimeout(
         () => navigation.preload(name),
-        (index + 1) * PRELOAD_INTERVAL_MS,
+        FIRST_DELAY_MS + index * PRELOAD_INTERVAL_MS,
       ),
     );
     return () => timers.forEach(clearTimeout);

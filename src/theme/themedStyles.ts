@@ -7,13 +7,15 @@ export function useColors(): Palette {
   return useContext(PaletteContext);
 }
 
-/** Builds a style sheet for each palette, and returns a hook that picks one. */
+/** Returns a hook that builds a palette's style sheet when it is first needed. */
 export function createStylesHook<Styles>(
   createStyles: (colors: Palette) => Styles,
 ) {
-  const lightStyles = createStyles(lightColors);
-  const darkStyles = createStyles(darkColors);
+  const stylesByPalette = new Map<Palette, Styles>();
   return function useStyles(): Styles {
-    return useColors() === darkColors ? darkStyles : lightStyles;
+    const colors = useColors();
+    const styles = stylesByPalette.get(colors) ?? createStyles(colors);
+    stylesByPalette.set(colors, styles);
+    return styles;
   };
 }

@@ -1,5 +1,5 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
-import type { PropsWithChildren } from 'react';
+import type { FlashListProps, ListRenderItemInfo } from '@shopify/flash-list';
+import { useDeferredValue, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RecipeSummary } from '@domain/recipes/types';
@@ -13,12 +13,22 @@ import type { SearchParameters } from '@/services/recipesApi';
 import { spacing } from '@/theme';
 import { NoResults } from './NoResults';
 
+const DRAW_DISTANCE = 600;
+
 function renderCard({ item, index }: ListRenderItemInfo<RecipeSummary>) {
   return (
     <>
       <RecipeListCard recipe={item} />
       {isFollowedByAd(index) && <AdSlot style={styles.advertisement} />}
     </>
+  );
+}
+
+function ResultList(props: Omit<FlashListProps<RecipeSummary>, 'renderItem'>) {
+  // The cards beyond the screen's edge render after the visible ones have been drawn.
+  const drawDistance = useDeferredValue<number>(DRAW_DISTANCE, 0);
+  return (
+    <CardList renderItem={renderCard} drawDistance={drawDistance} {...props} />
   );
 }
 
@@ -43,11 +53,9 @@ export function SearchResults({
             <NoResults relaxations={relaxations} />
           ) : (
             // The key starts each new result at the top.
-            <CardList
+            <ResultList
               key={`${total}:${items[0]?.id}`}
               data={items}
-              renderItem={renderCard}
-              drawDistance={600}
               {...query.listProps}
             />
           )}

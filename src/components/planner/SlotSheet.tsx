@@ -6,6 +6,7 @@ import type { PlanEntry, SlotAddress } from '@domain/plans/types';
 import { ServingsStepper } from '@/components/forms';
 import type { MenuAction } from '@/components/ui';
 import { usePlanEditor } from '@/hooks/usePlanEditor';
+import { useSuggestionQuery } from '@/hooks/useSwapSuggestions';
 import { selectedWeekPlanAtom } from '@/store/atoms/weeks';
 import { MealSheet } from './MealSheet';
 import { SwapSheet } from './SwapSheet';
@@ -21,6 +22,7 @@ export function SlotSheet({
   const { t } = useTranslation();
   const { weekStart, meals } = useAtomValue(selectedWeekPlanAtom);
   const { applyEdits, applyWithUndo, moveMeal } = usePlanEditor(weekStart);
+  useSuggestionQuery(address);
   const meal = findAtSlot(meals, address);
   const swapSheet = <SwapSheet address={address} onClose={onClose} />;
   if (!meal) {

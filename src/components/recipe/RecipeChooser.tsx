@@ -1,4 +1,4 @@
-import { type PropsWithChildren } from 'react';
+import { useDeferredValue, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RecipeSummary } from '@domain/recipes/types';
@@ -12,6 +12,8 @@ import { useSearchText } from '@/hooks/useSearchText';
 import type { SearchParameters } from '@/services/recipesApi';
 import { RecipeOption } from './RecipeOption';
 
+const VISIBLE_ROW_COUNT = 7;
+
 interface RecipeOptionsProps<Option> {
   recipes: Option[];
   emptyMessage: string;
@@ -24,12 +26,14 @@ export function RecipeOptions<Option extends RecipeSummary>({
   onChoose,
 }: RecipeOptionsProps<Option>) {
   const { t } = useTranslation();
+  // The rows below the screen's edge render after the visible ones have been drawn.
+  const rowCount = useDeferredValue(recipes.length, VISIBLE_ROW_COUNT);
   if (recipes.length === 0) {
     return <AppText color="quietText">{emptyMessage}</AppText>;
   }
   return (
     <View role="group" aria-label={t('editor.kinds.recipes.tab')}>
-      {recipes.map(recipe => (
+      {recipes.slice(0, rowCount).map(recipe => (
         <RecipeOption
           key={recipe.id}
           recipe={recipe}

@@ -1,14 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  View,
-  type ListRenderItemInfo,
-} from 'react-native';
+import { Fragment, memo, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { RecipeSummary } from '@domain/recipes/types';
 import { AdSlot, isFollowedByAd } from '@/components/ads/AdSlot';
-import { Column, SectionHeader } from '@/components/layout';
+import { Column, ScrollRow, SectionHeader } from '@/components/layout';
 import {
   AppText,
   Caption,
@@ -20,6 +15,7 @@ import { formatTimeAndEnergy } from '@/i18n/formatRecipe';
 import { radius, spacing, useIsLargeText } from '@/theme';
 import { SaveButton } from './SaveButton';
 
+export const VISIBLE_TILE_COUNT = 3;
 const TILE_WIDTH = 158;
 const LARGE_TEXT_TILE_WIDTH = 256;
 const PICTURE_HEIGHT = 148;
@@ -42,15 +38,6 @@ const RecipeTile = memo(({ recipe }: { recipe: RecipeSummary }) => {
   );
 });
 
-function renderTile({ item, index }: ListRenderItemInfo<RecipeSummary>) {
-  return (
-    <View style={styles.cell}>
-      <RecipeTile recipe={item} />
-      {isFollowedByAd(index) && <AdSlot style={styles.advertisement} />}
-    </View>
-  );
-}
-
 interface RecipeRailProps {
   title: string;
   recipes: RecipeSummary[];
@@ -58,6 +45,8 @@ interface RecipeRailProps {
 }
 
 export function RecipeRail({ title, recipes, link }: RecipeRailProps) {
+  // The tiles beyond the screen's edge render after the visible ones have been drawn.
+  const tileCount = useDeferredValue(recipes.length, VISIBLE_TILE_COUNT);
   if (recipes.length === 0) {
     return null;
   }
@@ -66,23 +55,19 @@ export function RecipeRail({ title, recipes, link }: RecipeRailProps) {
       <Column inset>
         <SectionHeader title={title} link={link} />
       </Column>
-      <FlatList
-        horizontal
-        data={recipes}
-        renderItem={renderTile}
-        initialNumToRender={3}
-        maxToRenderPerBatch={3}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-      />
+      <ScrollRow gap="md">
+        {recipes.slice(0, tileCount).map((recipe, index) => (
+          <Fragment key={recipe.id}>
+            <RecipeTile recipe={recipe} />
+            {isFollowedByAd(index) && <AdSlot style={styles.advertisement} />}
+          </Fragment>
+        ))}
+      </ScrollRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  cell: { flexDirection: 'row', gap: spacing.md, paddingRight: spacing.md },
-
   picture: {
     height: PICTURE_HEIGHT,
     marginBottom: spacing.sm,
