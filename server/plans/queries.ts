@@ -85,16 +85,19 @@ export async function readWeekPlan(
   profile: Profile,
   weekStart: string,
 ): Promise<WeekPlanView> {
-  const { uid } = profile;
+  const { uid, excludedIngredientIds } = profile;
   const [[header], slots, catalogue] = await Promise.all([
     getHeaderQuery(db).execute({ uid, weekStart }),
     readSlots(db, uid, [weekStart]),
-    getCatalogue(),
+    // The recipes are needed only to find the meals that an exclusion hides.
+    excludedIngredientIds.length > 0 ? getCatalogue() : null,
   ]);
   const entries = listPlanEntries(slots);
-  const meals = await loadPlannableMeals(db, catalogue, uid, entries);
+  const meals = catalogue
+    ? await loadPlannableMeals(db, catalogue, uid, entries)
+    : [];
   const hiddenEntries = meals.flatMap(({ day, slot, recipe }) => {
-    const excludedId = findExcludedId(recipe, profile.excludedIngredientIds);
+    const excludedId = findExcludedId(recipe, excludedIngredientIds);
     return excludedId ? { day, slot, excludedId } : [];
   });
   return {
