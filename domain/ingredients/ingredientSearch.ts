@@ -23,8 +23,8 @@ function toPhrase(text: string): string {
   return tokenizeText(text).map(padWord).join('');
 }
 
-function includesAll(text: string, paddedWords: string[]): boolean {
-  return paddedWords.every(word => text.includes(word));
+function includesAll(text: string, words: string[]): boolean {
+  return words.every(word => text.includes(word));
 }
 
 /** A lower rank is a better match. */
@@ -84,9 +84,11 @@ export function createIngredientSearch<Entry extends IngredientSummary>(
 
   return {
     search(query, limit) {
-      const paddedWords = tokenizeText(query).map(correctWord).map(padWord);
+      const words = tokenizeText(query).map(correctWord);
+      const paddedWords = words.map(padWord);
+      // The substring test is cheap, and leaves few entries to rank.
       return entries
-        .filter(({ fullText }) => includesAll(fullText, paddedWords))
+        .filter(({ fullText }) => includesAll(fullText, words))
         .map(({ ingredient, phrases }) => ({
           ingredient,
           rank: Math.min(...phrases.map(text => rankPhrase(text, paddedWords))),
