@@ -33,8 +33,8 @@ async function updateRecipes(recipes, changes) {
   return getCatalogue();
 }
 
-function listSummaries(catalogue, query = {}, filters = {}) {
-  const { items } = catalogue.searchRecipes(
+function listSummaries({ searchRecipes }, query = {}, filters = {}) {
+  const { items } = searchRecipes(
     { q: '', cursor: 0, limit: Infinity, ...query },
     { ...NO_FILTERS, ...filters },
   );
