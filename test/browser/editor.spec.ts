@@ -158,7 +158,7 @@ test('an article is previewed as Markdown and published', async ({
   await phone.fill('Text', '## How it tastes\n\nLike celery.');
   await phone.tap('Link a recipe');
   await phone.fill('Search all recipes', 'chana masala');
-  await phone.tap(/^Vegan Chana masala/);
+  await phone.tap('Choose Chana masala');
 
   await phone.tapTab('Preview');
   await expect(phone.findText(/^How it tastes$/)).toBeVisible();
