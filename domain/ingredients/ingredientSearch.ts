@@ -28,15 +28,24 @@ function includesAll(text: string, words: string[]): boolean {
 }
 
 /** A lower rank is a better match. */
-function rankPhrase(phrase: string, paddedWords: string[]): number {
+function rankPhrase(
+  phrase: string,
+  isAlias: boolean,
+  paddedWords: string[],
+): number {
   const query = paddedWords.join('');
   if (phrase === query) {
     return 0;
   }
-  if (phrase.startsWith(query) || phrase.endsWith(query)) {
+  if (phrase.endsWith(query)) {
     return 1;
   }
-  return includesAll(phrase, paddedWords) ? 2 : NO_MATCH;
+  if (phrase.startsWith(query)) {
+    // An alias's first word says little: "pea" must not put jam ("peach preserves") before peach.
+    const hasUntypedWord = phrase.split(' ').length > query.split(' ').length;
+    return isAlias && hasUntypedWord ? 2 : 1;
+  }
+  return includesAll(phrase, paddedWords) ? 3 : NO_MATCH;
 }
 
 function sortWidestFirst<Entry extends IngredientSummary>(
@@ -91,7 +100,11 @@ export function createIngredientSearch<Entry extends IngredientSummary>(
         .filter(({ fullText }) => includesAll(fullText, words))
         .map(({ ingredient, phrases }) => ({
           ingredient,
-          rank: Math.min(...phrases.map(text => rankPhrase(text, paddedWords))),
+          rank: Math.min(
+            ...phrases.map((text, index) =>
+              rankPhrase(text, index > 0, paddedWords),
+            ),
+          ),
         }))
         .filter(({ rank }) => rank !== NO_MATCH)
         .sort((left, right) => left.rank - right.rank)
