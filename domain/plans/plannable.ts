@@ -26,7 +26,7 @@ const PERISHABLE_AISLES: readonly Aisle[] = [
   'chilled',
   'meat-and-fish',
 ];
-const RETAINED_NUTRIENTS = listUnique([
+export const RETAINED_NUTRIENTS = listUnique([
   ...BOUNDED_NUTRIENTS,
   ...BALANCE_NUTRIENTS,
 ]);

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { isWeekStart } from '../plans/weekDates';
 import { parseDecimal } from '../text/parseDecimal';
 
-export const REQUIRED_MESSAGE = 'Fill in this field';
+const REQUIRED_MESSAGE = 'Fill in this field';
 
 // yup's default messages echo the value, which may be a password.
 yup.setLocale({

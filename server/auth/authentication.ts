@@ -3,6 +3,7 @@ import type { MiddlewareHandler } from 'hono';
 import type { Profile, Role } from '@domain/account/types';
 import { toProfile } from '../account/profiles';
 import { profiles, sessions } from '../db/schema';
+import { catalogueState } from '../db/schema/catalogue';
 import { HttpError } from '../http/errors';
 import type { AppEnvironment, RequestContext, Session } from '../http/router';
 import type { Services } from '../services';
@@ -27,9 +28,10 @@ export function createAuthentication({
   accessTokens,
 }: Services): MiddlewareHandler<AppEnvironment> {
   const profileQuery = db
-    .select({ profile: profiles })
+    .select({ profile: profiles, catalogueRevision: catalogueState.revision })
     .from(sessions)
     .innerJoin(profiles, eq(profiles.uid, sessions.uid))
+    .crossJoin(catalogueState)
     .where(
       and(eq(sessions.id, sql.placeholder('id')), isNull(profiles.deletedAt)),
     )
@@ -46,8 +48,12 @@ export function createAuthentication({
           'The access token is invalid or expired',
         );
       }
-      const { revision } = row.profile;
-      context.set('session', { id, profile: toProfile(row.profile), revision });
+      context.set('session', {
+        id,
+        profile: toProfile(row.profile),
+        revision: row.profile.revision,
+        catalogueRevision: row.catalogueRevision,
+      });
     }
     await next();
   };

@@ -16,7 +16,8 @@ export interface Catalogue extends Revisions, RecipeIndex {
   ingredients: IngredientCatalogue;
 }
 
-export type GetCatalogue = () => Promise<Catalogue>;
+/** `currentRevision` must have been read from PostgreSQL during this request. */
+export type GetCatalogue = (currentRevision?: number) => Promise<Catalogue>;
 
 /** Reads only the rows that changed after `previous`. */
 async function loadCatalogue(
@@ -48,7 +49,10 @@ export function createCatalogueCache(db: Database): GetCatalogue {
   let cached: Catalogue | undefined;
   let loading: Promise<Catalogue> | undefined;
 
-  return async () => {
+  return async currentRevision => {
+    if (cached && cached.revision === currentRevision) {
+      return cached;
+    }
     const [revisions] = await revisionQuery.execute();
     if (!revisions) {
       throw new Error('catalogue_state has no row: content was never loaded');

@@ -7,6 +7,8 @@ export interface Session {
   profile: Profile;
   /** The revision of the account's synced data. */
   revision: number;
+  /** Read with the session, which saves a search its own query. */
+  catalogueRevision: number;
 }
 
 export interface AppEnvironment {

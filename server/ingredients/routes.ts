@@ -16,7 +16,9 @@ export function createIngredientRoutes({
     .get('/', async context => {
       await rateLimiter.consumeForClient(context, 'searchPerClient');
       const { q, limit } = parseQuery(context, querySchema);
-      const { ingredients } = await getCatalogue();
+      const { ingredients } = await getCatalogue(
+        context.get('session')?.catalogueRevision,
+      );
       const items = ingredients.search(q, limit).map(ingredient => ({
         ...ingredient,
         allergens: listAllergens(

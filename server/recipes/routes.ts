@@ -42,7 +42,9 @@ export function createRecipeRoutes({
     .get('/', async context => {
       await rateLimiter.consumeForClient(context, 'searchPerClient');
       const query = parseQuery(context, searchQuerySchema);
-      const catalogue = await getCatalogue();
+      const catalogue = await getCatalogue(
+        context.get('session')?.catalogueRevision,
+      );
       return context.json(
         buildSearchPage(catalogue, findProfile(context), query),
       );

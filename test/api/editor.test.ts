@@ -152,6 +152,14 @@ describe('recipes', () => {
   });
 });
 
+test('a publication shows in the next signed-in search', async () => {
+  const { id } = await publishRecipe(editor);
+
+  const items = await fetchItems(editor, '/recipes?sort=newest&limit=1');
+
+  expect(listIds(items)).toEqual([id]);
+});
+
 test('a themed plan with an unpublished recipe cannot be published', async () => {
   const draft = await DRAFT_BUILDERS['themed-plans'](editor);
   draft.entries[0].recipeId = (await createCatalogueDraft(editor)).id;
