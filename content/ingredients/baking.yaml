@@ -199,6 +199,7 @@ food-colouring:
   name: food colouring
   aliases: [food coloring, red food colouring, red food coloring, gel food colouring, food colouring paste, food colouring gel, cochineal, carmine]
   aisle: baking
+  links: [insects, animal-additives]
   animal: [meat]
   estimate: { '14411': 1 }
   footprint: other-vegetables
@@ -209,7 +210,7 @@ gelatine:
   name: gelatine
   aliases: [gelatin, leaf gelatine, leaf gelatin, powdered gelatine, unflavored gelatin, gelatine leaves, aspic]
   aisle: baking
-  links: [pork, beef, sulphites]
+  links: [pork, beef, sulphites, animal-additives]
   animal: [meat]
   usda: '19177'
   fdcId: 169599

@@ -218,7 +218,7 @@ focaccia:
 bread-roll:
   name: bread roll
   plural: bread rolls
-  aliases: [crusty roll, dinner roll, ciabatta roll, kaiser roll, sub roll, hoagie roll, bap, bolillo, Hawaiian roll, sandwich roll, white roll]
+  aliases: [crusty roll, dinner roll, ciabatta roll, kaiser roll, sub roll, hoagie roll, bap, bolillo, sandwich roll, white roll]
   aisle: bakery
   links: [bread, soy, yeast]
   usda: '18353'
@@ -231,7 +231,7 @@ bread-roll:
 burger-bun:
   name: burger bun
   plural: burger buns
-  aliases: [hamburger bun, burger roll, slider bun]
+  aliases: [hamburger bun, burger roll, slider bun, hamburger roll]
   aisle: bakery
   links: [bread, soy, sesame-seeds, yeast, milk, egg]
   animal: [product]
@@ -284,7 +284,7 @@ hot-dog-bun:
 brioche-bun:
   name: brioche bun
   plural: brioche buns
-  aliases: [brioche roll, brioche burger bun]
+  aliases: [brioche roll, brioche burger bun, Hawaiian roll]
   aisle: bakery
   links: [brioche]
   animal: [product]
@@ -297,7 +297,7 @@ brioche-bun:
 bagel:
   name: bagel
   plural: bagels
-  aliases: [plain bagel]
+  aliases: [plain bagel, everything bagel]
   aisle: bakery
   links: [bread, barley, sesame-seeds, yeast, malt]
   usda: '18408'
@@ -599,7 +599,7 @@ panko:
 
 seasoned-breadcrumbs:
   name: seasoned breadcrumbs
-  aliases: [Italian breadcrumbs, Italian bread crumbs, seasoned bread crumbs]
+  aliases: [Italian breadcrumbs, Italian bread crumbs, seasoned bread crumbs, seasoned dry breadcrumbs]
   aisle: baking
   links: [breadcrumbs, cheese, onion, garlic]
   animal: [meat, product]
@@ -640,7 +640,7 @@ stuffing-mix:
 
 matzo-meal:
   name: matzo meal
-  aliases: [matzoh meal, matzo, matzah]
+  aliases: [matzoh meal, matzo, matzah, matzah meal]
   aisle: baking
   links: [wheat]
   usda: '18217'
@@ -674,7 +674,7 @@ pizza-dough:
 
 puff-pastry:
   name: puff pastry
-  aliases: [ready-rolled puff pastry, all-butter puff pastry, puff pastry sheet]
+  aliases: [ready-rolled puff pastry, all-butter puff pastry, puff pastry sheet, pâte feuilletée]
   aisle: chilled
   links: [wheat, butter, pastry]
   animal: [product]
@@ -699,7 +699,7 @@ vegan-puff-pastry:
 
 shortcrust-pastry:
   name: shortcrust pastry
-  aliases: [pie crust, pie dough, pie shell, pastry case, ready-rolled shortcrust pastry, shortcrust]
+  aliases: [pie crust, pie dough, pie shell, pastry case, ready-rolled shortcrust pastry, shortcrust, pâte brisée]
   aisle: chilled
   links: [wheat, butter, pastry]
   animal: [product]
@@ -724,7 +724,7 @@ vegan-shortcrust-pastry:
 
 sweet-shortcrust-pastry:
   name: sweet shortcrust pastry
-  aliases: [sweet pastry, pâte sucrée, sweet shortcrust]
+  aliases: [sweet pastry, pâte sucrée, sweet shortcrust, pasta frolla]
   aisle: chilled
   links: [shortcrust-pastry, egg]
   animal: [product]
@@ -883,7 +883,7 @@ poppadom:
 
 prawn-crackers:
   name: prawn crackers
-  aliases: [shrimp crackers, krupuk]
+  aliases: [shrimp crackers, krupuk, kerupuk, kroepoek]
   aisle: other
   links: [crustaceans, wheat, prawn]
   animal: [fish]
@@ -1080,7 +1080,7 @@ amaretti:
 
 biscotti:
   name: biscotti
-  aliases: [cantuccini]
+  aliases: [cantuccini, cantucci]
   aisle: other
   links: [wheat, egg, almond, butter, sugar]
   animal: [product]

@@ -263,7 +263,7 @@ paneer:
 
 mozzarella:
   name: mozzarella
-  aliases: [mozzarella cheese, fresh mozzarella, fior di latte, bocconcini, mozzarella pearls, string cheese]
+  aliases: [mozzarella cheese, fresh mozzarella, fior di latte, bocconcini, mozzarella pearls, string cheese, ciliegine]
   aisle: chilled
   links: [cheese]
   animal: [product]
@@ -385,6 +385,7 @@ garlic-and-herb-soft-cheese:
 
 cottage-cheese:
   name: cottage cheese
+  aliases: [small-curd cottage cheese, large-curd cottage cheese]
   aisle: chilled
   links: [cheese]
   animal: [product]
@@ -410,6 +411,7 @@ low-fat-cottage-cheese:
 
 quark:
   name: quark
+  aliases: [Topfen]
   aisle: chilled
   links: [cheese]
   animal: [product]
@@ -432,7 +434,7 @@ fromage-frais:
 
 curd-cheese:
   name: curd cheese
-  aliases: [twaróg, farmer's cheese, túró]
+  aliases: [twaróg, farmer's cheese, túró, tvorog]
   aisle: chilled
   links: [cheese]
   animal: [product]
@@ -703,7 +705,7 @@ cotija:
 
 oaxaca-cheese:
   name: Oaxaca cheese
-  aliases: [queso Oaxaca, asadero]
+  aliases: [queso Oaxaca, asadero, quesillo]
   aisle: chilled
   links: [cheese]
   animal: [product]

@@ -419,7 +419,7 @@ fruit-yoghurt:
 
 labneh:
   name: labneh
-  aliases: [labne, labna]
+  aliases: [labne, labna, lebneh]
   aisle: chilled
   links: [milk, yoghurt]
   animal: [product]
@@ -442,7 +442,7 @@ custard:
 
 dulce-de-leche:
   name: dulce de leche
-  aliases: [cajeta, Carnation caramel, tinned caramel]
+  aliases: [cajeta, Carnation caramel, tinned caramel, arequipe, doce de leite, manjar]
   aisle: baking
   links: [milk]
   animal: [product]

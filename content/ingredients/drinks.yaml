@@ -219,7 +219,7 @@ wine:
 
 white-wine:
   name: white wine
-  aliases: [dry white wine, Chardonnay, Sauvignon Blanc, Pinot Grigio, Riesling]
+  aliases: [dry white wine, Chardonnay, Sauvignon Blanc, Pinot Grigio, Riesling, Chablis, Muscadet, Sancerre, Soave, Chenin Blanc, Albariño, Viognier, Pinot Gris]
   aisle: drinks
   links: [alcohol, wine]
   usda: '14106'
@@ -241,7 +241,7 @@ vegan-white-wine:
 
 red-wine:
   name: red wine
-  aliases: [dry red wine, claret, Merlot, Pinot Noir, Cabernet Sauvignon, Chianti, Shiraz, Rioja, Malbec]
+  aliases: [dry red wine, claret, Merlot, Pinot Noir, Cabernet Sauvignon, Chianti, Shiraz, Rioja, Malbec, Barolo, Beaujolais, Syrah, Tempranillo, Sangiovese, Côtes du Rhône]
   aisle: drinks
   links: [alcohol, wine]
   usda: '14096'
@@ -307,7 +307,7 @@ port:
 
 dry-sherry:
   name: dry sherry
-  aliases: [sherry, fino sherry]
+  aliases: [sherry, fino sherry, amontillado, oloroso, amontillado sherry, oloroso sherry]
   aisle: drinks
   links: [alcohol, wine]
   estimate: { '14536': 1 }
@@ -339,7 +339,7 @@ madeira:
 
 vermouth:
   name: vermouth
-  aliases: [dry vermouth]
+  aliases: [dry vermouth, Noilly Prat]
   aisle: drinks
   links: [alcohol, wine]
   estimate: { '14536': 1 }
@@ -380,7 +380,7 @@ mirin:
 
 beer:
   name: beer
-  aliases: [lager, ale, pale ale, light beer]
+  aliases: [lager, ale, pale ale, light beer, pilsner, pilsener, IPA]
   aisle: drinks
   links: [alcohol, barley, wheat, malt]
   usda: '14003'

@@ -23,7 +23,7 @@ white-fish:
 
 cod:
   name: cod
-  aliases: [cod fillet, cod loin]
+  aliases: [cod fillet, cod loin, codfish, scrod, skrei]
   aisle: meat-and-fish
   links: [fish]
   animal: [fish]
@@ -70,7 +70,7 @@ hake:
 
 pollock:
   name: pollock
-  aliases: [pollack, coley, pollock fillet]
+  aliases: [pollack, coley, pollock fillet, saithe]
   aisle: meat-and-fish
   links: [fish]
   animal: [fish]
@@ -93,7 +93,7 @@ whiting:
 
 salt-cod:
   name: salt cod
-  aliases: [saltfish, bacalhau, bacalao, stockfish]
+  aliases: [saltfish, bacalhau, bacalao, stockfish, baccalà]
   aisle: meat-and-fish
   links: [fish, cod]
   animal: [fish]
@@ -140,7 +140,7 @@ plaice:
 
 sea-bass:
   name: sea bass
-  aliases: [seabass, sea bass fillet, branzino]
+  aliases: [seabass, sea bass fillet, branzino, branzini, spigola, loup de mer]
   aisle: meat-and-fish
   links: [fish]
   animal: [fish]
@@ -152,7 +152,7 @@ sea-bass:
 
 sea-bream:
   name: sea bream
-  aliases: [bream, sea bream fillet, porgy]
+  aliases: [bream, sea bream fillet, porgy, dorade, daurade, orata]
   aisle: meat-and-fish
   links: [fish]
   animal: [fish]
@@ -188,7 +188,7 @@ rockfish:
 
 monkfish:
   name: monkfish
-  aliases: [monkfish tail]
+  aliases: [monkfish tail, anglerfish]
   aisle: meat-and-fish
   links: [fish]
   animal: [fish]
@@ -436,7 +436,7 @@ whitebait:
 
 tuna:
   name: tuna
-  aliases: [tinned tuna, canned tuna, tuna in water, tuna in brine, tuna in spring water, tuna fish]
+  aliases: [tinned tuna, canned tuna, tuna in water, tuna in brine, tuna in spring water, tuna fish, albacore]
   aisle: tins
   links: [fish]
   animal: [fish]
@@ -463,7 +463,7 @@ tuna-in-oil:
 tuna-steak:
   name: tuna steak
   plural: tuna steaks
-  aliases: [fresh tuna, ahi tuna, yellowfin tuna]
+  aliases: [fresh tuna, ahi tuna, yellowfin tuna, ahi]
   aisle: meat-and-fish
   links: [fish, tuna]
   animal: [fish]
@@ -500,7 +500,7 @@ eel:
 
 fish-roe:
   name: fish roe
-  aliases: [caviar, salmon roe, lumpfish roe, tobiko, bottarga, salmon eggs, fish eggs, lumpfish eggs, mentaiko]
+  aliases: [caviar, salmon roe, lumpfish roe, tobiko, bottarga, salmon eggs, fish eggs, lumpfish eggs, mentaiko, tarako, kazunoko, sujiko, löjrom]
   aisle: meat-and-fish
   links: [fish]
   animal: [fish]
@@ -523,7 +523,7 @@ sea-urchin:
 
 bonito-flakes:
   name: bonito flakes
-  aliases: [katsuobushi, bonito]
+  aliases: [katsuobushi, bonito, kezuribushi, hanakatsuo]
   aisle: other
   links: [fish, tuna]
   animal: [fish]
@@ -591,7 +591,7 @@ shellfish:
 
 prawn:
   name: prawns
-  aliases: [shrimp, raw prawn, raw shrimp, king prawn, raw king prawn, tiger prawn, jumbo shrimp]
+  aliases: [shrimp, raw prawn, raw shrimp, king prawn, raw king prawn, tiger prawn, jumbo shrimp, gambas, crevettes]
   aisle: meat-and-fish
   links: [crustaceans, sulphites]
   animal: [fish]
@@ -617,7 +617,7 @@ cooked-prawns:
 
 dried-shrimp:
   name: dried shrimp
-  aliases: [dried prawns, shrimp powder]
+  aliases: [dried prawns, shrimp powder, sakura ebi, hae bee]
   aisle: other
   links: [crustaceans, prawn]
   animal: [fish]
@@ -655,7 +655,7 @@ lobster:
 langoustine:
   name: langoustine
   plural: langoustines
-  aliases: [Dublin Bay prawn]
+  aliases: [Dublin Bay prawn, cigalas]
   aisle: meat-and-fish
   links: [crustaceans, sulphites]
   animal: [fish]
@@ -667,7 +667,7 @@ langoustine:
 
 crayfish:
   name: crayfish
-  aliases: [crawfish, crayfish tails]
+  aliases: [crawfish, crayfish tails, crawdads]
   aisle: meat-and-fish
   links: [crustaceans]
   animal: [fish]
@@ -699,7 +699,7 @@ molluscs:
 
 mussel:
   name: mussels
-  aliases: [live mussels, mussels in shell]
+  aliases: [live mussels, mussels in shell, moules, cozze]
   aisle: meat-and-fish
   links: [molluscs]
   animal: [fish]
@@ -724,7 +724,7 @@ cooked-mussels:
 
 clam:
   name: clams
-  aliases: [quahog, littleneck clam, vongole]
+  aliases: [quahog, littleneck clam, vongole, littlenecks, cherrystones, palourdes]
   aisle: meat-and-fish
   links: [molluscs]
   animal: [fish]

@@ -163,7 +163,7 @@ cooked-spelt:
 
 semolina:
   name: semolina
-  aliases: [semolina flour, fine semolina, coarse semolina, sooji, suji, rava, durum flour, farina, cream of wheat]
+  aliases: [semolina flour, fine semolina, coarse semolina, sooji, suji, rava, durum flour, farina, cream of wheat, rawa, semola, semola rimacinata]
   aisle: grains
   links: [wheat]
   usda: '20466'

@@ -238,7 +238,7 @@ turkey-bacon:
 
 duck:
   name: duck
-  aliases: [whole duck, mallard]
+  aliases: [whole duck, mallard, duckling]
   aisle: meat-and-fish
   links: [meat, poultry]
   animal: [meat]
@@ -251,7 +251,7 @@ duck:
 duck-breast:
   name: duck breast
   plural: duck breasts
-  aliases: [mallard breast]
+  aliases: [mallard breast, magret, magret de canard]
   aisle: meat-and-fish
   links: [duck]
   animal: [meat]
@@ -400,7 +400,7 @@ lean-beef-mince:
 
 sirloin-steak:
   name: sirloin steak
-  aliases: [steak, beef steak, rump steak, sirloin, top sirloin]
+  aliases: [steak, beef steak, rump steak, sirloin, top sirloin, striploin, New York strip]
   aisle: meat-and-fish
   links: [beef]
   animal: [meat]
@@ -413,7 +413,7 @@ sirloin-steak:
 rib-eye-steak:
   name: rib-eye steak
   plural: rib-eye steaks
-  aliases: [ribeye, ribeye steak, rib eye]
+  aliases: [ribeye, ribeye steak, rib eye, entrecôte, Scotch fillet, Delmonico steak]
   aisle: meat-and-fish
   links: [beef]
   animal: [meat]
@@ -425,7 +425,7 @@ rib-eye-steak:
 
 beef-fillet:
   name: beef fillet
-  aliases: [fillet steak, beef tenderloin, filet mignon, fillet of beef]
+  aliases: [fillet steak, beef tenderloin, filet mignon, fillet of beef, chateaubriand, tournedos]
   aisle: meat-and-fish
   links: [beef]
   animal: [meat]
@@ -436,7 +436,7 @@ beef-fillet:
 
 flank-steak:
   name: flank steak
-  aliases: [bavette]
+  aliases: [bavette, bavette steak]
   aisle: meat-and-fish
   links: [beef]
   animal: [meat]
@@ -654,7 +654,7 @@ lamb-shoulder:
 
 lamb-leg:
   name: leg of lamb
-  aliases: [lamb leg]
+  aliases: [lamb leg, gigot]
   aisle: meat-and-fish
   links: [lamb]
   animal: [meat]
@@ -776,7 +776,7 @@ pork-chop:
 
 pork-shoulder:
   name: pork shoulder
-  aliases: [pork butt, Boston butt, boneless pork shoulder, pork shoulder roast]
+  aliases: [pork butt, Boston butt, boneless pork shoulder, pork shoulder roast, picnic shoulder]
   aisle: meat-and-fish
   links: [pork]
   animal: [meat]
@@ -930,7 +930,7 @@ luncheon-meat:
 
 prosciutto:
   name: prosciutto
-  aliases: [Parma ham, prosciutto crudo, prosciutto di Parma, speck]
+  aliases: [Parma ham, prosciutto crudo, prosciutto di Parma, speck, prosciutto di San Daniele, San Daniele ham]
   aisle: meat-and-fish
   links: [pork, ham]
   animal: [meat]
@@ -941,7 +941,7 @@ prosciutto:
 
 coppa:
   name: coppa
-  aliases: [capicola, capocollo, lomo, charcuterie, cured meat]
+  aliases: [capicola, capocollo, lomo, charcuterie, cured meat, capicollo]
   aisle: meat-and-fish
   links: [pork]
   animal: [meat]
@@ -1074,7 +1074,7 @@ smoked-sausage:
 frankfurter:
   name: frankfurter
   plural: frankfurters
-  aliases: [hot dog, wiener, franks]
+  aliases: [hot dog, wiener, franks, beef franks]
   aisle: meat-and-fish
   links: [pork, beef, chicken, mustard, celery, milk, sausages]
   animal: [meat, product]
@@ -1100,7 +1100,7 @@ chorizo:
 chinese-sausage:
   name: Chinese sausage
   plural: Chinese sausages
-  aliases: [lap cheong]
+  aliases: [lap cheong, lap chong, lop chong, lap cheung, lap xuong]
   aisle: meat-and-fish
   links: [pork, soy-sauce, alcohol, sausages]
   animal: [meat]
@@ -1112,7 +1112,7 @@ chinese-sausage:
 
 salami:
   name: salami
-  aliases: [soppressata, saucisson, finocchiona]
+  aliases: [soppressata, saucisson, finocchiona, salame]
   aisle: meat-and-fish
   links: [pork, beef, garlic, milk, sausages]
   animal: [meat, product]

@@ -42,7 +42,7 @@ chestnut-mushroom:
 portobello-mushroom:
   name: portobello mushroom
   plural: portobello mushrooms
-  aliases: [portobello, portabella mushroom, field mushroom, flat mushroom]
+  aliases: [portobello, portabella mushroom, field mushroom, flat mushroom, portabello mushroom]
   aisle: produce
   links: [mushroom]
   usda: '11265'

@@ -49,7 +49,7 @@ bombay-mix:
 
 almond:
   name: almonds
-  aliases: [whole almonds, raw almonds, natural almonds, roasted almonds]
+  aliases: [whole almonds, raw almonds, natural almonds, roasted almonds, badam]
   aisle: nuts
   links: [tree-nuts]
   usda: '12061'
@@ -135,7 +135,7 @@ frangipane:
 
 cashew:
   name: cashews
-  aliases: [cashew nuts, raw cashews, unsalted cashews]
+  aliases: [cashew nuts, raw cashews, unsalted cashews, kaju]
   aisle: nuts
   links: [tree-nuts]
   usda: '12087'
@@ -241,6 +241,16 @@ pecan:
   weights: { each: 2.8, handful: 30 }
   unit: g
 
+candied-pecans:
+  name: candied pecans
+  aliases: [glazed pecans]
+  aisle: nuts
+  links: [pecan, sugar, egg, butter]
+  animal: [product]
+  estimate: { '12142': 0.7, '19335': 0.3 }
+  footprint: nuts
+  density: 0.44
+
 pistachio:
   name: pistachios
   aliases: [pistachio nuts, shelled pistachios, pistachio kernels]
@@ -267,7 +277,7 @@ pistachio-paste:
 
 pine-nuts:
   name: pine nuts
-  aliases: [pine kernels, pinenuts, pignoli, piñon nuts]
+  aliases: [pine kernels, pinenuts, pignoli, piñon nuts, pinoli]
   aisle: nuts
   links: [tree-nuts]
   usda: '12147'
@@ -305,7 +315,7 @@ macadamia:
 
 candlenuts:
   name: candlenuts
-  aliases: [kemiri]
+  aliases: [kemiri, buah keras]
   aisle: nuts
   links: [tree-nuts]
   estimate: { '12131': 1 }
@@ -419,7 +429,7 @@ peanut-flour:
 
 sesame-seeds:
   name: sesame seeds
-  aliases: [white sesame seeds, toasted sesame seeds, benne seeds]
+  aliases: [white sesame seeds, toasted sesame seeds, benne seeds, irigoma, shirogoma, til seeds]
   aisle: nuts
   links: [sesame]
   usda: '12201'
@@ -444,7 +454,7 @@ gomasio:
 
 black-sesame-seeds:
   name: black sesame seeds
-  aliases: [black sesame, unhulled sesame seeds]
+  aliases: [black sesame, unhulled sesame seeds, kurogoma]
   aisle: nuts
   links: [sesame-seeds]
   usda: '12023'

@@ -92,7 +92,7 @@ groundnut-oil:
 
 sesame-oil:
   name: sesame oil
-  aliases: [toasted sesame oil, dark sesame oil, gingelly oil, sesame seed oil]
+  aliases: [toasted sesame oil, dark sesame oil, gingelly oil, sesame seed oil, chamgireum, til oil]
   aisle: sauces
   links: [sesame-seeds]
   usda: '04058'
@@ -263,7 +263,7 @@ truffle-oil:
 
 cooking-spray:
   name: cooking spray
-  aliases: [oil spray, nonstick cooking spray, nonstick spray, non-stick spray, baking spray]
+  aliases: [oil spray, nonstick cooking spray, nonstick spray, non-stick spray]
   aisle: sauces
   links: [soy]
   usda: '04679'
@@ -296,7 +296,7 @@ vegetable-suet:
 
 lard:
   name: lard
-  aliases: [pork fat, manteca, rendered fat, animal fat]
+  aliases: [pork fat, manteca, rendered fat, animal fat, strutto, smalec]
   aisle: chilled
   links: [pork]
   animal: [meat]
@@ -493,7 +493,7 @@ rice-vinegar:
 
 seasoned-rice-vinegar:
   name: seasoned rice vinegar
-  aliases: [sushi vinegar, sushi seasoning]
+  aliases: [sushi vinegar, sushi seasoning, seasoned rice wine vinegar]
   aisle: sauces
   links: [vinegar, rice-vinegar]
   estimate: { '02053': 0.7, '19335': 0.26, '02047': 0.04 }

@@ -26,7 +26,7 @@ spaghetti:
 
 linguine:
   name: linguine
-  aliases: [linguini]
+  aliases: [linguini, trenette]
   aisle: grains
   links: [pasta]
   usda: '20420'
@@ -38,6 +38,7 @@ linguine:
 
 bucatini:
   name: bucatini
+  aliases: [perciatelli]
   aisle: grains
   links: [pasta]
   usda: '20420'
@@ -62,7 +63,7 @@ tagliatelle:
 
 fettuccine:
   name: fettuccine
-  aliases: [fettuccini]
+  aliases: [fettuccini, fettucine, fettucini]
   aisle: grains
   links: [pasta, egg]
   animal: [product]
@@ -87,7 +88,7 @@ pappardelle:
 
 penne:
   name: penne
-  aliases: [penne pasta, penne rigate]
+  aliases: [penne pasta, penne rigate, pennette, mostaccioli]
   aisle: grains
   links: [pasta]
   usda: '20420'
@@ -215,7 +216,7 @@ trofie:
 
 ditalini:
   name: ditalini
-  aliases: [small pasta, soup pasta, ditali, pastina, stelline]
+  aliases: [small pasta, soup pasta, ditali, pastina, stelline, tubetti, tubettini]
   aisle: grains
   links: [pasta]
   usda: '20420'
@@ -634,7 +635,7 @@ rice-paper:
 wonton-wrappers:
   name: wonton wrapper
   plural: wonton wrappers
-  aliases: [wonton skins, egg roll wrappers, wonton strips]
+  aliases: [wonton skins, egg roll wrappers, wonton strips, egg roll skins]
   aisle: chilled
   links: [wheat, egg]
   animal: [product]
@@ -660,7 +661,7 @@ dumpling-wrappers:
 spring-roll-wrappers:
   name: spring roll wrapper
   plural: spring roll wrappers
-  aliases: [spring roll pastry, lumpia wrappers]
+  aliases: [spring roll pastry, lumpia wrappers, spring roll skins, popiah skins]
   aisle: frozen
   links: [wheat, pastry]
   estimate: { '20481': 0.76, '04582': 0.03, '02047': 0.012 }

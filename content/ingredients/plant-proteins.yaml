@@ -7,7 +7,7 @@ soy:
 
 tofu:
   name: tofu
-  aliases: [bean curd, medium tofu, regular tofu, plain tofu]
+  aliases: [bean curd, medium tofu, regular tofu, plain tofu, dubu, doufu, tahu, tokwa]
   aisle: chilled
   links: [soy]
   usda: '16126'
@@ -20,7 +20,7 @@ tofu:
 
 firm-tofu:
   name: firm tofu
-  aliases: [extra-firm tofu, pressed tofu, super-firm tofu, calcium-set tofu, Tofoo]
+  aliases: [extra-firm tofu, pressed tofu, super-firm tofu, calcium-set tofu, Tofoo, tau kwa, momen tofu]
   aisle: chilled
   links: [tofu]
   estimate: { '16126': 1.8 }
@@ -32,7 +32,7 @@ firm-tofu:
 
 silken-tofu:
   name: silken tofu
-  aliases: [soft tofu, soft silken tofu, firm silken tofu]
+  aliases: [soft tofu, soft silken tofu, firm silken tofu, kinugoshi]
   aisle: chilled
   links: [tofu]
   usda: '16161'
@@ -56,7 +56,7 @@ smoked-tofu:
 
 tofu-puffs:
   name: tofu puffs
-  aliases: [fried tofu, aburaage, tofu pockets]
+  aliases: [fried tofu, aburaage, tofu pockets, tau pok]
   aisle: chilled
   links: [tofu]
   usda: '16129'

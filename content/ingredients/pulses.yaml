@@ -252,7 +252,7 @@ vegetarian-refried-beans:
 
 lupini-beans:
   name: lupini beans
-  aliases: [lupin beans]
+  aliases: [lupin beans, lupini]
   aisle: tins
   links: [lupin]
   estimate: { '16077': 0.98, '02047': 0.015 }

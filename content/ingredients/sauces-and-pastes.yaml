@@ -1,6 +1,6 @@
 soy-sauce:
   name: soy sauce
-  aliases: [soya sauce, light soy sauce, shoyu, nama shoyu, regular soy, light soy]
+  aliases: [soya sauce, light soy sauce, shoyu, nama shoyu, regular soy, light soy, usukuchi, usukuchi soy sauce, koikuchi, ganjang, guk ganjang, kecap asin, toyo]
   aisle: sauces
   links: [soy, wheat]
   usda: '16123'
@@ -147,9 +147,18 @@ pad-thai-sauce:
 
 stir-fry-sauce:
   name: stir-fry sauce
-  aliases: [yakisoba sauce, char siu sauce, chow mein sauce]
+  aliases: [char siu sauce, chow mein sauce]
   aisle: sauces
   links: [oyster-sauce, soy-sauce, sesame-oil, garlic, ginger]
+  animal: [fish]
+  estimate: { '06176': 0.5, '06175': 0.5 }
+  footprint: fish
+  density: 1.2
+
+yakisoba-sauce:
+  name: yakisoba sauce
+  aisle: sauces
+  links: [stir-fry-sauce, worcestershire-sauce]
   animal: [fish]
   estimate: { '06176': 0.5, '06175': 0.5 }
   footprint: fish
@@ -167,7 +176,7 @@ vegan-oyster-sauce:
 
 fish-sauce:
   name: fish sauce
-  aliases: [Thai fish sauce, nam pla, nuoc mam, patis, garum, colatura, colatura di alici]
+  aliases: [Thai fish sauce, nam pla, nuoc mam, patis, garum, colatura, colatura di alici, aekjeot, kecap ikan]
   aisle: sauces
   links: [anchovy]
   animal: [fish]
@@ -209,7 +218,7 @@ fermented-black-beans:
 
 doubanjiang:
   name: chilli bean paste
-  aliases: [doubanjiang, chili bean paste, toban djan, chilli bean sauce, chili bean sauce]
+  aliases: [doubanjiang, chili bean paste, toban djan, chilli bean sauce, chili bean sauce, toban jiang, Pixian doubanjiang]
   aisle: sauces
   links: [beans, soy, wheat, chilli, broad-beans]
   estimate: { '16112': 0.5, '11819': 0.38, '02047': 0.09 }
@@ -231,7 +240,7 @@ miso:
 
 white-miso:
   name: white miso
-  aliases: [white miso paste, shiro miso, sweet white miso, yellow miso]
+  aliases: [white miso paste, shiro miso, sweet white miso, yellow miso, saikyo miso]
   aisle: sauces
   links: [miso]
   usda: '16112'
@@ -243,7 +252,7 @@ white-miso:
 
 red-miso:
   name: red miso
-  aliases: [red miso paste, brown miso, aka miso, dark miso]
+  aliases: [red miso paste, brown miso, aka miso, dark miso, hatcho miso]
   aisle: sauces
   links: [miso]
   usda: '16112'
@@ -255,7 +264,7 @@ red-miso:
 
 doenjang:
   name: doenjang
-  aliases: [Korean soybean paste, fermented soybean paste, ssamjang, yellow bean sauce, yellow bean paste]
+  aliases: [Korean soybean paste, fermented soybean paste, yellow bean sauce, yellow bean paste]
   aisle: sauces
   links: [soy, wheat]
   estimate: { '16112': 1 }
@@ -263,9 +272,17 @@ doenjang:
   density: 1.16
   unit: tbsp
 
+ssamjang:
+  name: ssamjang
+  aisle: sauces
+  links: [doenjang, gochujang, sesame-seeds, garlic, onion]
+  estimate: { '16112': 0.79, '19350': 0.099, '20061': 0.03, '02028': 0.03, '02047': 0.011 }
+  footprint: tofu
+  density: 1.16
+
 gochujang:
   name: gochujang
-  aliases: [gochujang paste, Korean chilli paste, Korean chili paste]
+  aliases: [gochujang paste, Korean chilli paste, Korean chili paste, kochujang]
   aisle: sauces
   links: [soy, wheat, barley, rice, chilli, garlic]
   estimate: { '16112': 0.3, '19350': 0.33, '20061': 0.1, '02028': 0.1, '02047': 0.035 }
@@ -286,7 +303,7 @@ xo-sauce:
 
 shrimp-paste:
   name: shrimp paste
-  aliases: [belacan, terasi, kapi, prawn paste, saeujeot, bagoong, mam tom]
+  aliases: [belacan, terasi, kapi, prawn paste, saeujeot, mam tom, blachan, belachan, trassi, gapi]
   aisle: sauces
   links: [prawn]
   animal: [fish]
@@ -295,9 +312,27 @@ shrimp-paste:
   density: 1.2
   unit: tsp
 
+sambal-belacan:
+  name: sambal belacan
+  aliases: [sambal terasi]
+  aisle: sauces
+  links: [shrimp-paste, chilli, lime]
+  animal: [fish]
+  estimate: { '11819': 0.722, '02047': 0.084, '15151': 0.112 }
+  footprint: other-vegetables
+  density: 1.2
+
+bagoong:
+  name: bagoong
+  aisle: sauces
+  links: [shrimp-paste, anchovy]
+  animal: [fish]
+  estimate: { '15151': 0.75, '02047': 0.25 }
+  footprint: prawns
+  density: 1.2
+
 anchovy-paste:
   name: anchovy paste
-  aliases: [Gentleman's Relish]
   aisle: sauces
   links: [anchovy]
   animal: [fish]
@@ -305,6 +340,16 @@ anchovy-paste:
   footprint: fish
   density: 1.1
   unit: tsp
+
+anchovy-butter:
+  name: anchovy butter
+  aliases: [Gentleman's Relish, Patum Peperium]
+  aisle: sauces
+  links: [anchovy-paste, butter, wheat]
+  animal: [fish, product]
+  estimate: { '15002': 0.6, '01001': 0.3 }
+  footprint: fish
+  density: 1.1
 
 peanut-sauce:
   name: peanut sauce
@@ -426,13 +471,23 @@ vegan-worcestershire-sauce:
 
 tonkatsu-sauce:
   name: tonkatsu sauce
-  aliases: [okonomiyaki sauce, katsu sauce]
+  aliases: [katsu sauce]
   aisle: sauces
   links: [soy-sauce, tomato, apple, onion]
   estimate: { '27048': 0.85, '19335': 0.15 }
   footprint: other-vegetables
   density: 1.18
   unit: tbsp
+
+okonomiyaki-sauce:
+  name: okonomiyaki sauce
+  aliases: [okonomi sauce, takoyaki sauce]
+  aisle: sauces
+  links: [tonkatsu-sauce, oyster-sauce, fish]
+  animal: [fish]
+  estimate: { '27048': 0.85, '19335': 0.15 }
+  footprint: other-vegetables
+  density: 1.18
 
 hot-sauce:
   name: hot sauce
@@ -499,7 +554,7 @@ sambal-oelek:
 
 chilli-crisp:
   name: chilli crisp
-  aliases: [chili crisp, crispy chilli oil, chili crunch, chiu chow chilli oil]
+  aliases: [chili crisp, crispy chilli oil, chili crunch, chiu chow chilli oil, Lao Gan Ma chilli crisp]
   aisle: sauces
   links: [chilli, onion, garlic, soy, peanut, sesame-seeds, sichuan-pepper]
   estimate: { '04044': 0.62, '11962': 0.2, '11284': 0.1, '02047': 0.035 }
@@ -731,13 +786,23 @@ curry:
 
 tikka-paste:
   name: tikka paste
-  aliases: [tikka masala paste, tikka curry paste, tandoori paste, tikka masala curry paste]
+  aliases: [tikka masala paste, tikka curry paste, tikka masala curry paste]
   aisle: sauces
   links: [curry-paste]
   estimate: { '02015': 0.2, '04582': 0.2, '11546': 0.12, '02047': 0.045 }
   footprint: other-vegetables
   density: 1.05
   unit: tbsp
+
+tandoori-paste:
+  name: tandoori paste
+  aliases: [tandoori marinade]
+  aisle: sauces
+  links: [tikka-paste, yoghurt]
+  animal: [product]
+  estimate: { '02015': 0.2, '04582': 0.2, '11546': 0.12, '02047': 0.045 }
+  footprint: other-vegetables
+  density: 1.05
 
 korma-paste:
   name: korma paste
@@ -1061,7 +1126,7 @@ romesco:
 
 white-sauce:
   name: white sauce
-  aliases: [béchamel, béchamel sauce]
+  aliases: [béchamel, béchamel sauce, besciamella]
   aisle: sauces
   links: [butter, wheat]
   animal: [product]
@@ -1227,7 +1292,7 @@ vegan-mayonnaise:
 
 aioli:
   name: aioli
-  aliases: [garlic mayonnaise, garlic mayo, alioli]
+  aliases: [garlic mayonnaise, garlic mayo, alioli, allioli]
   aisle: sauces
   links: [mayonnaise, garlic, lemon, olive-oil]
   animal: [product]
@@ -1271,7 +1336,7 @@ salad-cream:
 
 vinaigrette:
   name: vinaigrette
-  aliases: [French dressing, salad dressing, vinaigrette dressing, sherry vinaigrette]
+  aliases: [French dressing, vinaigrette dressing, sherry vinaigrette, French salad dressing, vinaigrette salad dressing]
   aisle: sauces
   links: [mustard, sulphites, garlic, olive-oil, vinegar]
   usda: '04135'
@@ -1282,8 +1347,9 @@ vinaigrette:
 
 italian-dressing:
   name: Italian dressing
+  aliases: [Italian salad dressing]
   aisle: sauces
-  links: [garlic, onion, bell-pepper, sulphites, vinegar]
+  links: [garlic, onion, bell-pepper, sulphites, vinegar, mustard]
   usda: '04114'
   fdcId: 171019
   footprint: rapeseed-oil
@@ -1292,7 +1358,7 @@ italian-dressing:
 
 ranch-dressing:
   name: ranch dressing
-  aliases: [ranch]
+  aliases: [ranch, ranch salad dressing]
   aisle: sauces
   links: [mayonnaise, buttermilk, garlic, onion]
   animal: [product]
@@ -1336,6 +1402,7 @@ caesar-dressing:
 
 blue-cheese-dressing:
   name: blue cheese dressing
+  aliases: [blue cheese salad dressing]
   aisle: sauces
   links: [mayonnaise, blue-cheese]
   animal: [product]
@@ -1347,7 +1414,7 @@ blue-cheese-dressing:
 
 thousand-island-dressing:
   name: Thousand Island dressing
-  aliases: [burger sauce, fry sauce]
+  aliases: [burger sauce, fry sauce, Thousand Island salad dressing]
   aisle: sauces
   links: [mayonnaise, ketchup, cucumber, gherkin]
   animal: [product]

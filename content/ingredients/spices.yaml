@@ -898,7 +898,7 @@ sambar-powder:
 
 panch-phoron:
   name: panch phoron
-  aliases: [panch puran, bengali five spice]
+  aliases: [panch puran, bengali five spice, panch phoran]
   aisle: spices
   links: [mustard, cumin-seeds, fennel-seeds, fenugreek-seeds, nigella-seeds]
   estimate: { '02014': 0.4, '02018': 0.2, '02019': 0.2, '02024': 0.2 }

@@ -194,7 +194,7 @@ shellfish-stock:
 
 clam-juice:
   name: clam juice
-  aliases: [bottled clam juice, Clamato, Clamato juice]
+  aliases: [bottled clam juice]
   aisle: tins
   links: [clam]
   animal: [fish]
@@ -204,6 +204,16 @@ clam-juice:
   density: 1
   weights: { bottle: 237 }
   unit: ml
+
+clam-and-tomato-juice:
+  name: clam and tomato juice
+  aliases: [Clamato, Clamato juice]
+  aisle: tins
+  links: [clam-juice, tomato-juice, celery, onion, garlic]
+  animal: [fish]
+  estimate: { '11886': 0.8, '15162': 0.2 }
+  footprint: tomatoes
+  density: 1
 
 dashi:
   name: dashi
@@ -274,7 +284,7 @@ vegetable-bouillon-powder:
 chicken-stock-cube:
   name: chicken stock cube
   plural: chicken stock cubes
-  aliases: [chicken bouillon cube, chicken bouillon, chicken stock powder, chicken bouillon powder, chicken stock pot, chicken base, Maggi cube]
+  aliases: [chicken bouillon cube, chicken bouillon, chicken stock powder, chicken bouillon powder, chicken stock pot, chicken base, Maggi cube, Better Than Bouillon chicken base, Better Than Bouillon roasted chicken base]
   aisle: tins
   links: [celery, onion, chicken, wheat, soy, garlic, barley, yeast]
   animal: [meat]
@@ -313,7 +323,7 @@ gravy-granules:
 
 gravy:
   name: gravy
-  aliases: [beef gravy, brown gravy, demi-glace]
+  aliases: [beef gravy, brown gravy]
   aisle: tins
   links: [celery, onion, beef, wheat, soy]
   animal: [meat]
@@ -322,6 +332,16 @@ gravy:
   footprint: other-vegetables
   density: 1
   unit: ml
+
+demi-glace:
+  name: demi-glace
+  aliases: [demi-glaze]
+  aisle: tins
+  links: [gravy, veal, red-wine]
+  animal: [meat]
+  estimate: { '06116': 1 }
+  footprint: other-vegetables
+  density: 1
 
 cream-of-mushroom-soup:
   name: condensed mushroom soup

@@ -302,7 +302,7 @@ stevia:
 
 granulated-sweetener:
   name: granulated sweetener
-  aliases: [sweetener, erythritol, monk fruit sweetener, sugar substitute, allulose]
+  aliases: [sweetener, erythritol, monk fruit sweetener, sugar substitute, allulose, artificial sweetener, sucralose, sucralose sweetener]
   aisle: baking
   estimate: { '19918': 1 }
   footprint: cane-sugar
@@ -615,7 +615,7 @@ chocolate-hazelnut-spread:
 
 praline:
   name: praline
-  aliases: [praline paste, gianduja]
+  aliases: [praline paste]
   aisle: baking
   links: [hazelnut, almond, pecan, sugar, milk]
   animal: [product]
@@ -624,6 +624,16 @@ praline:
   density: 1.25
   weights: { jar: 350 }
   unit: tbsp
+
+gianduja:
+  name: gianduja
+  aliases: [gianduia]
+  aisle: baking
+  links: [praline, hazelnut, milk-chocolate]
+  animal: [product]
+  estimate: { '19120': 0.7, '12120': 0.3 }
+  footprint: dark-chocolate
+  density: 1.25
 
 chocolate-sauce:
   name: chocolate sauce
@@ -746,7 +756,7 @@ marshmallow-fluff:
 
 sprinkles:
   name: sprinkles
-  aliases: [hundreds and thousands, sugar strands, nonpareils, chocolate sprinkles]
+  aliases: [hundreds and thousands, sugar strands, nonpareils, chocolate sprinkles, candy sprinkles]
   aisle: baking
   links: [sugar, wheat, soy]
   animal: [meat]

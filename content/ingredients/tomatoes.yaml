@@ -43,7 +43,7 @@ plum-tomato:
 beef-tomato:
   name: beef tomato
   plural: beef tomatoes
-  aliases: [beefsteak tomato]
+  aliases: [beefsteak tomato, coeur de boeuf]
   aisle: produce
   links: [tomato]
   usda: '11529'

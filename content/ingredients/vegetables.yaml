@@ -829,6 +829,15 @@ spring-greens:
   weights: { bunch: 300, head: 250, handful: 30, leaf: 25 }
   unit: g
 
+crispy-seaweed:
+  name: crispy seaweed
+  aisle: chilled
+  links: [spring-greens, seaweed, fish]
+  animal: [fish]
+  estimate: { '11161': 0.7, '04582': 0.3 }
+  footprint: brassicas
+  density: 0.15
+
 mustard-greens:
   name: mustard greens
   aliases: [gai choy, mustard leaf]

@@ -151,7 +151,7 @@ brownie-mix:
 
 baking-mix:
   name: baking mix
-  aliases: [Bisquick, biscuit mix]
+  aliases: [Bisquick, biscuit mix, biscuit baking mix]
   aisle: baking
   links: [wheat, milk, soy]
   animal: [product]
@@ -196,7 +196,7 @@ biscuit-dough:
 
 crescent-roll-dough:
   name: crescent roll dough
-  aliases: [crescent rolls, crescent dough]
+  aliases: [crescent rolls, crescent dough, crescent dinner rolls]
   aisle: chilled
   links: [wheat, milk, soy, pastry]
   animal: [product]
@@ -675,7 +675,7 @@ whey:
 
 khoya:
   name: khoya
-  aliases: [mawa, khoa]
+  aliases: [mawa, khoa, khova]
   aisle: chilled
   links: [milk]
   animal: [product]
@@ -1077,6 +1077,7 @@ rennet:
   name: rennet from animals
   aliases: [rennet]
   aisle: other
+  links: [animal-additives]
   animal: [meat]
   family: true
 
@@ -1090,6 +1091,19 @@ collagen-powder:
   footprint: beef
   density: 0.45
   weights: { scoop: 10 }
+
+insects:
+  name: insects
+  aliases: [edible insects]
+  aisle: other
+  animal: [meat]
+  family: true
+
+animal-additives:
+  name: additives from animals
+  aisle: other
+  animal: [product]
+  family: true
 
 snail:
   name: snail

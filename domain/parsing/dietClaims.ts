@@ -1,3 +1,4 @@
+import type { Aisle } from '../ingredients/aisles';
 import type { IngredientSummary } from '../ingredients/types';
 import type { Phrase, PhraseIndex } from './phraseIndex';
 import { createTokenSet } from './vocabulary';
@@ -47,19 +48,24 @@ const EXCLUSIONS_BY_CLAIM = new Map(
   }),
 );
 
-const NEGATING_PREFIXES = createTokenSet('no not non without');
-const NEGATING_SUFFIXES = createTokenSet(
-  'free style less replacer alternative',
+const FIRST_CLAIM_TOKENS = new Set(
+  [...EXCLUSIONS_BY_CLAIM.keys()].map(claim => claim.split(' ')[0]),
 );
+
+const NEGATING_PREFIXES = createTokenSet('no not non without');
+const NEGATING_SUFFIXES = createTokenSet('free less replacer alternative');
+/** "Chicken-style" is an imitation, but "teriyaki-style" has the sauce in it. */
+const IMITATED_AISLES: readonly Aisle[] = ['meat-and-fish', 'chilled'];
 
 /** True for the food in "egg-free", "chicken-style" and "not peanut oil". */
 export function isNegated(
   tokens: readonly string[],
-  { start, end }: Phrase,
+  { ingredient, start, end }: Phrase,
 ): boolean {
   const isFreeRange = tokens[end + 1] === 'range';
   return (
     NEGATING_PREFIXES.has(tokens[start - 1] ?? '') ||
+    (tokens[end] === 'style' && IMITATED_AISLES.includes(ingredient.aisle)) ||
     (NEGATING_SUFFIXES.has(tokens[end] ?? '') && !isFreeRange)
   );
 }
@@ -81,6 +87,10 @@ export function findDietClaims(
   index: PhraseIndex,
   tokens: readonly string[],
 ): DietClaim[] {
+  // Several rules ask this of every line, and few lines make a claim.
+  if (!tokens.some(token => FIRST_CLAIM_TOKENS.has(token))) {
+    return [];
+  }
   return tokens.flatMap((token, start) => {
     const end = start + (EXCLUSIONS_BY_CLAIM.has(token) ? 1 : 2);
     const claimTokens = tokens.slice(start, end);

@@ -1,4 +1,7 @@
+import type { Aisle } from '../ingredients/aisles';
 import type { IngredientSummary } from '../ingredients/types';
+import { findDietClaims } from './dietClaims';
+import type { ParsedLine } from './parseLine';
 import type { Phrase, PhraseIndex } from './phraseIndex';
 import { createTokenSet, isModifier, tokenizeFood } from './vocabulary';
 
@@ -55,6 +58,25 @@ const VAGUE_DISH_WORDS = createTokenSet(`
   creamed confit dirty nutty smothered bang buffalo street
 `);
 
+/** Words that end a note on a food which is sold prepared: "olives, stuffed". */
+const PREPARED_WORDS = createTokenSet(
+  'coated creamed dressed glazed marinated stuffed',
+);
+
+/** Nouns for a portion of cheese or meat, which make a plant food a dish. */
+const IDS_BY_DISH_FORM = indexIdsByToken({
+  'crumble crisp bar square': ['wheat', 'butter'],
+  'patty cutlet ball loaf': ['wheat', 'egg'],
+});
+const PLANT_AISLES: readonly Aisle[] = [
+  'produce',
+  'grains',
+  'tins',
+  'nuts',
+  'drinks',
+];
+const CREAMY_DISH_AISLES: readonly Aisle[] = ['produce', 'grains', 'sauces'];
+
 /** Nouns for a class of foods, with what its members usually contain. */
 const IDS_BY_CLASS_NOUN = indexIdsByToken({
   'stock bouillon': ['vegetable-stock'],
@@ -74,6 +96,7 @@ const IDS_BY_CLASS_NOUN = indexIdsByToken({
 
 export const IMPLIED_INGREDIENT_IDS = [
   ...IDS_BY_DISH_WORD.values(),
+  ...IDS_BY_DISH_FORM.values(),
   ...IDS_BY_CLASS_NOUN.values(),
 ].flat();
 
@@ -121,6 +144,38 @@ export function isDishPrefix(
     token =>
       IDS_BY_DISH_WORD.has(token) ||
       VAGUE_DISH_WORDS.has(token) ||
-      (token === 'creamy' && food.aisle === 'produce'),
+      (token === 'creamy' && CREAMY_DISH_AISLES.includes(food.aisle)),
   );
+}
+
+/** True for the note of "tofu (marinated)", but not of "tofu, turned until it is coated". */
+export function isDishNote(clause: readonly string[]): boolean {
+  return (
+    clause.length <= 2 && PREPARED_WORDS.has(clause[clause.length - 1] ?? '')
+  );
+}
+
+/** Returns bread for "1 small white loaf", whose noun was read as its unit. */
+export function listLoafIds(
+  index: PhraseIndex,
+  { name, unit }: ParsedLine,
+): string[] {
+  const bread = index.table.get('bread');
+  if (unit !== 'loaf' || !bread) {
+    return [];
+  }
+  const claims = findDietClaims(index, tokenizeFood(name));
+  return claims.some(claim => claim.excludesFood(bread)) ? [] : [bread.id];
+}
+
+/** Lists what the noun `form` adds to `food`: wheat and butter in "apple crumble". */
+export function listDishFormIds(
+  index: PhraseIndex,
+  food: IngredientSummary,
+  form: string,
+): string[] {
+  const ids = IDS_BY_DISH_FORM.get(form) ?? [];
+  return PLANT_AISLES.includes(food.aisle)
+    ? ids.filter(id => index.table.has(id))
+    : [];
 }

@@ -2,6 +2,7 @@ import { listNoteFoods, omitExamples } from './alternatives';
 import { findClassPhrases, findDishPhrases } from './dishWords';
 import { findFlavourPhrases } from './flavours';
 import type { FoodWords } from './foodWords';
+import { findFreeTextPhrases, findGlossaryPhrases } from './glossaryTerms';
 import { MAX_TOKEN_COUNT } from './matchSegment';
 import { findMisspelledPhrases } from './misspellings';
 import type { Phrase, PhraseIndex } from './phraseIndex';
@@ -14,8 +15,9 @@ interface InferredFood {
   phrase: Phrase;
 }
 
-/** Bounds the time spent on a very long line. */
+/** These bound the time spent on a very long line. */
 const MAX_SEGMENT_COUNT = 30;
+const MAX_CLAUSE_LENGTH = 60;
 /** Matches the words around the food in "plus a few anchovies to serve". */
 const LIST_ITEM_FRAME = /^plus |\ba few |(?:^| )(?:to|for|if) .*/g;
 const SERVING_CLAUSE = /\b(?:to serve|for serving)$/;
@@ -35,11 +37,8 @@ function listNoteItems(index: PhraseIndex, noteClauses: string[][]) {
     .filter(({ tokens }) => countUnknownWords(tokens) <= 1);
 }
 
-/**
- * Lists the foods behind dishes, flavours and misspelled words. It skips the
- * free text of a note, where "cut into batons" would suggest bacon.
- */
-export function listInferredFoods(
+/** Skips the free text of a note, where "cut into batons" would suggest bacon. */
+function listSegmentFoods(
   index: PhraseIndex,
   { segments, noteClauses }: FoodWords,
 ): InferredFood[] {
@@ -52,14 +51,33 @@ export function listInferredFoods(
     .filter(({ tokens }) => tokens.length <= MAX_TOKEN_COUNT)
     .flatMap(segment => {
       const { connector, tokens } = segment;
+      const isFoodName = foodSegments.includes(segment);
       // On its own in a note, a class noun is a part of the recipe: "oil (dressing)".
-      const isFood =
-        isServingList || connector !== '' || foodSegments.includes(segment);
+      const isFood = isServingList || connector !== '' || isFoodName;
       return [
         ...findDishPhrases(index, tokens),
         ...(isFood ? findClassPhrases(index, tokens) : []),
+        ...(isFoodName ? findGlossaryPhrases(index, tokens) : []),
         ...findFlavourPhrases(index, tokens),
         ...findMisspelledPhrases(index, tokens),
       ].map(phrase => ({ tokens, phrase }));
     });
+}
+
+/** Lists the foods behind dishes, glossary terms, flavours and misspelled words. */
+export function listInferredFoods(
+  index: PhraseIndex,
+  words: FoodWords,
+): InferredFood[] {
+  // A term can span segments: "toad in the hole".
+  const nameTokens = words.segments
+    .flatMap(({ connector, tokens }) => [connector, ...tokens])
+    .filter(token => token !== '');
+  const freeTextFoods = [nameTokens, ...words.noteClauses]
+    .slice(0, MAX_SEGMENT_COUNT)
+    .map(tokens => tokens.slice(0, MAX_CLAUSE_LENGTH))
+    .flatMap(tokens =>
+      findFreeTextPhrases(index, tokens).map(phrase => ({ tokens, phrase })),
+    );
+  return [...listSegmentFoods(index, words), ...freeTextFoods];
 }

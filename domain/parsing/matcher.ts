@@ -1,13 +1,15 @@
 import { listUnique } from '../collections';
 import type { IngredientSummary } from '../ingredients/types';
 import { hasUnknownFood } from './alternatives';
+import { isDishNote, listDishFormIds, listLoafIds } from './dishWords';
 import { readFoodWords } from './foodWords';
-import { isFlavourPair, matchSegment } from './matchSegment';
+import { isFlavourPair, matchSegment, MAX_TOKEN_COUNT } from './matchSegment';
 import { listMentionedIds } from './mentions';
 import type { ParsedLine } from './parseLine';
 import { createPhraseIndex, type PhraseIndex } from './phraseIndex';
 import { disambiguateFood, selectFoodForm } from './refineMatch';
 import type { Segment } from './segments';
+import { hasGlossaryAddition, hasUnknownWord } from './unknownWords';
 import { isModifier, tokenizeFood } from './vocabulary';
 
 export interface LineMatch {
@@ -50,6 +52,32 @@ function hasUnknownAddition(index: PhraseIndex, segments: Segment[]): boolean {
   );
 }
 
+/** True for "marinated tofu", "carrots or glazed parsnips" and "beans in sauce". */
+function hasUnknownQualifier(index: PhraseIndex, segments: Segment[]): boolean {
+  return segments
+    .filter(
+      ({ connector, tokens }) =>
+        connector === 'in' || index.findPhrases(tokens).length > 0,
+    )
+    .some(
+      ({ tokens }) =>
+        tokens.length > MAX_TOKEN_COUNT || hasUnknownWord(index, tokens),
+    );
+}
+
+/** Returns the word after the food's name. In "1 banana loaf" it was read as the unit. */
+function getFormWord(
+  index: PhraseIndex,
+  { tokens }: Segment,
+  { unit }: ParsedLine,
+): string {
+  if (unit === 'loaf') {
+    return unit;
+  }
+  const lastIndex = tokens.length - 1;
+  return index.findPhraseAt(tokens, lastIndex) ? '' : (tokens[lastIndex] ?? '');
+}
+
 function matchName(
   index: PhraseIndex,
   tokens: string[],
@@ -75,13 +103,33 @@ function matchLine(index: PhraseIndex, line: ParsedLine): LineMatch {
   ) {
     return {
       ingredient: null,
-      mentionedIds: listUnique(listMentionedIds(index, words)),
+      mentionedIds: listUnique([
+        ...listMentionedIds(index, words),
+        ...listLoafIds(index, line),
+      ]),
     };
   }
-  const context = { tokens: first.tokens, noteClauses, line };
-  const food = disambiguateFood(index, { ...context, food: namedFood });
-  const ingredient = selectFoodForm(index, { ...context, food });
-  const namedIds = [food.id, ...listMentionedIds(index, words, first)];
+  const { tokens } = first;
+  const food = disambiguateFood(index, {
+    food: namedFood,
+    tokens,
+    noteClauses,
+    line,
+  });
+  const form = selectFoodForm(index, { food, tokens, noteClauses, line });
+  const dishIds = listDishFormIds(index, food, getFormWord(index, first, line));
+  const isUncertain =
+    dishIds.length > 0 ||
+    noteClauses.some(isDishNote) ||
+    hasGlossaryAddition(index, tokens, food) ||
+    hasUnknownQualifier(index, words.segments);
+  const ingredient = isUncertain ? null : form;
+  const namedIds = [
+    food.id,
+    (form ?? food).id,
+    ...dishIds,
+    ...listMentionedIds(index, words, first),
+  ];
   return {
     ingredient,
     mentionedIds: listUnique(namedIds).filter(id => id !== ingredient?.id),

@@ -90,7 +90,7 @@ function listSegmentIds(
 /** Reads "oyster" as a mushroom in "mushrooms (shiitake or oyster)". */
 function completeKind(index: PhraseIndex, tokens: string[], noun: string) {
   const completed = [...tokens, noun];
-  const phrase = index.findPhrases(completed).pop();
+  const [phrase] = index.findPhrases(completed).slice(-1);
   const category = index.findExact([noun]);
   const isKind =
     phrase &&

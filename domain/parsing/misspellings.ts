@@ -1,6 +1,7 @@
 import { listUnique } from '../collections';
 import { findCorrections } from '../text/typos';
 import type { Phrase, PhraseIndex } from './phraseIndex';
+import { QUALIFIERS } from './qualifiers';
 import { readUnit } from './readUnit';
 import { createTokenSet, isModifier } from './vocabulary';
 
@@ -24,6 +25,7 @@ function listCorrections(index: PhraseIndex, token: string): string[] {
   if (
     token.length < MIN_WORD_LENGTH ||
     isModifier(token) ||
+    QUALIFIERS.has(token) ||
     COMMON_WORDS.has(token) ||
     // Participles and adverbs name no food.
     /(?:ed|ing|ly)$/.test(token)

@@ -16,7 +16,7 @@ export interface PhraseIndex {
   /** Returns the ingredient whose name, plural or alias is exactly `tokens`. */
   findExact(tokens: readonly string[]): IngredientSummary | undefined;
   /** Returns, in order, every phrase that is not part of a longer one. */
-  findPhrases(tokens: readonly string[]): Phrase[];
+  findPhrases(tokens: readonly string[]): readonly Phrase[];
   /** Returns the phrase that includes the token at `tokenIndex`. */
   findPhraseAt(
     tokens: readonly string[],
@@ -73,7 +73,7 @@ export function createPhraseIndex(
     word.charAt(0),
   );
 
-  function findPhrases(tokens: readonly string[]): Phrase[] {
+  function scanPhrases(tokens: readonly string[]): Phrase[] {
     const phrases: Phrase[] = [];
     let coveredEnd = 0;
     for (let start = 0; start < tokens.length; start += 1) {
@@ -91,6 +91,18 @@ export function createPhraseIndex(
       }
     }
     return phrases;
+  }
+
+  // The rules for one line ask many times for the phrases of the same tokens.
+  let lastTokens: readonly string[] = [];
+  let lastPhrases: readonly Phrase[] = [];
+
+  function findPhrases(tokens: readonly string[]): readonly Phrase[] {
+    if (tokens !== lastTokens) {
+      lastTokens = tokens;
+      lastPhrases = scanPhrases(tokens);
+    }
+    return lastPhrases;
   }
 
   return {

@@ -43,7 +43,7 @@ const UNIT_WORD =
   /^(?:fl(?:uid)?\.? ?|(?:tea|table|dessert) (?=spoon))?[a-z]{1,16}(?![a-zà-ž'’&])\.?/i;
 const INCH_MARK = /^(?:["”″]|'')|^in\b\.?/i;
 const FOOD_THAT_STARTS_WITH_UNIT =
-  /^(?:stem ginger|rib[- ]?eye|rib (?:steak|roast|chop)|strip (?:steak|loin)|cube steak|pound cake|bottle gourd|glass noodle|pot (?:barley|roast)|t-bone|square (?:wonton|dumpling))/i;
+  /^(?:stem ginger|rib[- ]?eye|rib (?:steak|roast|chop)|strip (?:steak|loin)|cube steak|head cheese|pound cake|bottle gourd|glass noodle|pot (?:barley|roast|pie|sticker|de |au )|t-bone|square (?:wonton|dumpling))/i;
 
 /** Pieces that cooks write after the food: "2 garlic cloves". */
 const TRAILING_UNIT =

@@ -54,7 +54,7 @@ export function completeSegment(
       .includes(tokens[tokens.length - 1] ?? '');
   for (let count = maxCount; count > 0 && !isIndependent; count -= 1) {
     const completed = [...tokens, ...otherTokens.slice(-count)];
-    const phrase = index.findPhrases(completed).pop();
+    const [phrase] = index.findPhrases(completed).slice(-1);
     if (
       phrase &&
       phrase.start < tokens.length &&

@@ -47,9 +47,9 @@ const CANONICAL_TOKENS = new Map(
 
 /** Splits `text` into folded, singular words in their canonical spelling. */
 export function tokenizeFood(text: string): string[] {
-  // Most words of the table need no folding, which is slow on Hermes.
-  const tokens = /^[a-z]+$/.test(text)
-    ? [singularizeWord(text)]
+  // Most names need no folding, which is slow on Hermes.
+  const tokens = /^[a-z ]*$/.test(text)
+    ? text.split(' ').filter(Boolean).map(singularizeWord)
     : tokenizeText(
         text
           .replace(/\bw\/o\b/gi, ' without ')

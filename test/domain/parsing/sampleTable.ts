@@ -18,7 +18,7 @@ const FIELDS_BY_ID: Record<string, Partial<Ingredient>> = {
   celery: { ...PRODUCE, weights: { stalk: 40 } },
   cheddar: { ...DAIRY, linkedIds: ['cheese'] },
   cheese: DAIRY,
-  chicken: MEAT,
+  chicken: { ...MEAT, aisle: 'meat-and-fish' },
   'chicken-stock': { ...MEAT, linkedIds: ['chicken'] },
   chickpea: { aisle: 'tins', aliases: ['garbanzo'], weights: { can: 240 } },
   'chilli-powder': SPICE,
