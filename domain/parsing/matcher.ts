@@ -9,6 +9,7 @@ import type { ParsedLine } from './parseLine';
 import { createPhraseIndex, type PhraseIndex } from './phraseIndex';
 import { disambiguateFood, selectFoodForm } from './refineMatch';
 import type { Segment } from './segments';
+import { listStepOnlyIds, type RecipeText } from './stepFoods';
 import { hasGlossaryAddition, hasUnknownWord } from './unknownWords';
 import { isModifier, tokenizeFood } from './vocabulary';
 
@@ -24,6 +25,7 @@ export interface IngredientMatcher {
   /** Returns the ingredient whose name, plural or alias is the whole `text`. */
   findByName(text: string): IngredientSummary | null;
   matchLine(line: ParsedLine): LineMatch;
+  listStepOnlyIds(recipe: RecipeText): string[];
 }
 
 /** Leaves out "fresh" in "fresh or frozen peas", which names no food. */
@@ -144,5 +146,6 @@ export function createIngredientMatcher(
     getIngredient: id => index.table.get(id) ?? null,
     findByName: text => index.findExact(tokenizeFood(text)) ?? null,
     matchLine: line => matchLine(index, line),
+    listStepOnlyIds: recipe => listStepOnlyIds(index, recipe),
   };
 }

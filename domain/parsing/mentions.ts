@@ -30,7 +30,7 @@ function listImitationIds(index: PhraseIndex, food: IngredientSummary) {
 }
 
 /** Returns the food of `phrase`, or what remains of it under a diet claim. */
-function listPhraseIds(
+export function listPhraseIds(
   index: PhraseIndex,
   tokens: readonly string[],
   { ingredient, start }: Phrase,

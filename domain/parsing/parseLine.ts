@@ -61,7 +61,7 @@ function readPrefixedAmount(
     return null;
   }
   const note = prefix.value.replace(/^an? | (?:of|from) (?:about )?$/gi, '');
-  const notes = [note, ...amount.value.notes];
+  const notes = [note.toLowerCase(), ...amount.value.notes];
   return { value: { ...amount.value, notes }, rest: amount.rest };
 }
 

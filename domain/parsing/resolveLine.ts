@@ -17,6 +17,14 @@ function getChosenFood(matcher: IngredientMatcher, id: string) {
   return defaultMember ?? ingredient;
 }
 
+/** Returns every food that `text` names. */
+export function listNamedIds(
+  text: string,
+  matcher: IngredientMatcher,
+): string[] {
+  return resolveIngredientLine(text, matcher, null).mentionedIds;
+}
+
 /**
  * Parses `text` and matches its food. `chosenIngredientId` is the user's
  * correction: an id replaces the automatic match, and null means no match.

@@ -95,7 +95,7 @@ export function computeDayTotals(
   };
 }
 
-function isLowShare(share: number): boolean {
+export function isLowShare(share: number): boolean {
   return roundToPercent(share) < LOW_PERCENT_THRESHOLD;
 }
 

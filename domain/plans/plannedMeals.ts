@@ -64,3 +64,15 @@ export function findServingsToCook(
     entry.slot === 'dinner' ? findLeftoverPartner(entry, entries) : undefined;
   return entry.servings + (lunch?.servings ?? 0);
 }
+
+/** Leaves out what is cooked before `firstDay`, which includes that day's leftover lunch. */
+export function listMealsCookedFrom(
+  meals: readonly PlannedMeal[],
+  firstDay: number,
+): PlannedMeal[] {
+  return meals.filter(meal => {
+    const cookedMeal =
+      (meal.slot === 'lunch' && findLeftoverPartner(meal, meals)) || meal;
+    return cookedMeal.day >= firstDay;
+  });
+}

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { isMonday } from 'date-fns/isMonday';
@@ -27,6 +28,16 @@ export function getDayDate(weekStart: string, day: number): Date {
 
 export function shiftWeek(weekStart: string, weekCount: number): string {
   return formatLocalDate(getDayDate(weekStart, weekCount * DAYS_PER_WEEK));
+}
+
+export function countWeeksBetween(
+  earlierWeekStart: string,
+  laterWeekStart: string,
+): number {
+  return differenceInCalendarISOWeeks(
+    parseISO(laterWeekStart),
+    parseISO(earlierWeekStart),
+  );
 }
 
 export function isWeekStart(value: string): boolean {

@@ -11,6 +11,11 @@ export const DIET_RANKS: Record<Diet, number> = {
   flexitarian: 2,
 };
 
+/** True when `diet` allows a food that `other` does not. */
+export function isWiderDiet(diet: Diet, other: Diet): boolean {
+  return DIET_RANKS[diet] > DIET_RANKS[other];
+}
+
 export function deriveDiet(ingredients: readonly IngredientSummary[]): Diet {
   if (ingredients.some(food => food.containsMeat || food.containsFish)) {
     return 'flexitarian';

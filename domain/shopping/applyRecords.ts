@@ -12,8 +12,12 @@ function applyRecord(
   if (!record || !(record.checked || record.removed)) {
     return item;
   }
-  const growth = (item.quantity ?? 0) - (record.quantity ?? 0);
-  const extraQuantity = roundQuantity(growth, item.unit);
+  const listedQuantity = item.quantity ?? 0;
+  const growth = (item.weekQuantity ?? listedQuantity) - (record.quantity ?? 0);
+  const extraQuantity = roundQuantity(
+    Math.min(growth, listedQuantity),
+    item.unit,
+  );
   if (extraQuantity > 0) {
     return { ...item, extraQuantity };
   }

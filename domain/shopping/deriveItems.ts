@@ -1,4 +1,4 @@
-import { groupBy, listUnique, sumBy } from '../collections';
+import { groupBy, indexById, listUnique, sumBy } from '../collections';
 import { getDisplayName } from '../ingredients/displayName';
 import {
   WATER_ID,
@@ -7,7 +7,7 @@ import {
 } from '../ingredients/types';
 import { isCountableUnit, type Unit } from '../ingredients/units';
 import { LIMITS } from '../limits';
-import type { PlannedMeal } from '../plans/plannedMeals';
+import { listMealsCookedFrom, type PlannedMeal } from '../plans/plannedMeals';
 import type { IngredientLine } from '../recipes/types';
 import { tokenizeText } from '../text/tokenize';
 import type { ShoppingItem } from './types';
@@ -100,4 +100,26 @@ export function deriveItems(
       recipeTitles: listUnique(group.map(({ recipeTitle }) => recipeTitle)),
     };
   });
+}
+
+/** Lists only what is cooked on `firstDay` or later. */
+export function deriveRemainingItems(
+  weekStart: string,
+  meals: readonly PlannedMeal[],
+  table: IngredientTable<IngredientSummary>,
+  firstDay: number,
+): ShoppingItem[] {
+  const weekItems = deriveItems(weekStart, meals, table);
+  if (firstDay === 0) {
+    return weekItems;
+  }
+  const weekItemsById = indexById(weekItems);
+  return deriveItems(
+    weekStart,
+    listMealsCookedFrom(meals, firstDay),
+    table,
+  ).map(item => ({
+    ...item,
+    weekQuantity: weekItemsById.get(item.id)?.quantity,
+  }));
 }

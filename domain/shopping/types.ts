@@ -17,6 +17,8 @@ export interface ShoppingItem extends ItemFields {
   staple: boolean;
   /** How much the row grew since it was ticked or cleared. */
   extraQuantity: number | null;
+  /** Set when `quantity` covers only some days. A tick records this amount, so ticks stay comparable. */
+  weekQuantity?: number | null;
   /** Distinct titles of the recipes that need the row. */
   recipeTitles: string[];
 }

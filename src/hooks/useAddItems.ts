@@ -2,53 +2,58 @@ import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { listUnique } from '@domain/collections';
-import { expandLinks } from '@domain/ingredients/links';
 import { LIMITS } from '@domain/limits';
 import type { ParsedListItem } from '@domain/parsing/parseListItem';
-import { resolveIngredientLine } from '@domain/parsing/resolveLine';
-import { findExcludedId } from '@domain/recipes/filters';
+import { listNamedIds } from '@domain/parsing/resolveLine';
 import { manualItemSchema } from '@domain/sync/schemas';
+import { tokenizeText } from '@domain/text/tokenize';
 import { array } from '@domain/validation/fields';
 import { validateInput } from '@domain/validation/validateInput';
 import { translateValidationMessage } from '@/i18n';
-import { excludedIdsAtom } from '@/store/atoms/account';
-import {
-  ingredientMatcherAtom,
-  ingredientTableAtom,
-} from '@/store/atoms/ingredients';
+import { ingredientMatcherAtom } from '@/store/atoms/ingredients';
 import { itemInputAtom } from '@/store/atoms/settings';
-import { foldedSectionsAtom } from '@/store/atoms/shopping';
+import { foldedSectionsAtom, listSectionsAtom } from '@/store/atoms/shopping';
 import { enqueueEdits } from '@/sync/changeQueue';
 import { useAccessGates } from './useAccessGates';
+import { useExcludedNames } from './useExcludedNames';
 import { useFeedback } from './useFeedback';
-import { useIngredientName } from './useIngredientName';
 
 const itemsSchema = array(manualItemSchema).max(LIMITS.lineCount).required();
+
+function getComparableName({ name }: { name: string }): string {
+  return tokenizeText(name).join(' ') || name;
+}
 
 export function useAddItems(): (items: ParsedListItem[]) => Promise<void> {
   const { t } = useTranslation();
   const store = useStore();
-  const getName = useIngredientName();
+  const getExcludedNames = useExcludedNames();
   const { requireAccount } = useAccessGates();
-  const { showToast } = useFeedback();
+  const { offerUndo, showToast } = useFeedback();
 
   function describeAddition(items: ParsedListItem[]): string {
     const matcher = store.get(ingredientMatcherAtom);
-    const namedIds = items.flatMap(
-      ({ name }) => resolveIngredientLine(name, matcher, null).mentionedIds,
+    const excludedNames = getExcludedNames(
+      items.flatMap(({ name }) => listNamedIds(name, matcher)),
     );
-    const containedIds = expandLinks(namedIds, store.get(ingredientTableAtom));
-    const excludedId = findExcludedId(
-      { containedIds },
-      store.get(excludedIdsAtom),
+    const unboughtNames = store
+      .get(listSectionsAtom)
+      .flatMap(section => section.items)
+      .filter(({ checked }) => !checked)
+      .map(getComparableName);
+    const isRepeated = items.some(item =>
+      unboughtNames.includes(getComparableName(item)),
     );
     const aisleNames = listUnique(
       items.map(({ aisle }) => t(`aisles.${aisle}`)),
     );
-    const message = t('shopping.added', { aisle: aisleNames.join(', ') });
-    return excludedId
-      ? `${message}. ${t('recipe.containsExcluded', { name: getName(excludedId) })}`
-      : message;
+    return [
+      t('shopping.added', { aisle: aisleNames.join(', ') }),
+      isRepeated && t('shopping.alreadyListed'),
+      excludedNames && t('recipe.containsExcluded', { name: excludedNames }),
+    ]
+      .filter(Boolean)
+      .join('. ');
   }
 
   return async parsedItems => {
@@ -65,12 +70,19 @@ export function useAddItems(): (items: ParsedListItem[]) => Promise<void> {
         manual: true,
         removed: false,
       }));
+      const message = describeAddition(items);
       enqueueEdits(store, 'items', items);
       store.set(itemInputAtom, '');
       store.set(foldedSectionsAtom, ids =>
         ids.filter(id => !items.some(({ aisle }) => aisle === id)),
       );
-      showToast(describeAddition(items));
+      offerUndo(message, () =>
+        enqueueEdits(
+          store,
+          'items',
+          items.map(item => ({ ...item, removed: true })),
+        ),
+      );
     }
   };
 }

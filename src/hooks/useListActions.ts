@@ -5,15 +5,9 @@ import type { ShoppingItem } from '@domain/shopping/types';
 import { enqueueEdits } from '@/sync/changeQueue';
 import { useFeedback } from './useFeedback';
 
-function toItemEdit({
-  id,
-  name,
-  quantity,
-  unit,
-  aisle,
-  checked,
-  manual,
-}: ShoppingItem) {
+function toItemEdit(item: ShoppingItem) {
+  const { id, name, unit, aisle, checked, manual } = item;
+  const quantity = item.weekQuantity ?? item.quantity;
   return { id, name, quantity, unit, aisle, checked, manual, removed: false };
 }
 

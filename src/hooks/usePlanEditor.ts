@@ -54,13 +54,14 @@ export function usePlanEditor(weekStart: string) {
     const { entries } = readWeek(store.get, weekStart);
     const { householdSize } = store.get(preferencesAtom);
     storeRecipes(store, [recipe]);
-    const edits = addresses.map(address =>
-      createSlotEdit(address, {
+    const edits = addresses.map(address => {
+      const previous = findAtSlot(entries, address);
+      return createSlotEdit(address, {
         recipeId: recipe.id,
-        servings:
-          servings ?? findAtSlot(entries, address)?.servings ?? householdSize,
-      }),
-    );
+        servings: servings ?? previous?.servings ?? householdSize,
+        locked: previous?.locked,
+      });
+    });
     applyWithUndo(edits, message);
   }
 

@@ -5,7 +5,7 @@ import { WEEK_SLOTS } from '@domain/plans/slots';
 import { shiftWeek } from '@domain/plans/weekDates';
 import { NO_FILTERS } from '@domain/recipes/filters';
 import { hasErrorCode } from '@/services/requestError';
-import { appliedFiltersAtom, dietaryRulesAtom } from '@/store/atoms/filters';
+import { dietaryRulesAtom, planFiltersAtom } from '@/store/atoms/filters';
 import { leftoversAtom } from '@/store/atoms/settings';
 import {
   readWeek,
@@ -40,7 +40,7 @@ export function usePlanFilling(onFilled?: () => void) {
       leftovers: store.get(leftoversAtom),
       filters:
         request.kind === 'personal'
-          ? store.get(appliedFiltersAtom)
+          ? store.get(planFiltersAtom)
           : { ...NO_FILTERS, ...store.get(dietaryRulesAtom) },
     });
     await synchronize();

@@ -3,6 +3,7 @@ import {
   type NutrientRange,
 } from '@domain/nutrition/nutrientRange';
 import { NUTRIENTS, type NutrientKey } from '@domain/nutrition/nutrients';
+import { isWiderDiet, type Diet } from '@domain/recipes/diet';
 import type { RecipeSummary } from '@domain/recipes/types';
 import { i18n } from '.';
 import { formatMinutes } from './formatDate';
@@ -36,6 +37,19 @@ export function formatRecipeEnergy(recipe: RecipeSummary): string | null {
 
 export function formatTimeAndEnergy(recipe: RecipeSummary): string {
   return joinParts([formatRecipeTime(recipe), formatRecipeEnergy(recipe)]);
+}
+
+/** Undefined when `recipe` is known to suit `diet`. */
+export function formatDietWarning(
+  recipe: RecipeSummary,
+  diet: Diet,
+): string | undefined {
+  if (isWiderDiet(recipe.diet, diet)) {
+    return i18n.t('planner.outsideDiet', {
+      diet: i18n.t(`diets.${diet}.name`).toLowerCase(),
+    });
+  }
+  return recipe.dietVerified ? undefined : i18n.t('planner.unchecked');
 }
 
 export function formatServings(count: number): string {

@@ -111,15 +111,31 @@ test('Reset clears every filter except the profile exclusions', async ({
   ).toBeVisible();
 });
 
-test('an empty result names the filter to loosen', async ({ openPhone }) => {
-  const phone = await openPhone();
-  await phone.tap('Filters');
-  await phone.fill('Protein, g: Min', '300');
-  await phone.tap('Apply · 0 recipes');
+test.describe('an empty result', () => {
+  async function ignoreProteinLimit(openPhone) {
+    const phone = await openPhone();
+    await phone.tap('Filters');
+    await phone.fill('Protein, g: Min', '300');
+    await phone.tap('Apply · 0 recipes');
+    await phone.tap(/^Ignore protein/);
+    return phone;
+  }
 
-  await phone.tap(/^Remove the protein limits/);
+  test('names the filter to loosen', async ({ openPhone }) => {
+    const phone = await ignoreProteinLimit(openPhone);
 
-  await expect(phone.findByRole('article').first()).toBeVisible();
+    await expect(phone.findByRole('article').first()).toBeVisible();
+  });
+
+  test('loosens that search only, and keeps the applied filter', async ({
+    openPhone,
+  }) => {
+    const phone = await ignoreProteinLimit(openPhone);
+
+    await phone.tap('Filters');
+
+    await expect(phone.findField('Protein, g: Min')).toHaveValue('300');
+  });
 });
 
 test('an article links no recipe with an excluded ingredient', async ({

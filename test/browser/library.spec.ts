@@ -195,3 +195,22 @@ test('a saved recipe that is excluded is hidden and can be removed', async ({
 
   await expect(phone.findText('0/20')).toBeVisible();
 });
+
+test('a recipe warns of an excluded food that only a step names', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser({
+    preferences: { excludedIngredientIds: ['sesame'] },
+  });
+  const { id } = await createOwnRecipe(user, {
+    lines: ['100 g rice'],
+    steps: ['Boil the rice and drizzle with tahini.'],
+  });
+
+  const phone = await openPhone({ user, path: `/recipes/${id}` });
+
+  await expect(phone.findByRole('alert')).toContainText(
+    'The steps mention food with sesame',
+  );
+});

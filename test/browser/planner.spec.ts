@@ -366,3 +366,38 @@ test("Week balance compares the week with the user's own goals", async ({
     `About 1,600 kcal${(3 * kcal).toLocaleString('en')} kcalAt least 90 g protein`,
   );
 });
+
+test("a vegan's personal plan stays vegan after the filters are reset", async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPlanner(server, openPhone, [], {
+    preferences: { diet: 'vegan' },
+  });
+  await phone.tap('Set goals first');
+  await phone.tap(/^Filters and goals/);
+  await phone.tap('Reset');
+  await phone.tap(/^Apply/);
+
+  await phone
+    .findByRole('dialog', 'Plan options')
+    .getByRole('button', { name: 'Generate personal plan' })
+    .tap();
+
+  await expect(phone.findButton(ANY_MEAL)).toHaveCount(21);
+  await expect(phone.findText('Not vegan')).toHaveCount(0);
+});
+
+test('a swapped meal keeps its lock', async ({ server, openPhone }) => {
+  const phone = await openPlanner(server, openPhone, [
+    { recipeId: 'chana-masala', locked: true },
+  ]);
+
+  await phone.tap(/^Monday dinner: /);
+  await phone.tap('Swap');
+  await phone.tapFirst(/^Choose /);
+
+  await expect(
+    phone.findButton(/^Monday dinner: (?!Chana).*locked$/i),
+  ).toBeAttached();
+});

@@ -42,6 +42,7 @@ auditScreen('filters-invalid', {
 auditScreen('results', {
   account: 'allergic',
   steps: [
+    phone => phone.findButton('No onion').waitFor(),
     phone => phone.findByRole('region', 'New').waitFor(),
     NETWORK_FAULT,
     'See all: Under 30 min',

@@ -1,15 +1,20 @@
-import { useAtom, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
-import { removeFilter } from '@domain/recipes/filters';
-import type { Relaxation } from '@domain/recipes/responses';
+import type { RelaxableFilter, Relaxation } from '@domain/recipes/responses';
 import { StateView } from '@/components/feedback';
 import { Button } from '@/components/ui';
+import { joinParts } from '@/i18n/formatText';
 import { excludedIdsAtom } from '@/store/atoms/account';
 import { appliedFiltersAtom } from '@/store/atoms/filters';
 
-export function NoResults({ relaxations }: { relaxations: Relaxation[] }) {
+interface NoResultsProps {
+  relaxations: Relaxation[];
+  onRelax: (filter: RelaxableFilter) => void;
+}
+
+export function NoResults({ relaxations, onRelax }: NoResultsProps) {
   const { t } = useTranslation();
-  const [filters, setFilters] = useAtom(appliedFiltersAtom);
+  const filters = useAtomValue(appliedFiltersAtom);
   const profileExclusions = useAtomValue(excludedIdsAtom);
   // A guest's own exclusions arrive as a filter, but only the profile can remove them.
   const options = relaxations.filter(
@@ -30,10 +35,11 @@ export function NoResults({ relaxations }: { relaxations: Relaxation[] }) {
         <Button
           key={filter}
           variant="outline"
-          label={`${t(`discover.loosen.${filter}`)} (${total})`}
-          onPress={() =>
-            setFilters(removeFilter(filters, filter, profileExclusions))
-          }
+          label={joinParts([
+            t(`discover.loosen.${filter}`),
+            t('discover.recipeCount', { count: total }),
+          ])}
+          onPress={() => onRelax(filter)}
         />
       ))}
     </StateView>

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RecipeSummary } from '@domain/recipes/types';
 import { AdSlot, isFollowedByAd } from '@/components/ads/AdSlot';
-import { QueryView } from '@/components/feedback';
+import { Notice, QueryView } from '@/components/feedback';
 import { CardList } from '@/components/layout';
 import { RecipeListCard } from '@/components/recipe/RecipeListCard';
 import { LiveText } from '@/components/ui';
-import { useRecipeSearch } from '@/hooks/useRecipeSearch';
+import { useRelaxedSearch } from '@/hooks/useRelaxedSearch';
 import type { SearchParameters } from '@/services/recipesApi';
 import { spacing } from '@/theme';
 import { NoResults } from './NoResults';
@@ -38,7 +38,8 @@ export function SearchResults({
   children,
 }: PropsWithChildren<{ parameters: SearchParameters }>) {
   const { t } = useTranslation();
-  const query = useRecipeSearch(parameters);
+  const { query, ignoredFilter, setIgnoredFilter } =
+    useRelaxedSearch(parameters);
   return (
     <QueryView query={query}>
       {({ items, total, relaxations }) => (
@@ -49,8 +50,15 @@ export function SearchResults({
             </LiveText>
             <View style={styles.accessory}>{children}</View>
           </View>
+          {ignoredFilter && (
+            <Notice
+              message={t(`discover.loosened.${ignoredFilter}`)}
+              action={{ label: t('common.undo'), onPress: setIgnoredFilter }}
+              style={styles.notice}
+            />
+          )}
           {total === 0 ? (
-            <NoResults relaxations={relaxations} />
+            <NoResults relaxations={relaxations} onRelax={setIgnoredFilter} />
           ) : (
             // The key starts each new result at the top.
             <ResultList
@@ -72,6 +80,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingBottom: spacing.xs,
   },
+  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
   accessory: { flex: 1 },
   advertisement: { marginTop: spacing.md },
 });

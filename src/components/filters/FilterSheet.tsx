@@ -3,8 +3,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMPTY_NUTRIENT_RANGE } from '@domain/nutrition/nutrientRange';
 import { nutrientRangeSchema } from '@domain/nutrition/schemas';
-import { DIETS } from '@domain/recipes/diet';
+import { DIETS, isWiderDiet } from '@domain/recipes/diet';
 import { NO_FILTERS, type SearchFilters } from '@domain/recipes/filters';
+import { Notice } from '@/components/feedback';
 import { SingleChoice } from '@/components/forms';
 import { ActionBar } from '@/components/layout';
 import { SheetBody, SheetHeader, TallSheet } from '@/components/sheets';
@@ -14,7 +15,7 @@ import { useNumberInputs } from '@/hooks/useNumberInputs';
 import { useRecipeSearch } from '@/hooks/useRecipeSearch';
 import { joinParts } from '@/i18n/formatText';
 import type { SearchParameters } from '@/services/recipesApi';
-import { excludedIdsAtom } from '@/store/atoms/account';
+import { dietAtom, excludedIdsAtom } from '@/store/atoms/account';
 import { appliedFiltersAtom } from '@/store/atoms/filters';
 import { ConfirmExclusionsButton } from './ConfirmExclusionsButton';
 import { IngredientChips } from './IngredientChips';
@@ -35,6 +36,7 @@ function FilterForm({
 }: FilterSheetProps) {
   const { t } = useTranslation();
   const profileExclusions = useAtomValue(excludedIdsAtom);
+  const ownDiet = useAtomValue(dietAtom);
   const [applied, setApplied] = useAtom(appliedFiltersAtom);
   const [choices, setChoices] = useState(applied);
   const [hasPendingFood, setHasPendingFood] = useState(false);
@@ -73,6 +75,13 @@ function FilterForm({
           getLabel={diet => t(`diets.${diet}.name`)}
           onChange={diet => updateChoices({ diet })}
         />
+        {isWiderDiet(choices.diet, ownDiet) && (
+          <Notice
+            message={t('filters.widerDiet', {
+              diet: t(`diets.${ownDiet}.name`).toLowerCase(),
+            })}
+          />
+        )}
         <TimeSlider
           maxMinutes={choices.maxMinutes}
           onChange={maxMinutes => updateChoices({ maxMinutes })}

@@ -3,9 +3,9 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Cell, Row, StackingRow } from '@/components/layout';
+import { ExclusionCaption } from '@/components/recipe/ExclusionCaption';
 import { Sheet } from '@/components/sheets';
-import { AppText, Caption, LinkCard, TextLink } from '@/components/ui';
-import { useIngredientName } from '@/hooks/useIngredientName';
+import { AppText, LinkCard, TextLink } from '@/components/ui';
 import { useDeleteOwnRecipe } from '@/hooks/useOwnRecipes';
 import { useSaveActions } from '@/hooks/useSaveActions';
 import { libraryAtom } from '@/store/atoms/library';
@@ -14,12 +14,12 @@ import { libraryAtom } from '@/store/atoms/library';
 export function HiddenRecipes() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getName = useIngredientName();
+
   const { removeSave } = useSaveActions();
   const deleteRecipe = useDeleteOwnRecipe();
-  const { hiddenEntries } = useAtomValue(libraryAtom);
+  const { hiddenRecipes } = useAtomValue(libraryAtom);
   const [isOpen, setIsOpen] = useState(false);
-  const title = t('library.hiddenCount', { hiddenCount: hiddenEntries.length });
+  const title = t('library.hiddenCount', { hiddenCount: hiddenRecipes.length });
 
   function editRecipe(id: string) {
     setIsOpen(false);
@@ -37,15 +37,13 @@ export function HiddenRecipes() {
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
-          {hiddenEntries.map(({ recipe, excludedId }) => (
+          {hiddenRecipes.map(recipe => (
             <StackingRow key={recipe.id}>
               <Cell>
                 <AppText variant="label" numberOfLines={2}>
                   {recipe.title}
                 </AppText>
-                <Caption color="notice">
-                  {t('recipe.contains', { name: getName(excludedId) })}
-                </Caption>
+                <ExclusionCaption ids={recipe.containedIds} />
               </Cell>
               <Row gap="lg">
                 {recipe.ownerUid !== null && (

@@ -24,7 +24,7 @@ function LibraryNotices() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const drafts = Object.entries(useAtomValue(recipeDraftsAtom));
-  const hasHiddenRecipes = useAtomValue(libraryAtom).hiddenEntries.length > 0;
+  const hasHiddenRecipes = useAtomValue(libraryAtom).hiddenRecipes.length > 0;
   return (
     <Column
       gap="md"

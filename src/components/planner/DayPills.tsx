@@ -10,13 +10,13 @@ import { createStylesHook, radius, spacing } from '@/theme';
 
 interface DayPillsProps {
   weekStart: string;
-  defaultDay: number;
+  todayIndex: number | undefined;
   onSelect: (day: number) => void;
 }
 
-export function DayPills({ weekStart, defaultDay, onSelect }: DayPillsProps) {
+export function DayPills({ weekStart, todayIndex, onSelect }: DayPillsProps) {
   const styles = useStyles();
-  const selectedDay = useAtomValue(topDayAtom) ?? defaultDay;
+  const selectedDay = useAtomValue(topDayAtom) ?? todayIndex ?? 0;
   return (
     <Row role="tablist" style={styles.pills}>
       {DAY_INDEXES.map(day => {
@@ -32,7 +32,12 @@ export function DayPills({ weekStart, defaultDay, onSelect }: DayPillsProps) {
             aria-selected={isSelected}
             onPress={() => onSelect(day)}
             style={styles.target}>
-            <Column style={[styles.pill, isSelected && styles.selected]}>
+            <Column
+              style={[
+                styles.pill,
+                day === todayIndex && styles.today,
+                isSelected && styles.selected,
+              ]}>
               <AppText variant="caption" {...textProps}>
                 {formatWeekday(day, 'short')}
               </AppText>
@@ -58,10 +63,13 @@ const useStyles = createStylesHook(colors =>
     target: { flex: 1, paddingHorizontal: 3 },
     pill: {
       alignItems: 'center',
-      paddingVertical: spacing.xs + 2,
+      paddingVertical: spacing.xs + 1,
+      borderWidth: 1,
+      borderColor: colors.quietSurface,
       borderRadius: radius.control,
       backgroundColor: colors.quietSurface,
     },
-    selected: { backgroundColor: colors.brand },
+    today: { borderColor: colors.brand },
+    selected: { borderColor: colors.brand, backgroundColor: colors.brand },
   }),
 );

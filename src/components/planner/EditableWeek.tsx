@@ -42,7 +42,7 @@ export function EditableWeek({
     <>
       <DayPills
         weekStart={week.weekStart}
-        defaultDay={todayIndex ?? 0}
+        todayIndex={todayIndex}
         onSelect={day => weekViewRef.current?.scrollToDay(day)}
       />
       {week.isStored ? (

@@ -1,15 +1,24 @@
-import { useAtomValue } from 'jotai';
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/layout';
-import { AppText, Button, Heading } from '@/components/ui';
+import { Card, Row } from '@/components/layout';
+import { AppText, Button, Heading, TextLink } from '@/components/ui';
 import { useFillMenu, type FillActions } from '@/hooks/useFillMenu';
 import { isPlusAtom } from '@/store/atoms/account';
+import { planSheetAtom } from '@/store/atoms/planner';
+import { todayIndexAtom, weekOffsetAtom } from '@/store/atoms/weeks';
+
+const FRIDAY_INDEX = 4;
 
 export function EmptyWeekCard(actions: FillActions) {
   const { t } = useTranslation();
   const { personal, standard, themed } = useFillMenu(actions);
+  const isPlus = useAtomValue(isPlusAtom);
+  const setSheet = useSetAtom(planSheetAtom);
+  const [weekOffset, setWeekOffset] = useAtom(weekOffsetAtom);
+  const isWeekEnding =
+    useAtomValue(todayIndexAtom) >= FRIDAY_INDEX && weekOffset === 0;
   const [first, second] =
-    useAtomValue(isPlusAtom) || standard.disabled
+    isPlus || standard.disabled
       ? [personal, standard.disabled ? themed : standard]
       : [standard, personal];
   return (
@@ -20,6 +29,22 @@ export function EmptyWeekCard(actions: FillActions) {
       </AppText>
       <Button label={first.label} onPress={first.onPress} />
       <Button variant="outline" label={second.label} onPress={second.onPress} />
+      {(isPlus || isWeekEnding) && (
+        <Row wrap spread>
+          {isPlus && (
+            <TextLink
+              label={t('planner.setGoals')}
+              onPress={() => setSheet('options')}
+            />
+          )}
+          {isWeekEnding && (
+            <TextLink
+              label={t('planner.planNextWeek')}
+              onPress={() => setWeekOffset(1)}
+            />
+          )}
+        </Row>
+      )}
     </Card>
   );
 }

@@ -6,13 +6,16 @@ import {
   findLeftoverPartner,
   type PlannedMeal,
 } from '@domain/plans/plannedMeals';
-import { DIET_RANKS, type Diet } from '@domain/recipes/diet';
 import { RecipeRow } from '@/components/recipe/RecipeRow';
 import { Icon } from '@/components/ui';
 import type { MealDrag } from '@/hooks/useMealDrag';
 import { i18n } from '@/i18n';
 import { formatSlot, formatWeekday } from '@/i18n/formatDate';
-import { formatRecipeTime, formatServings } from '@/i18n/formatRecipe';
+import {
+  formatDietWarning,
+  formatRecipeTime,
+  formatServings,
+} from '@/i18n/formatRecipe';
 import { joinParts } from '@/i18n/formatText';
 import { dietAtom } from '@/store/atoms/account';
 
@@ -41,18 +44,6 @@ function describeMeal(meal: PlannedMeal, meals: PlannedMeal[]): string {
   ]);
 }
 
-function getDietWarning(
-  { recipe }: PlannedMeal,
-  diet: Diet,
-): string | undefined {
-  if (DIET_RANKS[recipe.diet] > DIET_RANKS[diet]) {
-    return i18n.t('planner.outsideDiet', {
-      diet: i18n.t(`diets.${diet}.name`).toLowerCase(),
-    });
-  }
-  return recipe.dietVerified ? undefined : i18n.t('planner.unchecked');
-}
-
 /** Having a long-press handler keeps the end of a drag from counting as a tap. */
 function ignoreLongPress() {}
 
@@ -75,7 +66,7 @@ export function MealRow({ meal, meals, drag, onPress }: MealRowProps) {
   });
   const detail = describeMeal(meal, meals);
   const replacedLabel = meal.replaced && t('planner.replaced');
-  const dietWarning = getDietWarning(meal, useAtomValue(dietAtom));
+  const dietWarning = formatDietWarning(meal.recipe, useAtomValue(dietAtom));
   const lockedLabel = meal.locked && t('planner.locked');
   const actionIcon = drag.isEnabled ? 'more-vertical' : 'chevron-right';
 

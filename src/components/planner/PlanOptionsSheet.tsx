@@ -5,7 +5,7 @@ import { Sheet } from '@/components/sheets';
 import { Button, MenuGroup, MenuRow } from '@/components/ui';
 import { useFilterLabels } from '@/hooks/useFilterLabels';
 import { joinParts } from '@/i18n/formatText';
-import { appliedFiltersAtom } from '@/store/atoms/filters';
+import { planFiltersAtom } from '@/store/atoms/filters';
 import { leftoversAtom } from '@/store/atoms/settings';
 
 interface PlanOptionsSheetProps {
@@ -21,7 +21,7 @@ export function PlanOptionsSheet({
 }: PlanOptionsSheetProps) {
   const { t } = useTranslation();
   const [leftovers, setLeftovers] = useAtom(leftoversAtom);
-  const filterLabels = useFilterLabels(useAtomValue(appliedFiltersAtom));
+  const filterLabels = useFilterLabels(useAtomValue(planFiltersAtom));
   return (
     <Sheet title={t('planner.options')} onClose={onClose}>
       <MenuGroup>

@@ -14,7 +14,7 @@ import { usePlanEditor } from '@/hooks/usePlanEditor';
 import { useRecipeLoader } from '@/hooks/useRecipe';
 import { useSwapSuggestions } from '@/hooks/useSwapSuggestions';
 import { formatSlot } from '@/i18n/formatDate';
-import { appliedFiltersAtom } from '@/store/atoms/filters';
+import { planFiltersAtom } from '@/store/atoms/filters';
 import { libraryAtom } from '@/store/atoms/library';
 import { selectedWeekPlanAtom } from '@/store/atoms/weeks';
 
@@ -62,7 +62,7 @@ export function SwapSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const filters = useAtomValue(appliedFiltersAtom);
+  const filters = useAtomValue(planFiltersAtom);
   const { weekStart, entries } = useAtomValue(selectedWeekPlanAtom);
   const { assignRecipe } = usePlanEditor(weekStart);
   const slot = formatSlot(address);

@@ -4,7 +4,13 @@ import {
   type PropsWithChildren,
   type Ref,
 } from 'react';
-import { Animated, StyleSheet, View, type ScrollView } from 'react-native';
+import {
+  Animated,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type ScrollView,
+} from 'react-native';
 import { DAY_INDEXES, findAtSlot } from '@domain/plans/slots';
 import type { SlotAddress } from '@domain/plans/types';
 import { ScrollBody } from '@/components/layout';
@@ -42,7 +48,7 @@ export function WeekView({
   const scrollRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   const dayTops = useRef<number[]>([]).current;
-  const requestedDayRef = useRef<number>(undefined);
+  const requestedDayRef = useRef(0);
   const drag = useMealDrag({ scrollRef, scrollOffsetRef, onMove });
   const draggedMeal = drag.source && findAtSlot(content.meals, drag.source);
 
@@ -61,19 +67,26 @@ export function WeekView({
     dayTops[day] = top;
     if (isFirstLayout && day === initialDay) {
       scrollToDay(day);
+    } else if (isFirstLayout && initialDay === undefined) {
+      onTopDayChange?.(0);
     }
   }
 
-  function handleScroll(offset: number) {
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent) {
+    const offset = contentOffset.y;
     scrollOffsetRef.current = offset;
+    // The last days cannot reach the top, so at the end a requested day stays selected.
+    if (offset + layoutMeasurement.height < contentSize.height - 1) {
+      requestedDayRef.current = 0;
+    }
     const passedDayCount = dayTops.filter(
       top => top <= offset + spacing.xxl,
     ).length;
-    // The last days cannot reach the top, so a requested day stays selected.
-    onTopDayChange?.(
-      requestedDayRef.current ?? Math.max(0, passedDayCount - 1),
-    );
-    requestedDayRef.current = undefined;
+    onTopDayChange?.(Math.max(requestedDayRef.current, passedDayCount - 1));
   }
 
   return (
@@ -81,7 +94,7 @@ export function WeekView({
       <ScrollBody
         ref={scrollRef}
         scrollEventThrottle={16}
-        onScroll={event => handleScroll(event.nativeEvent.contentOffset.y)}
+        onScroll={event => handleScroll(event.nativeEvent)}
         contentContainerStyle={styles.days}>
         {children}
         {DAY_INDEXES.map(day => (

@@ -9,7 +9,12 @@ import { LineList } from './LineList';
 import { MacroRings } from './MacroRings';
 import { NutrientTable } from './NutrientTable';
 import { RecipeBadges } from './RecipeBadges';
-import { AllergenSummary, RecipeNotices } from './RecipeNotices';
+import {
+  AllergenSummary,
+  ExclusionNotice,
+  RecipeNotices,
+} from './RecipeNotices';
+import { StepFoodsNotice } from './StepFoodsNotice';
 import { StepList } from './StepList';
 
 const TABS = ['ingredients', 'steps', 'nutrients'] as const;
@@ -38,6 +43,8 @@ export function RecipeContent({
             {recipe.description}
           </AppText>
         ) : null}
+        <ExclusionNotice facts={recipe} />
+        {recipe.source !== 'catalogue' && <StepFoodsNotice recipe={recipe} />}
         <RecipeNotices recipe={recipe} />
       </Column>
       <MacroRings nutrients={recipe.nutrientsPerServing} />

@@ -1,38 +1,36 @@
-import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
-import { findExcludedId } from '@domain/recipes/filters';
 import type { IngredientLine, RecipeFacts } from '@domain/recipes/types';
 import { Notice } from '@/components/feedback';
 import { Card } from '@/components/layout';
 import { AppText, Caption } from '@/components/ui';
+import { useExcludedNames } from '@/hooks/useExcludedNames';
 import { useIngredientName } from '@/hooks/useIngredientName';
-import { excludedIdsAtom } from '@/store/atoms/account';
 
-/** Warns of an excluded ingredient, an unchecked line and incomplete nutrients. */
+export function ExclusionNotice({ facts }: { facts: RecipeFacts }) {
+  const { t } = useTranslation();
+  const name = useExcludedNames()(facts.containedIds);
+  return name ? (
+    <Notice
+      tone="error"
+      icon="alert-triangle"
+      message={t('recipe.containsExcluded', { name })}
+    />
+  ) : null;
+}
+
+/** Warns of an unchecked line and incomplete nutrients. */
 export function RecipeNotices({
   recipe,
 }: {
   recipe: RecipeFacts & { ingredients: IngredientLine[] };
 }) {
   const { t } = useTranslation();
-  const getName = useIngredientName();
-  const excludedNames = useAtomValue(excludedIdsAtom)
-    .filter(id => findExcludedId(recipe, [id]))
-    .map(getName);
+
   const uncheckedLines = recipe.ingredients
     .filter(line => line.ingredientId === null)
     .map(line => `“${line.text}”`);
   return (
     <>
-      {excludedNames.length > 0 && (
-        <Notice
-          tone="error"
-          icon="alert-triangle"
-          message={t('recipe.containsExcluded', {
-            name: excludedNames.join(', '),
-          })}
-        />
-      )}
       {!recipe.dietVerified && (
         <Notice
           icon="help-circle"

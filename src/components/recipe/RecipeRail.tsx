@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
 import { Fragment, memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RecipeSummary } from '@domain/recipes/types';
@@ -11,7 +12,8 @@ import {
   Touchable,
   type LabelledAction,
 } from '@/components/ui';
-import { formatTimeAndEnergy } from '@/i18n/formatRecipe';
+import { formatDietWarning, formatTimeAndEnergy } from '@/i18n/formatRecipe';
+import { dietAtom } from '@/store/atoms/account';
 import { radius, spacing, useIsLargeText } from '@/theme';
 import { SaveButton } from './SaveButton';
 
@@ -22,6 +24,7 @@ const PICTURE_HEIGHT = 148;
 
 const RecipeTile = memo(({ recipe }: { recipe: RecipeSummary }) => {
   const navigation = useNavigation();
+  const dietWarning = formatDietWarning(recipe, useAtomValue(dietAtom));
   const width = useIsLargeText() ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH;
   return (
     <View role="article" aria-label={recipe.title} style={{ width }}>
@@ -32,6 +35,11 @@ const RecipeTile = memo(({ recipe }: { recipe: RecipeSummary }) => {
           {recipe.title}
         </AppText>
         <Caption>{formatTimeAndEnergy(recipe)}</Caption>
+        {dietWarning ? (
+          <Caption variant="captionStrong" color="accent">
+            {dietWarning}
+          </Caption>
+        ) : null}
       </Touchable>
       <SaveButton recipe={recipe} style={styles.save} />
     </View>

@@ -1,10 +1,15 @@
-import { memo } from 'react';
+import { useAtomValue } from 'jotai';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { listNamedIds } from '@domain/parsing/resolveLine';
 import type { ShoppingItem } from '@domain/shopping/types';
 import { Cell, StackingRow } from '@/components/layout';
+import { ExclusionCaption } from '@/components/recipe/ExclusionCaption';
 import { AppText, Caption, IconButton } from '@/components/ui';
+import { useNamedFoods } from '@/hooks/useNamedFoods';
 import { capitalizeText } from '@/i18n/formatText';
+import { excludedIdsAtom } from '@/store/atoms/account';
 import { createStylesHook, spacing, useIsLargeText } from '@/theme';
 import { formatItemAmount } from './formatListText';
 import { TickTarget } from './TickTarget';
@@ -17,12 +22,20 @@ interface ItemRowProps {
   onEdit: (id: string) => void;
 }
 
+function TypedItemWarning({ name }: { name: string }) {
+  const ids = useNamedFoods(
+    useCallback(matcher => listNamedIds(name, matcher), [name]),
+  );
+  return <ExclusionCaption ids={ids} />;
+}
+
 export const ItemRow = memo(({ item, onChange, onEdit }: ItemRowProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { checked, extraQuantity, recipeTitles } = item;
   const name = capitalizeText(item.name);
   const color = checked ? 'quietText' : 'text';
+  const hasExclusions = useAtomValue(excludedIdsAtom).length > 0;
   const isLargeText = useIsLargeText();
   const titles = recipeTitles.join(', ');
   return (
@@ -45,6 +58,9 @@ export const ItemRow = memo(({ item, onChange, onEdit }: ItemRowProps) => {
             )}
             {item.ingredientId === null && !item.manual && (
               <Caption color="notice">{t('shopping.unchecked')}</Caption>
+            )}
+            {item.manual && hasExclusions && (
+              <TypedItemWarning name={item.name} />
             )}
             {titles !== '' && (
               <Caption numberOfLines={1}>

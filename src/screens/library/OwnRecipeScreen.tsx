@@ -10,6 +10,7 @@ import {
   Screen,
   ScrollBody,
 } from '@/components/layout';
+import { ExclusionNotice } from '@/components/recipe/RecipeNotices';
 import {
   recipeFormSchema,
   toRecipeDraft,
@@ -17,13 +18,23 @@ import {
 } from '@/components/recipeForm/formValues';
 import { RecipeFields } from '@/components/recipeForm/RecipeFields';
 import { Button, IconButton } from '@/components/ui';
+import { useEstimate } from '@/hooks/useEstimate';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useSaveOwnRecipe } from '@/hooks/useOwnRecipes';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSchemaForm, type FormControl } from '@/hooks/useSchemaForm';
 import { storedRecipesAtom } from '@/store/atoms/localCopy';
 import { recipeDraftsAtom, setRecipeDraftAtom } from '@/store/atoms/settings';
 import type { RootRoutes, ScreenProps } from '@/types/navigation';
 import type { RecipeFormValues } from '@/types/recipeForm';
+
+function DraftExclusionNotice({
+  control,
+}: {
+  control: FormControl<RecipeFormValues>;
+}) {
+  const { estimate } = useEstimate(control);
+  return estimate ? <ExclusionNotice facts={estimate} /> : null;
+}
 
 export function OwnRecipeScreen({
   navigation,
@@ -89,6 +100,7 @@ export function OwnRecipeScreen({
       </ScrollBody>
       <ActionBar>
         <Column gap="sm">
+          <DraftExclusionNotice control={control} />
           <ErrorNotice error={save.error} />
           <Button
             label={t('library.saveRecipe')}

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { B12_ARTICLE_ID } from '@domain/articles/types';
-import { computeWeekBalance } from '@domain/plans/balance';
+import { computeWeekBalance, isLowShare } from '@domain/plans/balance';
 import { WEEK_SLOTS } from '@domain/plans/slots';
 import { Notice } from '@/components/feedback';
 import { BackHeader, Column, Screen, ScrollBody } from '@/components/layout';
@@ -45,7 +45,7 @@ export function WeekBalanceScreen({
         {balance.weakestNutrient && (
           <BestSwapCard nutrient={balance.weakestNutrient} />
         )}
-        {balance.nutrients.vitaminB12.share < 1 && (
+        {isLowShare(balance.nutrients.vitaminB12.share) && (
           <LinkCard
             tone="notice"
             icon="book-open"

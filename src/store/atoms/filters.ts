@@ -1,7 +1,8 @@
 import { atom } from 'jotai';
 import { listUnique } from '@domain/collections';
+import { isWiderDiet } from '@domain/recipes/diet';
 import type { SearchFilters } from '@domain/recipes/filters';
-import { preferencesAtom } from './account';
+import { dietAtom, preferencesAtom } from './account';
 
 const defaultFiltersAtom = atom((get): SearchFilters => {
   const { diet, excludedIngredientIds, nutrientDefaults } =
@@ -44,3 +45,10 @@ export const dietaryRulesAtom = atom(get => ({
   diet: get(preferencesAtom).diet,
   excluded: get(appliedFiltersAtom).excluded,
 }));
+
+/** For plans and swaps. A search across every diet must not put meat in a vegan's week. */
+export const planFiltersAtom = atom((get): SearchFilters => {
+  const filters = get(appliedFiltersAtom);
+  const diet = get(dietAtom);
+  return isWiderDiet(filters.diet, diet) ? { ...filters, diet } : filters;
+});

@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
 import { findExcludedId } from '@domain/recipes/filters';
 import { listLibraryIds } from '@domain/recipes/library';
+import type { Recipe } from '@domain/recipes/types';
 import { excludedIdsAtom, uidAtom } from './account';
 import { recordAtoms, snapshotAtom, storedRecipesAtom } from './localCopy';
 
@@ -15,19 +16,14 @@ export const libraryIdsAtom = atom(get =>
 );
 
 export const libraryAtom = atom(get => {
-  const entries = get(libraryIdsAtom)
-    .flatMap(id => get(storedRecipesAtom).get(id) ?? [])
-    .map(recipe => ({
-      recipe,
-      excludedId: findExcludedId(recipe, get(excludedIdsAtom)),
-    }));
+  const recipes = get(libraryIdsAtom).flatMap(
+    id => get(storedRecipesAtom).get(id) ?? [],
+  );
+  const isHidden = (recipe: Recipe) =>
+    findExcludedId(recipe, get(excludedIdsAtom)) !== undefined;
   return {
-    visibleRecipes: entries.flatMap(({ recipe, excludedId }) =>
-      excludedId ? [] : recipe,
-    ),
-    hiddenEntries: entries.flatMap(({ recipe, excludedId }) =>
-      excludedId ? { recipe, excludedId } : [],
-    ),
+    visibleRecipes: recipes.filter(recipe => !isHidden(recipe)),
+    hiddenRecipes: recipes.filter(isHidden),
   };
 });
 

@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 import type { SlotAddress } from '@domain/plans/types';
-import { appliedFiltersAtom } from './filters';
+import { planFiltersAtom } from './filters';
 import { storedRecipesAtom } from './localCopy';
 import { selectedWeekPlanAtom } from './weeks';
 
@@ -10,7 +10,7 @@ export const swapContextAtom = atom(get => ({
     ({ status }) => status === 'published',
   ),
   meals: get(selectedWeekPlanAtom).meals,
-  filters: get(appliedFiltersAtom),
+  filters: get(planFiltersAtom),
 }));
 
 // Atoms and not component state, so that changing them does not render 21 meals again.

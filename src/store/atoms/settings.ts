@@ -39,7 +39,7 @@ export const setRecipeDraftAtom = atom(
 /** The text of the shopping list's input. A refused item returns here. */
 export const itemInputAtom = atom('');
 
-/** The first day that one week's list covers. It is fixed, so ticked amounts stay comparable. */
+/** The first day that one week's list covers.  */
 export const listStartAtom = atom<{ weekStart: string; day: number } | null>(
   null,
 );

@@ -4,7 +4,7 @@ import { selectAtom } from 'jotai/utils';
 import { groupBy } from '@domain/collections';
 import { type Aisle } from '@domain/ingredients/aisles';
 import { applyItemRecords, sortItems } from '@domain/shopping/applyRecords';
-import { deriveItems } from '@domain/shopping/deriveItems';
+import { deriveRemainingItems } from '@domain/shopping/deriveItems';
 import type { ShoppingItem } from '@domain/shopping/types';
 import { ingredientTableAtom } from './ingredients';
 import { recordAtoms } from './localCopy';
@@ -25,10 +25,11 @@ export const firstListedDayAtom = atom(get => {
 
 const derivedItemsAtom = atom(get => {
   const { weekStart, meals } = get(selectedWeekPlanAtom);
-  return deriveItems(
+  return deriveRemainingItems(
     weekStart,
-    meals.filter(({ day }) => day >= get(firstListedDayAtom)),
+    meals,
     get(ingredientTableAtom),
+    get(firstListedDayAtom),
   );
 });
 

@@ -1,6 +1,7 @@
 import { atom, type Getter } from 'jotai';
 import { listPlanEntries, resolveMeals } from '@domain/plans/plannedMeals';
 import {
+  countWeeksBetween,
   formatLocalDate,
   getDayIndex,
   getWeekStart,
@@ -18,8 +19,28 @@ export const todayIndexAtom = atom(get => getDayIndex(get(nowAtom)));
 export const hourAtom = atom(get => get(nowAtom).getHours());
 export const currentWeekAtom = atom(get => getWeekStart(get(nowAtom)));
 
-/** Weeks from the current one. The planner and the list show the same week. */
-export const weekOffsetAtom = atom(0);
+/** `offset` counts from `baseWeek`, the week in which it was chosen. */
+const weekChoiceAtom = atom<{ baseWeek: string; offset: number } | null>(null);
+
+/**
+ * Weeks from the current one. The planner and the list show the same week.
+ * On Monday, a selected "next week" becomes "this week".
+ */
+export const weekOffsetAtom = atom(
+  get => {
+    const choice = get(weekChoiceAtom);
+    if (!choice || choice.offset <= 0) {
+      return choice?.offset ?? 0;
+    }
+    const elapsedWeekCount = countWeeksBetween(
+      choice.baseWeek,
+      get(currentWeekAtom),
+    );
+    return Math.max(0, choice.offset - elapsedWeekCount);
+  },
+  (get, set, offset: number) =>
+    set(weekChoiceAtom, { baseWeek: get(currentWeekAtom), offset }),
+);
 
 export const selectedWeekAtom = atom(get =>
   shiftWeek(get(currentWeekAtom), get(weekOffsetAtom)),
