@@ -33,7 +33,9 @@ export interface PublishBlocker {
     | 'noBody'
     | 'noSummary'
     | 'emptySlots'
-    | 'unpublishedRecipe';
+    | 'unpublishedRecipe'
+    | 'removedEnergy'
+    | 'removedWeight';
   /** The line that the blocker is about. */
   subject?: string;
 }

@@ -16,6 +16,8 @@ interface LineReference {
   rank: number;
 }
 
+type NamedLine = Pick<IngredientLine, 'name' | 'ingredientId'>;
+
 const MAX_PHRASE_LENGTH = 3;
 /** Endings that a step may omit: "the feta" for "feta cheese". */
 const OPTIONAL_ENDINGS = createTokenSet(`
@@ -26,7 +28,7 @@ const OPTIONAL_ENDINGS = createTokenSet(`
 /** Words that are left when an ending is omitted, but name no food. */
 const NON_FOOD_WORDS = createTokenSet('baking sweet mixed bell wild of the a');
 
-function listReferences(line: IngredientLine, lineIndex: number) {
+function listReferences(line: NamedLine, lineIndex: number) {
   const names = [
     ...line.name.split(/ (?:or|and|with|in|&) /i, 4),
     line.ingredientId ?? '',
@@ -86,10 +88,7 @@ function findLineIndexes(
 }
 
 /** Numbers the non-empty `stepTexts` from 1, and finds their timers and lines. */
-export function buildSteps(
-  stepTexts: string[],
-  lines: IngredientLine[],
-): Step[] {
+export function buildSteps(stepTexts: string[], lines: NamedLine[]): Step[] {
   const referencesByPhrase = groupBy(
     lines.flatMap(listReferences),
     ({ phrase }) => phrase,

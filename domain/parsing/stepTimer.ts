@@ -75,13 +75,17 @@ function findVerbLabel(sentence: string): string | null {
 
 /** Finds each wait in `text`, labelled with its cooking verb. */
 function findTimers(text: string): TimerPreset[] {
-  return findDurations(text).flatMap(({ seconds, index }) => {
+  const durations = findDurations(text);
+  return durations.flatMap(({ seconds, index }, durationIndex) => {
     const sentence = getSentenceBefore(text, index);
     const isTimer =
       seconds >= MIN_TIMER_SECONDS &&
       seconds <= MAX_TIMER_SECONDS &&
       !NON_TIMER_CONTEXT.test(sentence);
-    return isTimer ? { seconds, label: findVerbLabel(sentence) } : [];
+    // A verb before the previous duration labels that one.
+    const clause = text.slice(durations[durationIndex - 1]?.index ?? 0, index);
+    const label = findVerbLabel(getSentenceBefore(clause, clause.length));
+    return isTimer ? { seconds, label } : [];
   });
 }
 

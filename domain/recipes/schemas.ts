@@ -1,3 +1,4 @@
+import { listUnique } from '../collections';
 import { LIMITS } from '../limits';
 import { nutrientRangeFields } from '../nutrition/schemas';
 import {
@@ -94,7 +95,16 @@ export const recipeDraftSchema = object({
   servings: yieldField,
   ingredients: array(draftLineSchema).max(LIMITS.lineCount).default([]),
   steps: array(draftStepSchema).max(LIMITS.stepCount).default([]),
-  tags: tagsField,
+  // Filters know "one-pot", and an editor may type "One pot".
+  tags: tagsField.transform(tags =>
+    Array.isArray(tags)
+      ? listUnique(
+          tags.map(tag =>
+            typeof tag === 'string' ? tag.replace(/\s+/g, '-') : tag,
+          ),
+        )
+      : tags,
+  ),
 });
 
 export const estimateSchema = object({

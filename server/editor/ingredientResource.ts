@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import {
   ingredientDraftSchema,
+  WEIGHT_KEYS,
   type IngredientDraft,
 } from '@domain/editor/schemas';
 import { loadIngredientCatalogue } from '../catalogue/ingredientCatalogue';
@@ -11,7 +12,11 @@ import {
   isAffectedByIngredient,
   rederiveRecipes,
 } from '../recipes/rederiveRecipes';
-import type { EditorResource } from './resource';
+import { listFailedChecks, type EditorResource } from './resource';
+
+function isRemoved(liveFigure: unknown, draftFigure: unknown): boolean {
+  return typeof liveFigure === 'number' && typeof draftFigure !== 'number';
+}
 
 /** Ingredients cannot be archived: profiles and recipes refer to them. */
 export const ingredientResource: EditorResource<IngredientDraft> = {
@@ -52,7 +57,24 @@ export const ingredientResource: EditorResource<IngredientDraft> = {
       });
     }
   },
-  listBlockers: () => [],
+  // Without these figures, the recipes that use the food would lose its nutrients.
+  listBlockers(draft, catalogue, id) {
+    const live = catalogue.ingredients.table.get(id);
+    if (!live) {
+      return [];
+    }
+    return listFailedChecks({
+      removedEnergy: isRemoved(
+        live.nutrientsPer100g.kcal,
+        draft.nutrientsPer100g.kcal,
+      ),
+      removedWeight:
+        isRemoved(live.density, draft.density) ||
+        WEIGHT_KEYS.some(key =>
+          isRemoved(live.weights[key], draft.weights[key]),
+        ),
+    });
+  },
   async publish(db, id, draft, revision) {
     const animalProduct =
       draft.animalProduct || draft.containsMeat || draft.containsFish;

@@ -24,7 +24,11 @@ export interface EditorResource<Draft = unknown> {
   ): Promise<{ status: ContentStatus; draft: Draft } | undefined>;
   /** Throws when publishing `draft` would clash with other records. */
   validateDraft?(id: string, draft: Draft, catalogue: Catalogue): void;
-  listBlockers(draft: Draft, catalogue: Catalogue): PublishBlocker[];
+  listBlockers(
+    draft: Draft,
+    catalogue: Catalogue,
+    id: string,
+  ): PublishBlocker[];
   publish(
     transaction: Database,
     id: string,

@@ -1,5 +1,5 @@
 import { editorQuerySchema, versionSchema } from '@domain/editor/schemas';
-import { recipeDraftSchema } from '@domain/recipes/schemas';
+import { recipeDraftSchema, searchQuerySchema } from '@domain/recipes/schemas';
 import { matchesQuery } from '@domain/text/matchesQuery';
 import { requireRole } from '../auth/authentication';
 import { requireFound } from '../http/errors';
@@ -7,6 +7,7 @@ import { parseBody, parseIdParameter, parseQuery } from '../http/input';
 import { slicePage } from '../http/pagination';
 import { createRouter, type RequestContext } from '../http/router';
 import { handleUpload } from '../pictures/routes';
+import { buildSearchPage } from '../recipes/searchPage';
 import type { Services } from '../services';
 import { articleResource } from './articleResource';
 import { ingredientResource } from './ingredientResource';
@@ -74,18 +75,33 @@ function createResourceRoutes(
 
 export function createEditorRoutes(services: Services) {
   const { db, getCatalogue } = services;
-  return createRouter()
-    .use(requireRole('editor'))
-    .post('/pictures', context => handleUpload(context, db, null))
-    .post('/recipes/preview', async context => {
-      const draft = await parseBody(context, recipeDraftSchema);
-      return context.json(buildRecipePreview(draft, await getCatalogue()));
-    })
-    .get('/recipes/:id/usage', async context =>
-      context.json(await readRecipeUsage(db, parseIdParameter(context))),
-    )
-    .route('/recipes', createResourceRoutes(services, recipeResource))
-    .route('/articles', createResourceRoutes(services, articleResource))
-    .route('/themed-plans', createResourceRoutes(services, themedPlanResource))
-    .route('/ingredients', createResourceRoutes(services, ingredientResource));
+  return (
+    createRouter()
+      .use(requireRole('editor'))
+      .post('/pictures', context => handleUpload(context, db, null))
+      .post('/recipes/preview', async context => {
+        const draft = await parseBody(context, recipeDraftSchema);
+        return context.json(buildRecipePreview(draft, await getCatalogue()));
+      })
+      // Without the profile, so that an editor's own exclusions hide nothing.
+      .get('/catalogue', async context =>
+        context.json(
+          buildSearchPage(
+            await getCatalogue(),
+            undefined,
+            parseQuery(context, searchQuerySchema),
+          ),
+        ),
+      )
+      .get('/recipes/:id/usage', async context =>
+        context.json(await readRecipeUsage(db, parseIdParameter(context))),
+      )
+      .route('/recipes', createResourceRoutes(services, recipeResource))
+      .route('/articles', createResourceRoutes(services, articleResource))
+      .route(
+        '/themed-plans',
+        createResourceRoutes(services, themedPlanResource),
+      )
+      .route('/ingredients', createResourceRoutes(services, ingredientResource))
+  );
 }

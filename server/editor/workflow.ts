@@ -43,7 +43,7 @@ export async function findDocument(
     status: live?.status ?? 'draft',
     hasUnpublishedChanges: record.draft !== null,
     draft,
-    blockers: resource.listBlockers(draft, catalogue),
+    blockers: resource.listBlockers(draft, catalogue, id),
   };
 }
 

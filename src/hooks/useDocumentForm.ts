@@ -1,9 +1,11 @@
-import { useSetAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { EditorDocument } from '@domain/editor/types';
 import type { DocumentForm } from '@/components/editor/documentForm';
 import type { DocumentAddress } from '@/services/editorApi';
+import { isOfflineAtom } from '@/store/atoms/connection';
 import { isSameDocument, unsavedDocumentsAtom } from '@/store/atoms/editor';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSchemaForm } from './useSchemaForm';
@@ -19,6 +21,8 @@ export function useDocumentForm<Draft, Values extends FieldValues>(
   { schema, titleKey, toValues }: DocumentForm<Draft, Values>,
   origin: FormOrigin<Draft>,
 ) {
+  const { t } = useTranslation();
+  const isOffline = useAtomValue(isOfflineAtom);
   const setUnsavedDocuments = useSetAtom(unsavedDocumentsAtom);
   const [document, setDocument] = useState(origin.base);
   const form = useSchemaForm(schema, toValues(document?.draft));
@@ -61,6 +65,18 @@ export function useDocumentForm<Draft, Values extends FieldValues>(
     return latest;
   }
 
-  const leaveScreen = useLeaveGuard(isEdited, { onLeave: setUnsavedValues });
+  const leaveScreen = useLeaveGuard(
+    isEdited,
+    isOffline
+      ? {
+          confirmation: {
+            title: t('errors.kinds.offline'),
+            message: t('editor.keptOffline'),
+            confirmLabel: t('editor.leave'),
+            cancelLabel: t('common.keepEditing'),
+          },
+        }
+      : { onLeave: setUnsavedValues },
+  );
   return { form, document, address, isEdited, showDocument, leaveScreen };
 }

@@ -1,8 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useAtomValue } from 'jotai';
 import { useWatch } from 'react-hook-form';
 import { splitIngredientBlock } from '@domain/parsing/pastedText';
 import { yieldField } from '@domain/recipes/schemas';
 import { validateInput } from '@domain/validation/validateInput';
+import { ingredientIndexAtom } from '@/store/atoms/ingredients';
 import type { RecipeFormValues } from '@/types/recipeForm';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useRuntime } from './useRuntime';
@@ -17,6 +19,7 @@ export function useEstimate(control: FormControl<RecipeFormValues>) {
     control,
     name: ['linesText', 'servings', 'corrections'],
   });
+  const ingredientVersion = useAtomValue(ingredientIndexAtom)?.version;
   const lines = splitIngredientBlock(
     useDebouncedValue(linesText, TYPING_DELAY_MS),
   );
@@ -27,7 +30,7 @@ export function useEstimate(control: FormControl<RecipeFormValues>) {
     corrections: corrections.filter(({ text }) => lines.includes(text)),
   };
   const query = useQuery({
-    queryKey: ['estimate', request],
+    queryKey: ['estimate', request, ingredientVersion],
     queryFn: () => api.recipes.estimateRecipe(request),
     enabled: lines.length > 0,
     placeholderData: keepPreviousData,

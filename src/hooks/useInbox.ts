@@ -4,12 +4,16 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useSetAtom } from 'jotai';
 import type { SupportTicket, TicketStatus } from '@domain/support/tickets';
+import { replyDraftsAtom } from '@/store/atoms/settings';
 import { useAction } from './useAction';
 import { useIdempotencyKey } from './useIdempotencyKey';
 import { usePagedQuery } from './usePagedQuery';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { useRuntime } from './useRuntime';
+
+const THREAD_REFRESH_MS = 10_000;
 
 export function useInbox(status: TicketStatus) {
   const { api } = useRuntime();
@@ -22,11 +26,14 @@ export function useInbox(status: TicketStatus) {
 export function useThread(id: string) {
   const { api } = useRuntime();
   const queryClient = useQueryClient();
+  const setReplyDrafts = useSetAtom(replyDraftsAtom);
   const getReplyId = useIdempotencyKey();
   const ticket = useQuery({
     queryKey: ['ticket', id],
     queryFn: () => api.support.readTicket(id),
     staleTime: 0,
+    // Shows another agent's reply before this one is sent.
+    refetchInterval: THREAD_REFRESH_MS,
   });
   const screenshotUrl = ticket.data?.screenshotUrl;
   const showTicket = (updated: SupportTicket) =>
@@ -42,7 +49,13 @@ export function useThread(id: string) {
     reply: useMutation({
       mutationFn: (text: string) =>
         api.support.sendReply(id, { id: getReplyId(text), text }),
-      onSuccess: showTicket,
+      onSuccess(updated) {
+        showTicket(updated);
+        // Here, because the form may have closed during the request.
+        setReplyDrafts(drafts =>
+          drafts.filter(({ ticketId }) => ticketId !== id),
+        );
+      },
     }),
     statusChange: useAction(async (status: TicketStatus) =>
       showTicket(await api.support.setStatus(id, status)),

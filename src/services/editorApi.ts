@@ -5,9 +5,11 @@ import type {
   EditorListItem,
   RecipeUsage,
 } from '@domain/editor/types';
+import type { SearchPage } from '@domain/recipes/responses';
 import type { RecipeDraft } from '@domain/recipes/schemas';
 import type { ContentStatus, Recipe } from '@domain/recipes/types';
 import type { Http } from './http';
+import type { SearchParameters } from './recipesApi';
 
 export interface DocumentAddress {
   kind: EditorKind;
@@ -49,6 +51,8 @@ export function createEditorApi(http: Http) {
       ),
     buildRecipePreview: (draft: RecipeDraft) =>
       http.post<Recipe>('/editor/recipes/preview', draft),
+    searchRecipes: (parameters: SearchParameters, cursor?: string) =>
+      http.get<SearchPage>('/editor/catalogue', { ...parameters, cursor }),
     getRecipeUsage: (id: string) =>
       http.get<RecipeUsage>(`/editor/recipes/${id}/usage`),
     uploadPicture: (image: string) =>

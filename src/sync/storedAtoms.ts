@@ -18,6 +18,7 @@ import {
   leftoversAtom,
   listStartAtom,
   recipeDraftsAtom,
+  replyDraftsAtom,
   unsentAisleOrderAtom,
 } from '@/store/atoms/settings';
 import type { Persistence } from './persistence';
@@ -54,6 +55,7 @@ export async function bindAccountAtoms(
     bindValue(`${account}changeQueue`, changeQueueAtom),
     bindValue(`${account}recipeDrafts`, recipeDraftsAtom),
     bindValue(`${account}unsavedDocuments`, unsavedDocumentsAtom),
+    bindValue(`${account}replyDrafts`, replyDraftsAtom),
     bindValue(`${account}itemInput`, itemInputAtom),
     bindValue(`${account}aisleOrder`, unsentAisleOrderAtom),
     bindValue(`${account}leftovers`, leftoversAtom),

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { darkColors, lightColors, type Palette } from './colors';
+import { lightColors, type Palette } from './colors';
 
 export const PaletteContext = createContext(lightColors);
 

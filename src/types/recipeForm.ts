@@ -11,7 +11,7 @@ export interface RecipeFormValues extends Pick<
   stepsText: string;
   /** The matches that the user chose, or that the saved recipe has. */
   corrections: EstimateRequest['corrections'];
-  /** The saved steps, whose timers and lines hold while their text is unchanged. */
+  /** The saved steps, whose timers and lines carry over to the edited steps. */
   savedSteps: RecipeDraft['steps'];
   savedLines: string[];
 }

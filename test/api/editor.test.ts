@@ -160,6 +160,43 @@ test('a publication shows in the next signed-in search', async () => {
   expect(listIds(items)).toEqual([id]);
 });
 
+test.each([
+  ['nutrientsPer100g', 'removedEnergy', 'lime'],
+  ['weights', 'removedWeight', 'lemon'],
+])(
+  'an ingredient that loses its %s has the blocker %s',
+  async (field, code, id) => {
+    const path = `/editor/ingredients/${id}`;
+    const { version, draft } = (await editor.get(path)).body;
+
+    const { body } = await editor.put(path, {
+      version,
+      draft: { ...draft, [field]: {} },
+    });
+
+    expect(body.blockers).toEqual([{ code }]);
+  },
+);
+
+test("an editor's own exclusions hide nothing from the editor's search", async () => {
+  const allergicEditor = await server.createUser({
+    role: 'editor',
+    preferences: { excludedIngredientIds: ['onion'] },
+  });
+
+  const items = await fetchItems(allergicEditor, '/editor/catalogue?q=chana');
+
+  expect(listIds(items)).toContain('chana-masala');
+});
+
+test('a recipe tag that is typed with a space is stored with a hyphen', async () => {
+  const { draft } = await createCatalogueDraft(editor, {
+    tags: ['One Pot', 'one-pot'],
+  });
+
+  expect(draft.tags).toEqual(['one-pot']);
+});
+
 test('a themed plan with an unpublished recipe cannot be published', async () => {
   const draft = await DRAFT_BUILDERS['themed-plans'](editor);
   draft.entries[0].recipeId = (await createCatalogueDraft(editor)).id;

@@ -302,3 +302,21 @@ test('an ingredient is found by its alias', async ({ server, openPhone }) => {
 
   await expect(phone.findButton('Courgette Published')).toBeVisible();
 });
+
+test('a cleared figure stays empty once it is saved', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openDocument(
+    server,
+    openPhone,
+    'Ingredients',
+    'Tahini',
+  );
+  await phone.fill('Iron, mg', '');
+
+  await phone.tap('Save draft');
+
+  await expect(phone.findButton('Save draft')).toBeDisabled();
+  await expect(phone.findField('Iron, mg')).toHaveValue('');
+});

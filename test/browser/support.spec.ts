@@ -17,7 +17,7 @@ async function openThread(server, openPhone) {
   return phone;
 }
 
-function createTicket(server, email?) {
+function postGuestTicket(server, email?) {
   return server.guest.post('/tickets', {
     message: 'Where is the soup?',
     email,
@@ -86,7 +86,7 @@ test('a reply that the mail server refuses is sent on Retry', async ({
   server,
   openPhone,
 }) => {
-  await createTicket(server, 'guest@example.com');
+  await postGuestTicket(server, 'guest@example.com');
   const phone = await openThread(server, openPhone);
   server.mailbox.isRefusing = true;
   await phone.fill('Reply by e-mail', 'Under Seasonal.');
@@ -111,7 +111,7 @@ test('a ticket without an address says that it cannot be answered', async ({
   server,
   openPhone,
 }) => {
-  await createTicket(server);
+  await postGuestTicket(server);
 
   const phone = await openThread(server, openPhone);
 
@@ -122,7 +122,7 @@ test('a closed ticket moves to the Closed tab and can be reopened', async ({
   server,
   openPhone,
 }) => {
-  await createTicket(server);
+  await postGuestTicket(server);
   const phone = await openThread(server, openPhone);
 
   await phone.tap('Close ticket');
@@ -134,4 +134,17 @@ test('a closed ticket moves to the Closed tab and can be reopened', async ({
   await phone.tap('Reopen ticket');
 
   await expect(phone.findButton('Close ticket')).toBeVisible();
+});
+
+test('an unsent reply survives a restart', async ({ server, openPhone }) => {
+  await postGuestTicket(server, 'guest@example.com');
+  const phone = await openThread(server, openPhone);
+  await phone.fill('Reply by e-mail', 'Under Seasonal.');
+
+  await phone.page.goto('/inbox');
+  await phone.tap(/Where is the soup/);
+
+  await expect(phone.findField('Reply by e-mail')).toHaveValue(
+    'Under Seasonal.',
+  );
 });

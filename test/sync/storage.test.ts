@@ -79,9 +79,7 @@ it.each([
   ['replaced by other JSON', value => value.replace(/\n.*/, '\n{"items":7}')],
 ])('recovers from each stored value being %s', async (_name, corruptValue) => {
   tickRows(phone, [0]);
-  await phone.synchronize();
   await flushPromises();
-  const expectedData = readAccountData();
   // The fixture adds the keys that only the user's settings create.
   const fixtureEntries = Object.entries(storedDataV1.values)
     .filter(([key]) => !/cache|changeQueue/.test(key))
@@ -89,7 +87,14 @@ it.each([
       key.replace(storedDataV1.uid, user.profile.uid),
       value,
     ]);
-  const intactValues = new Map([...fixtureEntries, ...phone.disk.values]);
+  phone.disk.values = new Map([...fixtureEntries, ...phone.disk.values]);
+  await phone.restartApp();
+  // The second sync fetches the snapshot that includes the fixture's order of aisles.
+  await phone.synchronize();
+  await phone.synchronize();
+  await flushPromises();
+  const expectedData = readAccountData();
+  const intactValues = new Map(phone.disk.values);
 
   for (const [key, value] of intactValues) {
     phone.disk.values = new Map(intactValues).set(key, corruptValue(value));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 import Markdown, { type RenderRules } from 'react-native-markdown-display';
 import type { ArticleView } from '@domain/articles/types';
-import { isHttpUrl } from '@domain/text/isHttpUrl';
+import { normalizeWebAddress } from '@domain/parsing/normalizeUrl';
 import { Column } from '@/components/layout';
 import { RecipeListCard } from '@/components/recipe/RecipeListCard';
 import { AppText, Heading } from '@/components/ui';
@@ -41,8 +41,9 @@ export function ArticleBody({
   const styles = useStyles();
   const navigation = useNavigation();
 
-  function openLink(url: string) {
-    if (isHttpUrl(url)) {
+  function openLink(address: string) {
+    const url = normalizeWebAddress(address);
+    if (url) {
       navigation.navigate('WebPage', { url });
     }
     // Returning true would also hand the address to the operating system.

@@ -43,7 +43,7 @@ export function DocumentEditor<Draft, Values extends FieldValues>({
   const getCommandProps = (command: EditorCommand, isAvailable: boolean) => ({
     isBusy: runningCommand === command,
     disabled: runningCommand ? runningCommand !== command : !isAvailable,
-    onPress: () => confirmAndSubmit(command),
+    onPress: form.handleSubmit(() => confirmAndSubmit(command)),
   });
 
   return (

@@ -19,10 +19,11 @@ function useCellStyle() {
 export function WeightFields({ control }: FieldsProps<IngredientDraft>) {
   const { t } = useTranslation();
   const cellStyle = useCellStyle();
-  const weights = useWatch({ control, name: 'weights' });
+  // The weights at the start, so that a field stays while it is cleared.
+  const [weights] = useState(useWatch({ control, name: 'weights' }));
   const [isExpanded, setIsExpanded] = useState(false);
   const keys = WEIGHT_KEYS.filter(
-    key => isExpanded || key === 'each' || weights[key] !== undefined,
+    key => isExpanded || key === 'each' || weights[key],
   );
   return (
     <Column gap="sm">
@@ -84,7 +85,7 @@ export function NutrientFields({ control }: FieldsProps<IngredientDraft>) {
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'flex-end' },
+  grid: { alignItems: 'flex-start' },
   cell: { width: '47%' },
   wideCell: { width: '100%' },
 });

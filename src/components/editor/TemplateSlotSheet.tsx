@@ -26,7 +26,7 @@ export function TemplateSlotSheet({
   const swapSheet = (
     <RecipeChooser
       title={formatSlot(address)}
-      parameters={{}}
+      scope="editor"
       initialTag={address.slot}
       onChoose={({ id }) => onAssign(id)}
       onClose={onClose}

@@ -49,7 +49,7 @@ function LinkedRecipesField({
       {isChoosing && (
         <RecipeChooser
           title={linkLabel}
-          parameters={{}}
+          scope="editor"
           onChoose={({ id }) => {
             onChange(listUnique([...value, id]));
             setIsChoosing(false);
@@ -90,9 +90,9 @@ function Fields({ control, children }: FieldsProps<ArticleDraft>) {
 
 function Preview({ draft }: { draft: ArticleDraft }) {
   const { recipesById } = useRecipesById(draft.linkedRecipeIds);
-  const linkedRecipes = draft.linkedRecipeIds.flatMap(
-    id => recipesById.get(id) ?? [],
-  );
+  const linkedRecipes = draft.linkedRecipeIds
+    .flatMap(id => recipesById.get(id) ?? [])
+    .filter(({ status }) => status === 'published');
   return (
     <ScrollBody tabIndex={0}>
       <ArticleBody article={{ ...draft, linkedRecipes }} />

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import {
   ingredientDraftSchema,
+  WEIGHT_KEYS,
   type IngredientDraft,
 } from '@domain/editor/schemas';
 import { AISLES, DEFAULT_AISLE } from '@domain/ingredients/aisles';
 import { FOOTPRINT_CLASSES } from '@domain/nutrition/footprint';
+import { NUTRIENT_KEYS } from '@domain/nutrition/nutrients';
 import { IngredientChips } from '@/components/filters/IngredientChips';
 import {
   FormField,
@@ -110,16 +112,33 @@ function Fields({ control, children }: FieldsProps<IngredientDraft>) {
   );
 }
 
+/** The form shows a field's first value again when a later one is undefined. */
+function fillBlanks<Amounts>(
+  keys: readonly string[],
+  amounts: Amounts,
+): Amounts {
+  return { ...Object.fromEntries(keys.map(key => [key, ''])), ...amounts };
+}
+
+function toValues(draft?: IngredientDraft): IngredientDraft {
+  const values = ingredientDraftSchema.cast(
+    draft ?? { name: '', aisle: DEFAULT_AISLE },
+    { stripUnknown: true },
+  );
+  return {
+    ...values,
+    nutrientsPer100g: fillBlanks(NUTRIENT_KEYS, values.nutrientsPer100g),
+    weights: fillBlanks(WEIGHT_KEYS, values.weights),
+  };
+}
+
 export const ingredientDocument: DocumentForm<
   IngredientDraft,
   IngredientDraft
 > = {
   schema: ingredientDraftSchema,
   titleKey: 'name',
-  toValues: draft =>
-    ingredientDraftSchema.cast(draft ?? { name: '', aisle: DEFAULT_AISLE }, {
-      stripUnknown: true,
-    }),
+  toValues,
   toDraft: values => ingredientDraftSchema.cast(values),
   Fields,
 };

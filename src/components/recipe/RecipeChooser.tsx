@@ -7,7 +7,7 @@ import { SearchField } from '@/components/forms';
 import { Column } from '@/components/layout';
 import { SheetBody, SheetHeader, TallSheet } from '@/components/sheets';
 import { AppText, Button } from '@/components/ui';
-import { useRecipeSearch } from '@/hooks/useRecipeSearch';
+import { useRecipeSearch, type SearchScope } from '@/hooks/useRecipeSearch';
 import { useSearchText } from '@/hooks/useSearchText';
 import type { SearchParameters } from '@/services/recipesApi';
 import { RecipeOption } from './RecipeOption';
@@ -46,7 +46,8 @@ export function RecipeOptions<Option extends RecipeSummary>({
 
 interface RecipeChooserProps {
   title: string;
-  parameters: SearchParameters;
+  parameters?: SearchParameters;
+  scope?: SearchScope;
   /** Narrows the list until a search is typed. */
   initialTag?: string;
   onChoose: (recipe: RecipeSummary) => void;
@@ -54,11 +55,12 @@ interface RecipeChooserProps {
 }
 
 function SearchOptions({
-  parameters,
+  parameters = {},
+  scope,
   onChoose,
-}: Pick<RecipeChooserProps, 'parameters' | 'onChoose'>) {
+}: Pick<RecipeChooserProps, 'parameters' | 'scope' | 'onChoose'>) {
   const { t } = useTranslation();
-  const query = useRecipeSearch(parameters);
+  const query = useRecipeSearch(parameters, scope);
   return (
     <QueryView query={query}>
       {({ items, total }) => (
@@ -86,6 +88,7 @@ function ChooserContent({
   title,
   parameters,
   initialTag,
+  scope,
   onChoose,
   onClose,
   children,
@@ -103,6 +106,7 @@ function ChooserContent({
           children
         ) : (
           <SearchOptions
+            scope={scope}
             parameters={{
               ...parameters,
               q,

@@ -1,4 +1,5 @@
 import { string } from 'yup';
+import { reviseSteps } from '@domain/editor/reviseSteps';
 import { LIMITS } from '@domain/limits';
 import {
   splitIngredientBlock,
@@ -79,25 +80,6 @@ export function toRecipeFormValues(
   };
 }
 
-function toDraftStep(
-  text: string,
-  lines: string[],
-  { savedSteps, savedLines }: RecipeFormValues,
-) {
-  const saved = savedSteps.find(step => step.text === text);
-  const lineIndexes = saved?.lineIndexes?.map(index =>
-    lines.indexOf(savedLines[index] ?? ''),
-  );
-  // After a line is added or reworded, the server finds the step's lines again.
-  const areLinesIntact =
-    lines.length <= savedLines.length && !lineIndexes?.includes(-1);
-  return {
-    ...saved,
-    text,
-    lineIndexes: areLinesIntact ? lineIndexes : undefined,
-  };
-}
-
 /** `values` must have passed `recipeFormSchema`. */
 export function toRecipeDraft(values: RecipeFormValues): RecipeDraft {
   const { title, description, servings, prepMinutes, tags } =
@@ -118,8 +100,9 @@ export function toRecipeDraft(values: RecipeFormValues): RecipeDraft {
           text,
         },
     ),
-    steps: splitStepBlock(values.stepsText).map(text =>
-      toDraftStep(text, lines, values),
-    ),
+    steps: reviseSteps(splitStepBlock(values.stepsText), lines, {
+      steps: values.savedSteps,
+      lines: values.savedLines,
+    }),
   };
 }

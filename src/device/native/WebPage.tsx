@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
 import { WebView } from 'react-native-webview';
-import { isHttpUrl } from '@domain/text/isHttpUrl';
 import type { WebPageProps } from '../types';
 
 // WebView passes a URL outside `originWhitelist` to `Linking.openURL`, which
 // would let a page launch other apps. With '*', `isRequestAllowed` decides.
 const ALL_ORIGINS = ['*'];
+
+function isHttpUrl(url: string): boolean {
+  return /^https?:\/\//i.test(url);
+}
 
 function isRequestAllowed(request: { url: string; isTopFrame: boolean }) {
   // iOS also asks about iframes, which start at about:blank or about:srcdoc.

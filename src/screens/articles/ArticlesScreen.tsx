@@ -46,13 +46,15 @@ export function ArticlesScreen() {
       <QueryView query={useArticles()}>
         {({ items }) => (
           <>
-            <FilterChipBar
-              label={t('articles.topics')}
-              options={listUnique(items.flatMap(({ tags }) => tags)).sort()}
-              value={selectedTag}
-              getLabel={capitalizeText}
-              onChange={setSelectedTag}
-            />
+            {items.length > 0 && (
+              <FilterChipBar
+                label={t('articles.topics')}
+                options={listUnique(items.flatMap(({ tags }) => tags)).sort()}
+                value={selectedTag}
+                getLabel={capitalizeText}
+                onChange={setSelectedTag}
+              />
+            )}
             <CardList
               key={selectedTag}
               data={items.filter(

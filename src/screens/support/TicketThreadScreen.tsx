@@ -93,7 +93,7 @@ export function TicketThreadScreen({
                 <ThreadMessage key={message.at} isReply {...message} />
               ))}
               {ticket.email ? (
-                <ReplyForm reply={reply} />
+                <ReplyForm ticketId={ticket.id} reply={reply} />
               ) : (
                 <Notice message={t('errors.codes.no_address')} />
               )}

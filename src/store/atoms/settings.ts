@@ -43,3 +43,6 @@ export const itemInputAtom = atom('');
 export const listStartAtom = atom<{ weekStart: string; day: number } | null>(
   null,
 );
+
+/** A support agent's unsent replies. */
+export const replyDraftsAtom = atom<{ ticketId: string; text: string }[]>([]);

@@ -473,6 +473,7 @@ export const ROUTE_TABLE = [
     201,
     () => ({ body: { image: PIXEL_DATA_URI } }),
   ],
+  ['GET /editor/catalogue', EDITOR, 200, () => ({ query: { q: 'dal' } })],
   ['POST /editor/recipes/preview', EDITOR, 200, () => ({ body: recipeDraft })],
   [
     'GET /editor/recipes/:id/usage',

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
+
+const HEADER_TOP = 8;
 
 /** Drives the app by role and label, so only the active screen is matched. */
 export function createPhone(page) {
@@ -60,13 +63,23 @@ export async function findCentre(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** A tap during the slide may end on another control. */
+async function waitForSignInScreen(phone) {
+  await phone.findField('Password').waitFor();
+  await expect
+    .poll(async () => (await phone.findButton('Close').boundingBox()).y)
+    .toBeLessThan(HEADER_TOP);
+}
+
 export async function submitRegistration(phone) {
+  await waitForSignInScreen(phone);
   await phone.fill('E-mail', ` New.${randomUUID()}@Example.com `);
   await phone.fill('Password', 'a long password');
   await phone.tap('Create account');
 }
 
 export async function submitSignIn(phone, { email, password }) {
+  await waitForSignInScreen(phone);
   await phone.fill('E-mail', email);
   await phone.fill('Password', password);
   await phone.tap('Sign in');

@@ -94,15 +94,50 @@ describe('a saved step', () => {
     );
   });
 
-  it('leaves its lines to the server when its line is reworded', () => {
-    expect(
-      saveStep({ linesText: '120 g oats\n1 banana' }).lineIndexes,
-    ).toBeUndefined();
+  it('keeps a line whose amount changes', () => {
+    expect(saveStep({ linesText: '120 g oats\n1 banana' }).lineIndexes).toEqual(
+      [0],
+    );
   });
 
-  it('loses its timer when its text changes', () => {
-    expect(saveStep({ stepsText: 'Soak the oats.' })).toEqual({
-      text: 'Soak the oats.',
-    });
+  it('gains a line that its new text names', () => {
+    expect(
+      saveStep({ stepsText: 'Simmer the oats and banana.' }).lineIndexes,
+    ).toEqual([0, 1]);
+  });
+
+  it('loses a timer that its changed text does not state', () => {
+    expect(
+      saveStep({ stepsText: 'Soak the oats.' }).timerSeconds,
+    ).toBeUndefined();
+  });
+});
+
+describe('a reworded step with a timer', () => {
+  const values = toRecipeFormValues({
+    title: 'Curry',
+    ingredients: [{ text: '200 g rice' }, { text: '250 ml water' }],
+    steps: [
+      {
+        text: 'Boil the rice in water for 10 minutes.',
+        timerSeconds: 600,
+        timerLabel: 'Rice',
+        lineIndexes: [0],
+      },
+    ],
+  });
+  const saveStep = stepsText =>
+    toRecipeDraft({ ...values, stepsText }).steps[0];
+
+  it('keeps its label and its own lines', () => {
+    expect(
+      saveStep('Boil the rice in fresh water for 10 minutes.'),
+    ).toMatchObject({ timerLabel: 'Rice', lineIndexes: [0] });
+  });
+
+  it('leaves a changed duration to the server', () => {
+    expect(
+      saveStep('Boil the rice in water for 12 minutes.').timerSeconds,
+    ).toBeUndefined();
   });
 });

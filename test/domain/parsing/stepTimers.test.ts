@@ -32,3 +32,10 @@ it('gives an interval no timer', () => {
     listTimers('Simmer for 30 minutes, stirring every 5 minutes.'),
   ).toEqual([{ seconds: 1800, label: 'Simmer' }]);
 });
+
+it("does not label a wait with the previous one's verb", () => {
+  expect(listTimers('Rest for 1 minute, then stir for 30 seconds.')).toEqual([
+    { seconds: 60, label: 'Rest' },
+    { seconds: 30, label: null },
+  ]);
+});

@@ -1,3 +1,0 @@
-export function isHttpUrl(url: string): boolean {
-  return /^https?:\/\//i.test(url);
-}
