@@ -65,3 +65,10 @@ auditScreen('articles-empty', {
 });
 auditScreen('article', { path: '/articles/iron', steps: [NETWORK_FAULT] });
 auditScreen('article-missing', { path: '/articles/missing' });
+auditScreen('search-loosened', {
+  steps: [searchFor('chicken'), /^Show every diet/],
+});
+auditScreen('filters-reset', { steps: ['Filters', 'Reset'] });
+auditScreen('discover-every-diet', {
+  steps: ['Filters', 'Reset', /^Apply/, 'Back'],
+});

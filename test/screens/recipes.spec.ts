@@ -108,3 +108,14 @@ auditScreen('recipe-form-saved', {
     'Save recipe',
   ],
 });
+auditScreen('recipe-excluded', {
+  ...CATALOGUE_RECIPE,
+  account: 'allergic',
+  steps: ['Servings: more'],
+});
+auditScreen('recipe-form-excluded', {
+  ...MY_RECIPES,
+  account: 'allergic',
+  steps: ['Create', fillField('Ingredients', '2 tbsp tahini\n1 onion')],
+  expectedText: 'which you exclude',
+});
