@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { unsavedDocumentsAtom } from '@/store/atoms/editor';
 import { pendingChangeCountAtom } from '@/store/atoms/localCopy';
-import { recipeDraftsAtom } from '@/store/atoms/settings';
+import { recipeDraftsAtom, replyDraftsAtom } from '@/store/atoms/settings';
 import { useAction } from './useAction';
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
@@ -22,7 +22,8 @@ export function useAccountActions() {
     const count =
       store.get(pendingChangeCountAtom) +
       Object.keys(store.get(recipeDraftsAtom)).length +
-      store.get(unsavedDocumentsAtom).length;
+      store.get(unsavedDocumentsAtom).length +
+      store.get(replyDraftsAtom).length;
     const isConfirmed = await requestConfirmation({
       title: t('profile.signOutTitle'),
       message:
