@@ -21,7 +21,7 @@ const newPasswordField = passwordField
   .required('Choose a password')
   .min(LIMITS.minPasswordLength);
 
-export const preferencesPatchSchema = object({
+const preferencesPatchSchema = object({
   diet: createEnumField(DIETS),
   excludedIngredientIds: exclusionsField,
   householdSize: servingsField,

@@ -14,7 +14,7 @@ export interface RecipeText {
   steps: string[];
 }
 
-interface Section {
+interface PageSection {
   title: string;
   headingLevel: number | null;
   blocks: TextBlock[];
@@ -33,8 +33,8 @@ const OTHER_TITLE =
   /^(?:(?:recipe |cooks |chefs )?(?:notes?|tips?|video)|nutrition.*|equipment|tools|utensils|(?:\d+ )?(?:comments|reviews)|related .*|you (?:may|might) also .*)$/;
 const TITLES = [INGREDIENTS_TITLE, STEPS_TITLE, OTHER_TITLE];
 
-function splitSections(blocks: TextBlock[]): Section[] {
-  const sections: Section[] = [];
+function splitSections(blocks: TextBlock[]): PageSection[] {
+  const sections: PageSection[] = [];
   for (const block of blocks) {
     const { text, headingLevel } = block;
     const title = text.length <= MAX_TITLE_LENGTH ? foldText(text) : '';
@@ -49,7 +49,7 @@ function splitSections(blocks: TextBlock[]): Section[] {
 
 /** Returns a section's list items or, where it has none, its paragraphs. */
 function readEntries(
-  { blocks, headingLevel }: Section,
+  { blocks, headingLevel }: PageSection,
   isEntry: (text: string) => boolean,
 ): TextBlock[] {
   const firstIndex = blocks.findIndex(
@@ -94,7 +94,7 @@ function isBareAmount(line: string): boolean {
 }
 
 /** Joins an amount to the food in the next cell, and a food to its sub-list. */
-function readSectionLines(section: Section): string[] {
+function readSectionLines(section: PageSection): string[] {
   const entries = readEntries(section, hasQuantity);
   const lines: string[][] = [];
   let lineLevel = Infinity;
@@ -113,7 +113,7 @@ function readSectionLines(section: Section): string[] {
   return lines.flatMap(parts => splitIngredientBlock(parts.join(' ')));
 }
 
-function readSectionSteps(section: Section): string[] {
+function readSectionSteps(section: PageSection): string[] {
   return readEntries(section, isSentence).flatMap(({ text }) =>
     splitStepBlock(text),
   );

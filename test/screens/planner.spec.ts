@@ -8,8 +8,9 @@ import {
 const PLANNER = { account: 'plus', path: '/planner' };
 const MEAL = /^Monday breakfast: /;
 const THEMED_PLANS = ['Plan menu', /^Choose themed plan/];
+const waitForWeek = phone => phone.findButton(/^Week balance/).waitFor();
 const goOffline = async phone => {
-  await phone.findButton(/^Week balance/).waitFor();
+  await waitForWeek(phone);
   await phone.setOffline(true);
 };
 
@@ -26,7 +27,7 @@ auditScreen('planner-excluded-offline', {
 });
 auditScreen('planner-generate', {
   ...PLANNER,
-  steps: ['Plan menu', NETWORK_FAULT, /^Generate personal plan/],
+  steps: [waitForWeek, 'Plan menu', NETWORK_FAULT, /^Generate personal plan/],
 });
 auditScreen('plan-menu', {
   ...PLANNER,

@@ -40,6 +40,14 @@ export function SearchResults({
   const { t } = useTranslation();
   const { query, ignoredFilter, setIgnoredFilter } =
     useRelaxedSearch(parameters);
+  const notice = ignoredFilter && (
+    <Notice
+      message={t(`discover.loosened.${ignoredFilter}`)}
+      action={{ label: t('common.undo'), onPress: setIgnoredFilter }}
+      style={styles.notice}
+    />
+  );
+
   return (
     <QueryView query={query}>
       {({ items, total, relaxations }) => (
@@ -50,13 +58,7 @@ export function SearchResults({
             </LiveText>
             <View style={styles.accessory}>{children}</View>
           </View>
-          {ignoredFilter && (
-            <Notice
-              message={t(`discover.loosened.${ignoredFilter}`)}
-              action={{ label: t('common.undo'), onPress: setIgnoredFilter }}
-              style={styles.notice}
-            />
-          )}
+
           {total === 0 ? (
             <NoResults relaxations={relaxations} onRelax={setIgnoredFilter} />
           ) : (
@@ -64,6 +66,7 @@ export function SearchResults({
             <ResultList
               key={`${total}:${items[0]?.id}`}
               data={items}
+              ListHeaderComponent={notice}
               {...query.listProps}
             />
           )}
@@ -80,7 +83,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  notice: { marginBottom: spacing.md },
   accessory: { flex: 1 },
   advertisement: { marginTop: spacing.md },
 });

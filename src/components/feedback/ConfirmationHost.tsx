@@ -28,7 +28,7 @@ export function ConfirmationHost() {
             alwaysBounceVertical={false}
             style={styles.text}
             contentContainerStyle={styles.paragraphs}>
-            <Heading>{request.title}</Heading>
+            <Heading maxFontSizeMultiplier={1.5}>{request.title}</Heading>
             <AppText color="quietText">{request.message}</AppText>
           </ScrollView>
           <Column gap="xs">

@@ -40,7 +40,7 @@ export function Notice({
 }: NoticeProps) {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsLargeText() && action !== undefined;
   useAnnouncement(tone === 'error' ? message : undefined);
 
   return (
@@ -48,21 +48,21 @@ export function Notice({
       role={tone === 'error' ? 'alert' : undefined}
       style={[
         styles.notice,
-        !isLargeText && styles.row,
+        !isStacked && styles.row,
         { backgroundColor: colors[background] },
         style,
       ]}>
-      <Decoration>
-        {isBusy ? (
-          <ActivityIndicator aria-hidden color={colors[foreground]} />
-        ) : (
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        <Decoration>
           <Icon name={icon} size={18} color={foreground} />
-        )}
-      </Decoration>
+        </Decoration>
+      )}
       <AppText
         variant="note"
         color={foreground}
-        style={[styles.message, !isLargeText && styles.fill]}>
+        style={[styles.message, !isStacked && styles.fill]}>
         {message}
       </AppText>
       {action && <TextLink {...action} />}

@@ -1,8 +1,9 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SlotAddress } from '@domain/plans/types';
-import { AwaitingSyncView } from '@/components/feedback';
+import { AwaitingSyncView, Notice } from '@/components/feedback';
 import { Column } from '@/components/layout';
 import { useAccessGates } from '@/hooks/useAccessGates';
 import { usePlanEditor } from '@/hooks/usePlanEditor';
@@ -20,8 +21,10 @@ import { WeekView, type WeekViewHandle } from './WeekView';
 export function EditableWeek({
   week,
   summary,
+  isFilling,
   children,
-}: PropsWithChildren<{ week: Week; summary: ReactNode }>) {
+}: PropsWithChildren<{ week: Week; summary: ReactNode; isFilling: boolean }>) {
+  const { t } = useTranslation();
   const { requireAccount } = useAccessGates();
   const { moveMeal } = usePlanEditor(week.weekStart);
   const dayIndex = useAtomValue(todayIndexAtom);
@@ -47,11 +50,12 @@ export function EditableWeek({
       />
       {week.isStored ? (
         <>
-          {!isLargeText && (
-            <Column inset gap="sm" style={styles.summary}>
-              {summary}
-            </Column>
-          )}
+          <Column inset gap="sm" style={styles.summary}>
+            {isFilling && (
+              <Notice isBusy tone="brand" message={t('planner.filling')} />
+            )}
+            {!isLargeText && summary}
+          </Column>
           <WeekView
             key={week.weekStart}
             ref={weekViewRef}

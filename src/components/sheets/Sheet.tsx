@@ -112,7 +112,10 @@ export function SheetHeader({
   const styles = useStyles();
   return (
     <Row style={styles.header}>
-      <Heading numberOfLines={2} style={styles.fill}>
+      <Heading
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        style={styles.fill}>
         {title}
       </Heading>
       {children}

@@ -26,5 +26,9 @@ export function TextLink({
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', paddingVertical: spacing.sm },
+  link: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
 });

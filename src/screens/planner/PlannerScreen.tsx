@@ -40,9 +40,6 @@ export function PlannerScreen({
     <>
       <SyncNotice />
       <ExcludedMealsNotice week={week} />
-      {isFilling && (
-        <Notice isBusy tone="brand" message={t('planner.filling')} />
-      )}
       {isUnfilled && (
         <Notice
           message={t('planner.loosenFilters')}
@@ -65,7 +62,11 @@ export function PlannerScreen({
     <Screen>
       <WeekHeader onOpenMenu={() => setSheet('menu')} />
       {/* The key opens a newly filled week at today. */}
-      <EditableWeek key={fillCount} week={week} summary={summary}>
+      <EditableWeek
+        key={fillCount}
+        week={week}
+        summary={summary}
+        isFilling={isFilling}>
         {week.entries.length === 0 && !isFilling && (
           <EmptyWeekCard {...fillActions} />
         )}
