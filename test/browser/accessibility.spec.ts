@@ -1,5 +1,5 @@
 import { createOwnRecipe, generatePlan, planMeals } from '../support/seedData';
-import { listScreenFaults, waitForTransition } from './support/audit';
+import { expectNoScreenFaults, waitForTransition } from './support/audit';
 import { expect, test } from './support/fixtures';
 
 const NARROW_PHONE = { viewport: { width: 320, height: 640 } };
@@ -12,9 +12,7 @@ async function auditSteps(phone, steps) {
     await phone.tap(...[step].flat());
     await waitForTransition(phone.page);
     await expect(phone.findByRole('progressbar', 'Loading')).toHaveCount(0);
-    expect
-      .soft(await listScreenFaults(phone.page), `after ${step}`)
-      .toEqual([]);
+    await expectNoScreenFaults(phone.page, `after ${step}`);
   }
 }
 

@@ -3,7 +3,7 @@ import { WEEK_SLOTS } from '@domain/plans/slots';
 import { shiftWeek } from '@domain/plans/weekDates';
 import { CURRENT_WEEK, planMeals } from '../support/seedData';
 import { expect, test } from './support/fixtures';
-import { findCentre, submitRegistration } from './support/phone';
+import { findCentre, searchChooser, submitRegistration } from './support/phone';
 
 const ANY_MEAL = /day (breakfast|lunch|dinner): /;
 const LONG_PRESS_MS = 600;
@@ -318,7 +318,7 @@ test('swapping a dinner also swaps its leftovers', async ({
 
   await phone.tap(/^Monday dinner: /);
   await phone.tap('Swap');
-  await phone.fill('Search all recipes', 'aloo gobi');
+  await searchChooser(phone, 'Aloo gobi');
   await phone.tap(/^Choose Aloo gobi/);
 
   await expect(phone.findButton(/^Tuesday lunch: Aloo gobi/)).toContainText(
@@ -335,7 +335,7 @@ test('a recipe can be read before it is swapped in', async ({
   ]);
   await phone.tap(/^Monday dinner: /);
   await phone.tap('Swap');
-  await phone.fill('Search all recipes', 'aloo gobi');
+  await searchChooser(phone, 'Aloo gobi');
 
   await phone.tap(/^Vegan .* Aloo gobi/);
   await phone.tapTab('Steps');

@@ -176,9 +176,10 @@ test('a step with two waits runs both timers', async ({
   });
   const phone = await openPhone({ user, path: `/recipes/${id}` });
   await phone.tap('Start cooking');
+  await expect(phone.findButton('Done')).toBeInViewport({ ratio: 1 });
 
-  await phone.tap('Start timer');
-  await phone.tap('Start timer');
+  await phone.findByRole('group', 'Fry').getByRole('button').tap();
+  await phone.findByRole('group', 'Simmer').getByRole('button').tap();
 
   await expect(phone.findButton(/ · \d\d:\d\d$/)).toHaveText([/Fry/, /Simmer/]);
 });

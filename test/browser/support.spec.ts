@@ -1,5 +1,15 @@
 import { tickets } from '../../server/db/schema';
-import { expect, isolatedTest as test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(async ({ server }) => {
+  await server.db.delete(tickets);
+  server.mailbox.mails.length = 0;
+});
+
+test.afterEach(({ server }) => {
+  server.mailbox.isRefusing = false;
+  server.mailbox.mails.length = 0;
+});
 
 async function openSupportSheet(openPhone) {
   const phone = await openPhone({ path: '/profile' });

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
 import { listLayoutFaults } from './layoutFaults';
 
 const TRANSITION_MS = 600;
@@ -8,10 +8,13 @@ export function waitForTransition(page) {
 }
 
 async function listAxeFaults(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  const violations = await page.evaluate(
+    async () =>
+      (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(
@@ -20,10 +23,9 @@ async function listAxeFaults(page) {
     );
 }
 
-/** Lists the serious axe violations and the layout faults of the current screen. */
-export async function listScreenFaults(page) {
-  return [
-    ...(await listAxeFaults(page)),
-    ...(await page.evaluate(listLayoutFaults)),
-  ];
+/** Checks the current screen for layout faults and serious axe violations. */
+export async function expectNoScreenFaults(page, message?) {
+  // Polled, because a sheet is out of reach while it slides in.
+  await expect.poll(() => page.evaluate(listLayoutFaults), message).toEqual([]);
+  expect(await listAxeFaults(page), message).toEqual([]);
 }

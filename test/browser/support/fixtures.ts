@@ -60,6 +60,8 @@ export const test = baseTest.extend({
         fontScale,
         handleApiRoute,
         expectedError,
+        viewport = PHONE_OPTIONS.viewport,
+        colorScheme,
         ...options
       } = {}) => {
         const storageState = isFreshInstall
@@ -79,6 +81,8 @@ export const test = baseTest.extend({
             });
         const page = await context.newPage();
         pages.push(page);
+        await page.setViewportSize(viewport);
+        await page.emulateMedia({ colorScheme });
         page.on('pageerror', error => errors.push(error.message));
         page.on('console', message => {
           if (
@@ -124,7 +128,7 @@ export const test = baseTest.extend({
   },
 });
 
-/** Has a server of its own, for tests that change the catalogue or the inbox. */
+/** Has a server of its own, for tests that change the catalogue or need an empty server. */
 export const isolatedTest = test.extend({
   server: provideServer,
   reusableContext: null,

@@ -5,7 +5,6 @@ import {
 import { buildBrowserEntry } from './appServer';
 
 export default async function setUpBrowserTests() {
-  await createTemplateDatabase();
-  await buildBrowserEntry();
+  await Promise.all([createTemplateDatabase(), buildBrowserEntry()]);
   return dropTemplateDatabase;
 }

@@ -89,6 +89,15 @@ export function searchRecipes(phone, query) {
   return phone.fill('Search recipes or ingredients', query);
 }
 
+/** Waits for the result, because the list before it may hold `title` at another position. */
+export async function searchChooser(phone, title) {
+  await phone.fill('Search all recipes', title.toLowerCase());
+  await expect(phone.findByRole('tab', 'Suggested')).toBeHidden();
+  await expect(phone.findButton(/^Choose /).first()).toHaveAccessibleName(
+    new RegExp(`^Choose ${title}`),
+  );
+}
+
 /** Scrolls through a virtualised list until it has shown `expectedCount` cards. */
 export async function collectCardTitles(phone, expectedCount) {
   const titles = new Set();

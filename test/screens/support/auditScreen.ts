@@ -1,5 +1,5 @@
 import {
-  listScreenFaults,
+  expectNoScreenFaults,
   waitForTransition,
 } from '../../browser/support/audit';
 import {
@@ -76,7 +76,7 @@ function defineAudit(name, scenario, fault?) {
     }
     await waitForTransition(page);
     await page.screenshot({ path: `.dev/screens/${project.name}/${name}.png` });
-    expect(await listScreenFaults(page)).toEqual([]);
+    await expectNoScreenFaults(page);
   });
 }
 
