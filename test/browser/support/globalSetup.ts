@@ -5,6 +5,7 @@ import {
 import { buildBrowserEntry } from './appServer';
 
 export default async function setUpBrowserTests() {
-  await Promise.all([createTemplateDatabase(), buildBrowserEntry()]);
+  await createTemplateDatabase();
+  await buildBrowserEntry();
   return dropTemplateDatabase;
 }
